@@ -1,0 +1,55 @@
+import { Temporal } from 'temporal-polyfill';
+
+/** Both bounds are inclusive `YYYY-MM-DD` dates. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
+
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return Temporal.Instant.fromEpochMilliseconds(instant.getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return Temporal.PlainDate.from(date).add({ days: dayCount }).toString();
+}
+
+/** Clamps the day to the length of the resulting month. */
+export function addMonths(date: string, monthCount: number): string {
+  return Temporal.PlainDate.from(date).add({ months: monthCount }).toString();
+}
+
+export function countDaysBetween(from: string, to: string): number {
+  return Temporal.PlainDate.from(from).until(to).days;
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getWeekday(date: string): number {
+  return Temporal.PlainDate.from(date).dayOfWeek;
+}
+
+/** Returns the day, the week from Monday, the month or the year that contains `date`. */
+export function getCalendarRange(date: string, unit: CalendarUnit): DateRange {
+  const day = Temporal.PlainDate.from(date);
+  switch (unit) {
+    case 'day':
+      return { from: date, to: date };
+    case 'week':
+      return { from: addDays(date, 1 - day.dayOfWeek), to: addDays(date, 7 - day.dayOfWeek) };
+    case 'month':
+      return {
+        from: day.with({ day: 1 }).toString(),
+        to: day.with({ day: day.daysInMonth }).toString(),
+      };
+    case 'year':
+      return {
+        from: day.with({ month: 1, day: 1 }).toString(),
+        to: day.with({ month: 12, day: 31 }).toString(),
+      };
+  }
+}
