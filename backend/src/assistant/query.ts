@@ -9,28 +9,48 @@ import {
 
 const periodSchema = z.object({ from: calendarDateSchema, to: calendarDateSchema });
 
-/** A question about stored records, as a typed value. */
+/** A question about stored records, as a typed value. All filters must match. */
 export const querySchema = z.object({
   metric: z.enum([
     'total',
     'count',
     'average',
     'largest',
+    'smallest',
+    'first_time',
     'last_time',
-    'most_seen',
+    'top',
+    'list',
+    'net',
     'balance',
     'budget_left',
     'goal_progress',
+    'streak',
   ]),
+  /** The records that are read. `net`, `balance`, `budget_left`, `goal_progress` and `streak` ignore it. */
   subject: z.enum(['expense', 'income', 'entry']),
+  /** The quantity of an `entry` subject. When omitted, the one that the entries have. */
+  measure: z.enum(['distance', 'duration', 'steps', 'sleep', 'mood', 'days']).optional(),
+  /** The divisor of `average`. */
+  averagePer: z.enum(['record', 'day', 'week', 'month']).optional(),
+  /** What `top` ranks. */
+  groupBy: z
+    .enum(['category', 'account', 'person', 'place', 'activity', 'day', 'month'])
+    .optional(),
+  /** Makes `top` return the last of the ranking. */
+  isAscending: z.boolean().optional(),
+  /** When omitted, all records; for `budget_left`, the current month. */
   period: periodSchema.optional(),
   comparisonPeriod: periodSchema.optional(),
   category: categoryReferenceSchema.optional(),
   accountId: contextIdSchema.optional(),
+  goalId: contextIdSchema.optional(),
   person: nameSchema.optional(),
   place: nameSchema.optional(),
   activityKey: z.enum(ACTIVITY_KEYS).optional(),
   entryKind: z.enum(ENTRY_KINDS).optional(),
+  /** Words to find in a transaction's note or an entry's title, such as a merchant. */
+  searchText: nameSchema.optional(),
 });
 
 export type Query = z.infer<typeof querySchema>;
