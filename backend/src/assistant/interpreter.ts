@@ -64,3 +64,6 @@ export interface InterpreterContext {
 export abstract class Interpreter {
   abstract interpretMessage(text: string, context: InterpreterContext): Promise<Operation[]>;
 }
+
+/** The interpreter was unreachable or returned invalid output. `message` holds no user text. */
+export class InterpreterError extends Error {}
