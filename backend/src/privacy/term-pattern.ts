@@ -1,0 +1,32 @@
+import { normalizeText } from '../common/text.js';
+
+export const WORD_START = String.raw`(?<![\p{L}\p{N}])`;
+export const WORD_END = String.raw`(?![\p{L}\p{N}])`;
+
+/**
+ * Compiles comma-separated term lists into the source of one regular expression for normalised
+ * text. A term matches whole words. It may use `(a|b)`, `?` and `[ab]`; `*` stands for the rest of
+ * a word, `_` for any one word, and a space also matches a hyphen.
+ */
+export function buildTermPattern(...termLists: string[]): string {
+  const alternatives = termLists
+    .flatMap((termList) => termList.split(','))
+    .map((term) => term.trim())
+    .filter((term) => term !== '')
+    .map((term) =>
+      term
+        .replaceAll('(', '(?:')
+        .replaceAll(/\s+/g, '[ -]')
+        .replaceAll('*', String.raw`\p{L}{0,24}`)
+        .replaceAll('_', String.raw`[\p{L}\p{N}']{1,24}`),
+    );
+  return `${WORD_START}(?:${alternatives.join('|')})${WORD_END}`;
+}
+
+/** Normalises like `normalizeText` but keeps every offset, so a match can be cut from `text`. */
+export function normalizeKeepingOffsets(text: string): string {
+  return text.replaceAll(/[^\n]/g, (character) => {
+    const normalized = normalizeText(character);
+    return normalized.length === 1 ? normalized : normalized.charAt(0) || ' ';
+  });
+}
