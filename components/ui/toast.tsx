@@ -1,0 +1,134 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface ToastOptions {
+  message: string;
+  variant?: 'success' | 'error' | 'info';
+  action?: { label: string; onPress: () => void };
+  /** Called when the toast times out or is replaced, but not after its action is pressed. */
+  onExpire?: () => void;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const DURATION_MS = 3000;
+const DURATION_WITH_ACTION_MS = 6000;
+// Clears the tab bar and a footer button.
+const BOTTOM_OFFSET = 132;
+const ICONS = { success: 'check-circle', error: 'error', info: 'info' } as const;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) {
+    throw new Error('useToast must be called inside a ToastProvider');
+  }
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  // Two calls in one render batch must each expire their predecessor, which state cannot track.
+  const activeToast = useRef<ToastOptions | null>(null);
+
+  const replaceToast = useCallback((nextToast: ToastOptions | null): void => {
+    const previousToast = activeToast.current;
+    activeToast.current = nextToast;
+    setToast(nextToast);
+    previousToast?.onExpire?.();
+  }, []);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => replaceToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, replaceToast]);
+
+  function runAction(): void {
+    activeToast.current = null;
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={replaceToast}>
+      {children}
+      {toast && <Toast toast={toast} onAction={runAction} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ toast, onAction }: { toast: ToastOptions; onAction: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(220)}
+        style={[styles.toast, !toast.action && styles.passive]}
+      >
+        <Icon name={ICONS[toast.variant ?? 'success']} size={20} color={colors.onInverse} />
+        <Text weight="medium" color={colors.onInverse} style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable label={toast.action.label} onPress={onAction} style={styles.action}>
+            <Text weight="semibold" color={colors.inverseAccent}>
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.inverse,
+    boxShadow: shadows.floating,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+}));
