@@ -1,0 +1,18 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+
+import type { Theme } from '@/constants/theme';
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}

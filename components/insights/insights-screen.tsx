@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/tab-header';
+
+export function InsightsScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.insights')} />
+    </Screen>
+  );
+}
