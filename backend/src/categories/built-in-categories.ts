@@ -74,3 +74,11 @@ export const BUILT_IN_CATEGORIES: readonly BuiltInCategory[] = DEFINITIONS.map(
     type,
   }),
 );
+
+export const BUILT_IN_CATEGORIES_BY_ID: ReadonlyMap<string, BuiltInCategory> = new Map(
+  BUILT_IN_CATEGORIES.map((category) => [category.id, category]),
+);
+
+export function getOtherCategoryId(type: CategoryType): string {
+  return BUILT_IN_CATEGORY_IDS[`other_${type}`];
+}

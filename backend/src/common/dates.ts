@@ -15,6 +15,20 @@ export function getLocalDate(instant: Date, timeZone: string): string {
     .toString();
 }
 
+/** Returns the instant of the local `time` (`HH:mm`) on `date`. */
+export function getLocalInstant(date: string, time: string, timeZone: string): Date {
+  const local = Temporal.PlainDate.from(date).toZonedDateTime({ timeZone, plainTime: time });
+  return new Date(local.epochMilliseconds);
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
 export function addDays(date: string, dayCount: number): string {
   return Temporal.PlainDate.from(date).add({ days: dayCount }).toString();
 }

@@ -36,10 +36,14 @@ export const entries = pgTable(
     durationMinutes: doublePrecision(),
     activityKey: text({ enum: ACTIVITY_KEYS }),
     personIds: uuid().array().notNull().default([]),
-    placeId: uuid(),
+    placeId: uuid().references(() => places.id),
     sourceMessageId: uuid(),
   },
-  (table) => [index().on(table.userId, table.version), index().on(table.userId, table.date)],
+  (table) => [
+    index().on(table.userId, table.version),
+    index().on(table.userId, table.date),
+    index().on(table.placeId),
+  ],
 );
 
 export const people = pgTable(

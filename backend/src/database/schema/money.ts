@@ -19,6 +19,7 @@ import {
   TRANSACTION_SOURCES,
   TRANSACTION_TYPES,
 } from '../../common/enums.js';
+import { entries } from './journal.js';
 import { syncedColumns } from './synced-columns.js';
 
 export const accounts = pgTable(
@@ -55,24 +56,29 @@ export const transactions = pgTable(
     type: text({ enum: TRANSACTION_TYPES }).notNull(),
     amountMinor: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
-    accountId: uuid().notNull(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
     /** What the account moved by, in the account's currency. */
     accountAmountMinor: bigint({ mode: 'number' }).notNull(),
-    toAccountId: uuid(),
+    toAccountId: uuid().references(() => accounts.id),
     toAmountMinor: bigint({ mode: 'number' }),
     rate: numeric(),
     categoryId: uuid(),
     date: date().notNull(),
     note: text(),
     source: text({ enum: TRANSACTION_SOURCES }).notNull().default('manual'),
-    recurringId: uuid(),
-    entryId: uuid(),
+    recurringId: uuid().references(() => recurringPayments.id),
+    entryId: uuid().references(() => entries.id),
     sourceMessageId: uuid(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [
     index().on(table.userId, table.version),
     index().on(table.userId, table.date),
+    index().on(table.accountId),
+    index().on(table.toAccountId),
+    index().on(table.recurringId),
     index().on(table.entryId),
   ],
 );
@@ -100,8 +106,10 @@ export const recurringPayments = pgTable(
     type: text({ enum: TRANSACTION_TYPES }).notNull(),
     amountMinor: bigint({ mode: 'number' }).notNull(),
     currency: text().notNull(),
-    accountId: uuid().notNull(),
-    toAccountId: uuid(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    toAccountId: uuid().references(() => accounts.id),
     /** What a transfer credits, in the currency of `toAccountId`. */
     toAmountMinor: bigint({ mode: 'number' }),
     categoryId: uuid(),
@@ -111,7 +119,12 @@ export const recurringPayments = pgTable(
     anchorDay: smallint().notNull(),
     active: boolean().notNull().default(true),
   },
-  (table) => [index().on(table.userId, table.version), index().on(table.active, table.nextDate)],
+  (table) => [
+    index().on(table.userId, table.version),
+    index().on(table.active, table.nextDate),
+    index().on(table.accountId),
+    index().on(table.toAccountId),
+  ],
 );
 
 export const categoryRules = pgTable(

@@ -30,12 +30,17 @@ export const users = pgTable(
   (table) => [index().on(table.referredBy)],
 );
 
+/** Account deletion relies on this cascade, so every table with a user's data must include it. */
+export const ownerColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
 export const usage = pgTable(
   'usage',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...ownerColumns,
     date: date().notNull(),
     /** The local midnight that ends this row. It is fixed, so a time-zone change cannot advance it. */
     resetsAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,0 +1,40 @@
+import { Global, Logger, Module, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { describeError } from '../common/describe-error.js';
+import { SECOND_MS } from '../common/durations.js';
+import { ENVIRONMENT, type Environment } from '../config/environment.js';
+import { createDatabase, DATABASE } from './database.js';
+
+function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }: Environment): pg.Pool {
+  const logger = new Logger('Database');
+  const logError = (error: Error): void => logger.error(describeError(error));
+  const pool = new pg.Pool({
+    connectionString: DATABASE_URL,
+    max: DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: 10 * SECOND_MS,
+    statement_timeout: 30 * SECOND_MS,
+    idle_in_transaction_session_timeout: 30 * SECOND_MS,
+  });
+  // A dropped connection emits "error" on the pool when idle and on the client when checked out.
+  // Either would end the process if it had no listener.
+  pool.on('error', logError);
+  pool.on('acquire', (client) => client.on('error', logError));
+  pool.on('release', (_error, client) => client.off('error', logError));
+  return pool;
+}
+
+@Global()
+@Module({
+  providers: [
+    { provide: pg.Pool, inject: [ENVIRONMENT], useFactory: createPool },
+    { provide: DATABASE, inject: [pg.Pool], useFactory: createDatabase },
+  ],
+  exports: [DATABASE],
+})
+export class DatabaseModule implements OnApplicationShutdown {
+  constructor(private readonly pool: pg.Pool) {}
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}

@@ -1,0 +1,22 @@
+import { Module, type DynamicModule, type Provider, type ValueProvider } from '@nestjs/common';
+import { Clock, SystemClock } from './common/clock.js';
+import { ENVIRONMENT, type Environment } from './config/environment.js';
+
+/** The release implementations of the services that the dev server and the tests may replace. */
+const RELEASE_PROVIDERS: Extract<Provider, { provide: unknown }>[] = [
+  { provide: Clock, useClass: SystemClock },
+];
+
+@Module({})
+export class ReplaceableServicesModule {
+  static register(environment: Environment, overrides: ValueProvider[]): DynamicModule {
+    const providers = [
+      { provide: ENVIRONMENT, useValue: environment },
+      ...RELEASE_PROVIDERS.filter(({ provide }) =>
+        overrides.every((override) => override.provide !== provide),
+      ),
+      ...overrides,
+    ];
+    return { module: ReplaceableServicesModule, global: true, providers, exports: providers };
+  }
+}
