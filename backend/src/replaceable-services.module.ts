@@ -1,10 +1,13 @@
 import { Module, type DynamicModule, type Provider, type ValueProvider } from '@nestjs/common';
 import { Clock, SystemClock } from './common/clock.js';
 import { ENVIRONMENT, type Environment } from './config/environment.js';
+import { createTranscriber } from './transcription/create-transcriber.js';
+import { Transcriber } from './transcription/transcriber.js';
 
 /** The release implementations of the services that the dev server and the tests may replace. */
 const RELEASE_PROVIDERS: Extract<Provider, { provide: unknown }>[] = [
   { provide: Clock, useClass: SystemClock },
+  { provide: Transcriber, useFactory: createTranscriber, inject: [ENVIRONMENT] },
 ];
 
 @Module({})

@@ -22,6 +22,17 @@ const STATUS_BY_ERROR_CODE = {
 
   too_many_changes: HttpStatus.PAYLOAD_TOO_LARGE,
 
+  message_too_long: HttpStatus.PAYLOAD_TOO_LARGE,
+  message_id_conflict: HttpStatus.CONFLICT,
+  assistant_failed: HttpStatus.BAD_GATEWAY,
+  undo_unavailable: HttpStatus.CONFLICT,
+
+  invalid_audio: HttpStatus.UNSUPPORTED_MEDIA_TYPE,
+  audio_too_long: HttpStatus.PAYLOAD_TOO_LARGE,
+  no_speech: HttpStatus.UNPROCESSABLE_ENTITY,
+  transcription_unavailable: HttpStatus.NOT_IMPLEMENTED,
+  transcription_failed: HttpStatus.BAD_GATEWAY,
+
   referral_code_unknown: HttpStatus.NOT_FOUND,
   referral_code_own: HttpStatus.CONFLICT,
   referral_already_redeemed: HttpStatus.CONFLICT,

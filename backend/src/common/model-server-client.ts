@@ -1,8 +1,11 @@
 import OpenAI, { APIError } from 'openai';
 
+/** The protocol requires a model name, which a server with a single model ignores. */
+export const DEFAULT_MODEL = 'default';
+
 export interface ModelServerOptions {
   baseUrl: string;
-  model: string;
+  model?: string;
   apiKey?: string;
   timeoutMs: number;
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { UsageService } from './usage.service.js';
 
-@Module({})
+@Module({ providers: [UsageService], exports: [UsageService] })
 export class UsageModule {}

@@ -2,6 +2,7 @@ import type OpenAI from 'openai';
 import { z } from 'zod';
 import {
   createModelServerClient,
+  DEFAULT_MODEL,
   describeRequestFailure,
   type ModelServerOptions,
 } from '../../common/model-server-client.js';
@@ -68,7 +69,7 @@ export class LlmInterpreter extends Interpreter {
     try {
       return await this.client.chat.completions.create(
         {
-          model: this.options.model,
+          model: this.options.model ?? DEFAULT_MODEL,
           temperature: 0,
           max_tokens: MAX_OUTPUT_TOKENS,
           messages: [
