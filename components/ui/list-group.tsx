@@ -39,19 +39,29 @@ export function ListGroup({
 interface ListCellProps extends ListGroupProps {
   isFirst: boolean;
   isLast: boolean;
+  /** Outlines the cell as the current choice. */
+  highlighted?: boolean;
 }
 
 /** One row's slice of a `ListGroup` card, for the items of a virtualized list. */
 export function ListCell({
   isFirst,
   isLast,
+  highlighted = false,
   dividerInset = getDividerInset(sizes.tile),
   children,
 }: ListCellProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.first,
+        isLast && styles.last,
+        highlighted && styles.highlighted,
+      ]}
+    >
       {!isFirst && <Divider inset={dividerInset} />}
       {children}
     </View>
@@ -71,5 +81,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
+  },
+  highlighted: {
+    borderTopWidth: 2,
+    borderBottomWidth: 2,
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderColor: colors.primary,
   },
 }));

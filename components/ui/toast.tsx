@@ -1,19 +1,11 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { useRequiredContext } from '@/hooks/use-required-context';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -24,8 +16,6 @@ export interface ToastOptions {
   message: string;
   variant?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };
-  /** Called when the toast times out or is replaced, but not after its action is pressed. */
-  onExpire?: () => void;
 }
 
 type ShowToast = (options: ToastOptions) => void;
@@ -39,24 +29,11 @@ const ICONS = { success: 'check-circle', error: 'error', info: 'info' } as const
 const ToastContext = createContext<ShowToast | null>(null);
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) {
-    throw new Error('useToast must be called inside a ToastProvider');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  // Two calls in one render batch must each expire their predecessor, which state cannot track.
-  const activeToast = useRef<ToastOptions | null>(null);
-
-  const replaceToast = useCallback((nextToast: ToastOptions | null): void => {
-    const previousToast = activeToast.current;
-    activeToast.current = nextToast;
-    setToast(nextToast);
-    previousToast?.onExpire?.();
-  }, []);
 
   useEffect(() => {
     if (!toast) {
@@ -64,20 +41,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
-      () => replaceToast(null),
+      () => setToast(null),
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast, replaceToast]);
+  }, [toast]);
 
   function runAction(): void {
-    activeToast.current = null;
     setToast(null);
     toast?.action?.onPress();
   }
 
   return (
-    <ToastContext value={replaceToast}>
+    <ToastContext value={setToast}>
       {children}
       {toast && <Toast toast={toast} onAction={runAction} />}
     </ToastContext>

@@ -1,0 +1,33 @@
+// Hermes has no Intl.DisplayNames, so the app ships the names that Node's Intl gives.
+import { writeFileSync } from 'node:fs';
+
+import { data as isoCurrencies } from 'currency-codes';
+
+import { LOCALES } from '../lib/i18n/languages';
+import { capitalize } from '../lib/text/capitalize';
+
+const OUTPUT_PATH = 'lib/currencies/currency-names.generated.json';
+
+/** ISO 4217 codes for funds, metals, units of account and testing, which no one pays with. */
+const NON_CASH_CODES = new Set(
+  'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(
+    ' ',
+  ),
+);
+
+const currencies = isoCurrencies.filter(({ code }) => !NON_CASH_CODES.has(code));
+
+function getCurrencyNames(locale: string): Record<string, string> {
+  const displayNames = new Intl.DisplayNames(locale, { type: 'currency', fallback: 'none' });
+  return Object.fromEntries(
+    currencies.map(({ code, currency: isoName }) => [
+      code,
+      capitalize(displayNames.of(code) ?? isoName, locale),
+    ]),
+  );
+}
+
+const namesByLocale = Object.fromEntries(
+  LOCALES.map((locale) => [locale, getCurrencyNames(locale)]),
+);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(namesByLocale, null, 2)}\n`);
