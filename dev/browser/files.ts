@@ -1,0 +1,17 @@
+import type { Files } from '@/lib/services/files';
+
+function downloadFile(url: string, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = fileName;
+  link.click();
+}
+
+/** A download stands in for the share sheet. */
+export const browserFiles: Files = {
+  openUpload: async (uri) => (await fetch(uri)).blob(),
+  async shareTextFile({ name, mimeType, content }) {
+    downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
+  },
+  shareImage: async (uri) => downloadFile(uri, 'deftera.png'),
+};

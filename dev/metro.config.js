@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(path.dirname(__dirname));
+// The browser build of expo-sqlite loads a WebAssembly file.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

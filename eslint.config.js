@@ -1,0 +1,42 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** Each directory may import only from those after it. */
+const LAYERS = ['dev', 'app', 'components', 'hooks', 'lib', 'constants'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./${layer}`,
+  from: LAYERS.slice(0, index + 1).map((higherLayer) => `./${higherLayer}`),
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['backend', '**/dist', '**/.expo', 'ios', 'android', '**/*.generated.*']),
+  expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // The type checker covers these, and they parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: './index.ts', from: './dev' }] },
+      ],
+    },
+  },
+]);

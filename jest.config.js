@@ -1,0 +1,18 @@
+const sharedConfig = {
+  roots: ['app', 'components', 'hooks', 'lib', 'test'].map((directory) => `<rootDir>/${directory}`),
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'logic', preset: 'jest-expo', testMatch: ['**/*.test.ts'] },
+    ...['ios', 'android'].map((platform) => ({
+      ...sharedConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['**/*.test.tsx'],
+    })),
+  ],
+};

@@ -1,0 +1,18 @@
+import * as SecureStore from 'expo-secure-store';
+import preferenceStore from 'expo-sqlite/kv-store';
+import type { DeviceServices } from '../services';
+import { deviceDatabaseFiles } from './database-files';
+import { deviceDateTimePicker } from './date-time-picker';
+import { deviceFiles } from './files';
+
+export const deviceServices: DeviceServices = {
+  databaseFiles: deviceDatabaseFiles,
+  secureStore: {
+    getItem: SecureStore.getItemAsync,
+    setItem: SecureStore.setItemAsync,
+    removeItem: SecureStore.deleteItemAsync,
+  },
+  preferenceStore,
+  files: deviceFiles,
+  dateTimePicker: deviceDateTimePicker,
+};

@@ -1,0 +1,138 @@
+import { max } from 'drizzle-orm';
+import { replaceRows } from '@/lib/database/bulk-statements';
+import type { Database, LocalDatabase } from '@/lib/database/local-database';
+import { defineLocalValue } from '@/lib/database/local-values';
+import { fxRates } from '@/lib/database/schema';
+import { TaskQueue } from '@/lib/database/task-queue';
+import { applyServerChanges } from './apply-server-changes';
+import { prepareBatch, settleBatch, type SequencedChange } from './outbox-batches';
+import { RecordWriter } from './record-writer';
+import type { PulledPage, PushedChange, ServerChange, SyncTransport } from './sync-transport';
+
+const cursorValue = defineLocalValue('sync.cursor', 0);
+const deviceIdValue = defineLocalValue<string | null>('sync.deviceId', null);
+
+function convertToPushedChange({
+  sequence,
+  table,
+  rowId,
+  action,
+  fields,
+}: SequencedChange): PushedChange {
+  return { sequence, table, id: rowId, action: action === 'delete' ? 'delete' : 'upsert', fields };
+}
+
+/** The phone's copy of one user's records: local writes, and their exchange with the server. */
+export class RecordStore {
+  /** A page pulled during a push could hold older values of the fields that the push confirms. */
+  private readonly requestQueue = new TaskQueue();
+
+  constructor(
+    readonly database: LocalDatabase,
+    private readonly transport: SyncTransport,
+    private readonly createId: () => string,
+  ) {}
+
+  /** Runs `work` in one transaction. Screens refresh after the commit. */
+  write<Result>(work: (writer: RecordWriter) => Promise<Result>): Promise<Result> {
+    return this.database.transact(
+      (transaction) => work(new RecordWriter(transaction, this.createId)),
+      'records',
+    );
+  }
+
+  /** Sends every change that is ready. Deletes that wait for Undo stay. */
+  pushChanges(): Promise<void> {
+    return this.pushChangesReadyAt(Date.now());
+  }
+
+  /** Also sends the deletes that wait for Undo, so that the server agrees with the screens. */
+  flushChanges(): Promise<void> {
+    return this.pushChangesReadyAt(Infinity);
+  }
+
+  /** `onProgress` receives a fraction from 0 to 1 after each page but the last. */
+  async pullChanges(onProgress?: (fraction: number) => void): Promise<void> {
+    let page = await this.requestQueue.run(() => this.pullPage());
+    while (page.hasMore) {
+      onProgress?.(page.cursor / page.latestCursor);
+      page = await this.requestQueue.run(() => this.pullPage());
+    }
+  }
+
+  async pullRates(): Promise<void> {
+    const [stored] = await this.database.reader
+      .select({ latestDate: max(fxRates.date) })
+      .from(fxRates);
+    const rates = await this.transport.pullRates(stored?.latestDate ?? undefined);
+    await this.database.transact(
+      (transaction) => replaceRows(transaction, fxRates, rates),
+      'records',
+    );
+  }
+
+  /**
+   * Makes an API call that changes rows on the server, and stores the rows of its response.
+   * `onStored` runs in the same transaction.
+   */
+  async applyRequest<Response extends { changes: ServerChange[] }>(
+    sendRequest: () => Promise<Response>,
+    onStored?: (transaction: Database, response: Response) => Promise<unknown>,
+  ): Promise<Response> {
+    const cursorBeforeRequest = await cursorValue.read(this.database.reader);
+    const response = await sendRequest();
+    await this.database.transact(async (transaction) => {
+      await applyServerChanges(transaction, response.changes);
+      // A pull may have stored newer versions of these rows meanwhile, so that range is pulled again.
+      const cursor = await cursorValue.read(transaction);
+      await cursorValue.write(transaction, Math.min(cursor, cursorBeforeRequest));
+      await onStored?.(transaction, response);
+    }, 'records');
+    return response;
+  }
+
+  private async pushChangesReadyAt(now: number): Promise<void> {
+    let sentCount: number;
+    do {
+      sentCount = await this.requestQueue.run(() => this.pushBatch(now));
+    } while (sentCount > 0);
+  }
+
+  private async pushBatch(now: number): Promise<number> {
+    const batch = await this.database.transact((transaction) => prepareBatch(transaction, now));
+    if (batch.length > 0) {
+      const rejections = await this.transport.pushChanges(
+        await this.getDeviceId(),
+        batch.map(convertToPushedChange),
+      );
+      await this.database.transact(
+        (transaction) => settleBatch(transaction, batch, rejections),
+        'outbox',
+      );
+    }
+    return batch.length;
+  }
+
+  private async pullPage(): Promise<PulledPage> {
+    const cursor = await cursorValue.read(this.database.reader);
+    const page = await this.transport.pullChanges(cursor);
+    if (page.cursor !== cursor) {
+      await this.database.transact(async (transaction) => {
+        await applyServerChanges(transaction, page.changes);
+        const wasRewound = (await cursorValue.read(transaction)) < cursor;
+        if (!wasRewound) {
+          await cursorValue.write(transaction, page.cursor);
+        }
+      }, 'records');
+    }
+    return page;
+  }
+
+  private getDeviceId(): Promise<string> {
+    return this.database.transact(async (transaction) => {
+      const deviceId = (await deviceIdValue.read(transaction)) ?? this.createId();
+      await deviceIdValue.write(transaction, deviceId);
+      return deviceId;
+    });
+  }
+}

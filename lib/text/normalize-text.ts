@@ -1,0 +1,20 @@
+/** Folds letter case, accents and the Turkish dotted and dotless i, so that "FIRIN" equals "fırın". */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{Mn}/gu, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replaceAll('œ', 'oe')
+    .replace(/[‘’ʼ`]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Keeps only the words of `description` that hold no digit, since dates and card numbers vary by purchase. */
+export function normalizeMerchant(description: string): string {
+  return normalizeText(description)
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter((word) => word !== '' && !/\p{N}/u.test(word))
+    .join(' ');
+}

@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { API_PORT, APP_PORT, CHROMIUM_PATH, DATABASE_URL } from './e2e/support/environment';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${APP_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: CHROMIUM_PATH },
+  },
+  webServer: [
+    {
+      command: 'npm run dev --prefix backend',
+      url: `http://localhost:${API_PORT}/health`,
+      env: { PORT: API_PORT, DATABASE_URL },
+      reuseExistingServer: !process.env.CI,
+      timeout: 240_000,
+    },
+    {
+      command: `expo start dev --port ${APP_PORT}`,
+      url: `http://localhost:${APP_PORT}/dev/index.bundle?platform=web`,
+      env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' },
+      reuseExistingServer: !process.env.CI,
+      timeout: 240_000,
+    },
+  ],
+});

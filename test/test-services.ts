@@ -1,0 +1,24 @@
+import type { KeyValueStore } from '@/lib/services/key-value-store';
+import type { Services } from '@/lib/services/services';
+import { openSqliteDriver } from './sqlite-driver';
+
+function createMemoryStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiBaseUrl: 'http://api.test',
+    databaseFiles: { open: async () => openSqliteDriver(), delete: jest.fn() },
+    secureStore: createMemoryStore(),
+    preferenceStore: createMemoryStore(),
+    files: { openUpload: jest.fn(), shareTextFile: jest.fn(), shareImage: jest.fn() },
+    dateTimePicker: { presentation: 'inline', Picker: () => null },
+    ...overrides,
+  };
+}
