@@ -1,6 +1,6 @@
 import { normalizeText } from '../common/text.js';
 import { MASK_CHARACTER, maskSecrets } from './mask-secrets.js';
-import { buildTermPattern } from './term-pattern.js';
+import { buildTermPattern } from '../common/term-pattern.js';
 import { ENGLISH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.en.js';
 import { FRENCH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.fr.js';
 import { TURKISH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.tr.js';

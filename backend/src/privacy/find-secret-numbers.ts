@@ -7,7 +7,7 @@ import {
   isQuantity,
   type TextSpan,
 } from './secret-patterns.js';
-import { WORD_END, WORD_START } from './term-pattern.js';
+import { WORD_END, WORD_START } from '../common/term-pattern.js';
 
 const MIN_LABELLED_DIGIT_COUNT = 3;
 const MIN_DOCUMENT_DIGIT_COUNT = 8;

@@ -1,7 +1,7 @@
 import { findPasswords } from './find-passwords.js';
 import { findSecretNumbers } from './find-secret-numbers.js';
 import { buildLabelPattern } from './secret-patterns.js';
-import { normalizeKeepingOffsets } from './term-pattern.js';
+import { normalizeKeepingOffsets } from '../common/term-pattern.js';
 
 export const MASK_CHARACTER = '•';
 

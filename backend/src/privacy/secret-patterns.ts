@@ -1,4 +1,4 @@
-import { buildTermPattern } from './term-pattern.js';
+import { buildTermPattern } from '../common/term-pattern.js';
 import { SECRET_LABELS, type SecretLabels } from './vocabulary/secret-labels.js';
 
 export interface TextSpan {

@@ -56,7 +56,7 @@ export const ENGLISH_SENSITIVE_TERMS: SensitiveTerms = {
     disab*, handicap*, wheelchair*, crutch*, (a|his|her|my) (cane|walker), prosthe*, amput*, paraly*, blind, blindness,
     colou?rblind, deaf*, hard of hearing, hearing (aid|loss)*, cochlear, impair*, guide dog, service dog, autis*,
     asperger*, asd, on the spectrum, adhd, neurodiver*, dyslex*, dysprax*, dyscalcul*, tourette*, stutter*, stammer*,
-    down'?s, special needs, learning difficult*, nonverbal`,
+    has down's, special needs, learning difficult*, nonverbal`,
   addiction: `
     addict*, alcoholi[cs]*, sober, sobriety, aa, (na|ga) meetings?, al anon, (narcotics|gamblers|overeaters) anonymous,
     (12|twelve) step, my sponsor, rehab*, detox, withdrawals, overdos*, (drinking|gambling|drug) (problem|habit)*,

@@ -45,7 +45,7 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     catholique*, temoins? de jehovah, eglises?, messe, (aux|les) messes, paroiss*, culte, (au|le) temple, (le|mon|notre|un) (cure|pretre|pasteur),
     aumoner*, catechis*, cate, bapteme*, baptis(e|ee|er|es) (a|en|le|mon|ma|notre), (me|se) faire baptiser, (me|se) confess*, chapelet,
     careme, evangile*, pelerin*, prie, prient, prier, prions, priere*, musulman*, l'islam, islamique*, mosquee*, coran*, aid el,
-    l'aid, (le|du) voile (depuis|islamique), port(e|er|ent) le (voile|foulard), voilee, hadj, omra, mecque, chiite*, soufi*, juifs?, juives?,
+    (fete*|pour) l'aid, (le|du) voile (depuis|islamique), port(e|er|ent) le (voile|foulard), voilee, hadj, omra, mecque, chiite*, soufi*, juifs?, juives?,
     judaisme, rabbin*, chabb?at, (c|k)ash?er, cacher?out, mange* cacher, kippa, kippour, pessah, hanouc?k?a, (bar|bat) mitsva, hindou*,
     bouddh*, athee*, agnostique*, (me|se|suis|est|s'est) converti*`,
   sexuality: `

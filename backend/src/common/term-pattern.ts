@@ -1,4 +1,4 @@
-import { normalizeText } from '../common/text.js';
+import { normalizeText } from './text.js';
 
 export const WORD_START = String.raw`(?<![\p{L}\p{N}])`;
 export const WORD_END = String.raw`(?![\p{L}\p{N}])`;
@@ -6,7 +6,7 @@ export const WORD_END = String.raw`(?![\p{L}\p{N}])`;
 /**
  * Compiles comma-separated term lists into the source of one regular expression for normalised
  * text. A term matches whole words. It may use `(a|b)`, `?` and `[ab]`; `*` stands for the rest of
- * a word, `_` for any one word, and a space also matches a hyphen.
+ * a word and `_` for any one word. A space also matches a hyphen, and an apostrophe is optional.
  */
 export function buildTermPattern(...termLists: string[]): string {
   const alternatives = termLists
@@ -15,8 +15,9 @@ export function buildTermPattern(...termLists: string[]): string {
     .filter((term) => term !== '')
     .map((term) =>
       term
-        .replaceAll('(', '(?:')
+        .replaceAll(/\((?!\?)/g, '(?:')
         .replaceAll(/\s+/g, '[ -]')
+        .replaceAll("'", "[' ]?")
         .replaceAll('*', String.raw`\p{L}{0,24}`)
         .replaceAll('_', String.raw`[\p{L}\p{N}']{1,24}`),
     );

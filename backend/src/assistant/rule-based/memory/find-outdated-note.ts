@@ -1,0 +1,113 @@
+import type { MemoryGroup } from '../../../common/enums.js';
+import type { InterpreterContext } from '../../interpreter.js';
+import { getAttributes, readPerson, type PersonReference } from './read-person.js';
+import { hasTerm, startsWithTerm } from './terms.js';
+import { countShared, getTermStems, getTopic, getWords } from './topic.js';
+
+export type Note = InterpreterContext['memoryNotes'][number];
+
+export function signalsChange(text: string): boolean {
+  return (
+    hasTerm(text, 'changeMarkers', 'substitutionMarkers', 'stopMarkers') &&
+    !hasTerm(text, 'additionMarkers')
+  );
+}
+
+/** Returns the note with the highest positive score. Of equal notes, the newest is listed last and wins. */
+export function findBestNote(notes: Note[], getScore: (note: Note) => number): Note | undefined {
+  return notes
+    .map((note) => ({ note, score: getScore(note) }))
+    .filter(({ score }) => score > 0)
+    .toSorted((first, second) => first.score - second.score)
+    .at(-1)?.note;
+}
+
+function countSharedTerms(
+  first: string,
+  second: string,
+  listName: 'lightVerbs' | 'weekdays' | 'timesOfDay',
+): number {
+  return countShared(getTermStems(first, listName), getTermStems(second, listName));
+}
+
+/** Scores how likely `sentence` restates the habit or goal of `note`. Zero means unrelated. */
+function scoreRestatement(sentence: string, note: Note, group: MemoryGroup | null): number {
+  const topic = getTopic(sentence);
+  const noteTopic = getTopic(note.text);
+  const sharedCount = countShared(topic, noteTopic);
+  if (!signalsChange(sentence)) {
+    const isSameTopic = sharedCount === Math.max(topic.size, noteTopic.size);
+    const isRestatement = note.group === group && !hasTerm(sentence, 'additionMarkers');
+    return isRestatement && isSameTopic ? sharedCount : 0;
+  }
+  const verbCount = countSharedTerms(sentence, note.text, 'lightVerbs');
+  const scheduleCount =
+    countSharedTerms(sentence, note.text, 'weekdays') +
+    countSharedTerms(sentence, note.text, 'timesOfDay');
+  const isSameGroup = note.group === group;
+  const isSubstitution = isSameGroup && hasTerm(sentence, 'substitutionMarkers');
+  const isSameSlot = isSameGroup && verbCount > 0 && scheduleCount > 0;
+  const isOnlyNewDetail = isSameGroup && topic.size === 0;
+  const isRelated = sharedCount > 0 || isSubstitution || isSameSlot || isOnlyNewDetail;
+  return isRelated ? 3 * sharedCount + verbCount + scheduleCount + Number(isSameGroup) : 0;
+}
+
+export function findOutdatedRoutine(
+  sentence: string,
+  group: MemoryGroup | null,
+  notes: Note[],
+): Note | undefined {
+  const candidates = notes.filter((note) =>
+    group ? note.group === group : note.group !== 'person',
+  );
+  return findBestNote(candidates, (note) => scoreRestatement(sentence, note, group));
+}
+
+function isSamePerson(person: PersonReference, text: string, note: Note): boolean {
+  const notePerson = readPerson(note.text);
+  if (person.name && getWords(note.text).includes(person.name)) {
+    return true;
+  }
+  if (notePerson.name && getWords(text).includes(notePerson.name)) {
+    return true;
+  }
+  const isSameRole = person.roleKey !== null && person.roleKey === notePerson.roleKey;
+  return isSameRole && !(person.name && notePerson.name);
+}
+
+/** True when `text` gives a role to someone else: "my new boss is Dana". */
+export function replacesRoleHolder(text: string, note: Note): boolean {
+  const person = readPerson(text);
+  const notePerson = readPerson(note.text);
+  return (
+    person.roleKey !== null &&
+    person.roleKey === notePerson.roleKey &&
+    person.name !== null &&
+    notePerson.name !== null &&
+    !getWords(text).includes(notePerson.name) &&
+    getAttributes(text).length === 0 &&
+    (person.hasExclusiveRole || signalsChange(text))
+  );
+}
+
+function scorePersonUpdate(text: string, note: Note): number {
+  if (replacesRoleHolder(text, note)) {
+    return 2;
+  }
+  if (!startsWithTerm(text, 'thirdPerson') && !isSamePerson(readPerson(text), text, note)) {
+    return 0;
+  }
+  const attributes = getAttributes(text);
+  const noteAttributes = getAttributes(note.text);
+  if (attributes.some((attribute) => noteAttributes.includes(attribute))) {
+    return 3;
+  }
+  const isSameTrait = countShared(getTermStems(text, 'traits'), getTermStems(note.text, 'traits'));
+  const isUnclassified = attributes.length + noteAttributes.length === 0;
+  return signalsChange(text) && (isSameTrait > 0 || isUnclassified) ? 1 : 0;
+}
+
+export function findOutdatedPersonNote(text: string, notes: Note[]): Note | undefined {
+  const candidates = notes.filter((note) => note.group === 'person');
+  return findBestNote(candidates, (note) => scorePersonUpdate(text, note));
+}

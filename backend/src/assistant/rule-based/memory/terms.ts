@@ -1,0 +1,55 @@
+import { buildTermPattern, normalizeKeepingOffsets } from '../../../common/term-pattern.js';
+import type { MemoryVocabulary } from './vocabulary/memory-vocabulary.js';
+import { ENGLISH_MEMORY_VOCABULARY } from './vocabulary/memory-vocabulary.en.js';
+import { FRENCH_MEMORY_VOCABULARY } from './vocabulary/memory-vocabulary.fr.js';
+import { TURKISH_MEMORY_VOCABULARY } from './vocabulary/memory-vocabulary.tr.js';
+
+export type TermListName = keyof MemoryVocabulary;
+
+export interface TermMatch {
+  start: number;
+  end: number;
+}
+
+const VOCABULARIES = [
+  ENGLISH_MEMORY_VOCABULARY,
+  FRENCH_MEMORY_VOCABULARY,
+  TURKISH_MEMORY_VOCABULARY,
+];
+
+const patternCache = new Map<TermListName, RegExp>();
+
+export function getTermLists(listName: TermListName): string[] {
+  return VOCABULARIES.map((vocabulary) => vocabulary[listName]);
+}
+
+function getPattern(listName: TermListName): RegExp {
+  const pattern =
+    patternCache.get(listName) ?? new RegExp(buildTermPattern(...getTermLists(listName)), 'gu');
+  patternCache.set(listName, pattern);
+  return pattern;
+}
+
+/** Finds the terms of a list, in any language. The offsets refer to `text` as it was typed. */
+export function findTerms(text: string, listName: TermListName): TermMatch[] {
+  return [...normalizeKeepingOffsets(text).matchAll(getPattern(listName))].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+export function hasTerm(text: string, ...listNames: TermListName[]): boolean {
+  return listNames.some((listName) => findTerms(text, listName).length > 0);
+}
+
+export function startsWithTerm(text: string, ...listNames: TermListName[]): boolean {
+  return listNames.some((listName) => findTerms(text, listName)[0]?.start === 0);
+}
+
+export function removeTerms(text: string, ...listNames: TermListName[]): string {
+  const characters = text.split('');
+  for (const { start, end } of listNames.flatMap((listName) => findTerms(text, listName))) {
+    characters.fill(' ', start, end);
+  }
+  return characters.join('').replaceAll(/ {2,}/g, ' ').trim();
+}

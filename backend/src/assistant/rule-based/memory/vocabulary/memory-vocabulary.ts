@@ -1,0 +1,65 @@
+/** A person has one value of each of these at a time, so a new value replaces the stored one. */
+export const PERSON_ATTRIBUTES = [
+  'birthday',
+  'residence',
+  'job',
+  'school',
+  'age',
+  'partner',
+] as const;
+export type PersonAttribute = (typeof PERSON_ATTRIBUTES)[number];
+
+/** Every list is in the syntax of `buildTermPattern`, without accents and in lower case. */
+export interface MemoryVocabulary extends Record<PersonAttribute, string> {
+  rememberCommands: string;
+  forgetCommands: string;
+  /** Words that open a sentence and add nothing to a note. */
+  openers: string;
+  conjunctions: string;
+  firstPerson: string;
+  thirdPerson: string;
+  stopWords: string;
+  /** Words that frame a habit or a goal and are not its topic. */
+  fillers: string;
+  /** Verbs that say too little to identify a habit or a goal. */
+  lightVerbs: string;
+
+  pastEvents: string;
+  /** Past-tense verbs that report a lasting change, not an event. */
+  lastingChanges: string;
+  pastDays: string;
+  nearFuture: string;
+  weekdays: string;
+  timesOfDay: string;
+  months: string;
+
+  frequencies: string;
+  preferences: string;
+  goalStatements: string;
+  /** Wishes, which are goals unless they are about the next few days. */
+  intentions: string;
+  /** "I am", "I have": the start of a fact about the user. */
+  selfDescriptions: string;
+  /** Passing states, which are journal entries and never facts. */
+  passingStates: string;
+
+  changeMarkers: string;
+  /** Change markers that say that something else is being replaced. */
+  substitutionMarkers: string;
+  additionMarkers: string;
+  stopMarkers: string;
+  /** Phrases that repeat the outdated detail: "instead of Monday". */
+  outdatedPhrases: string;
+
+  /** Roles that several people can hold. */
+  roles: string;
+  /** Roles that one person holds at a time. Each term lists the synonyms of one role. */
+  exclusiveRoles: string;
+  possessives: string;
+  copulas: string;
+  namingVerbs: string;
+  introductions: string;
+  /** Predicates that describe a person and can hold several values. */
+  traits: string;
+  professions: string;
+}
