@@ -26,11 +26,14 @@ export const querySchema = z.object({
     'budget_left',
     'goal_progress',
     'streak',
+    'best_streak',
   ]),
-  /** The records that are read. `net`, `balance`, `budget_left`, `goal_progress` and `streak` ignore it. */
+  /** The records that are read. `net`, `balance`, `budget_left`, `goal_progress` and the streaks ignore it. */
   subject: z.enum(['expense', 'income', 'entry']),
-  /** The quantity of an `entry` subject. When omitted, the one that the entries have. */
-  measure: z.enum(['distance', 'duration', 'steps', 'sleep', 'mood', 'days']).optional(),
+  /** What is summed. When omitted, money, or the quantity that the entries have. */
+  measure: z.enum(['count', 'days', 'distance', 'duration', 'steps', 'sleep', 'mood']).optional(),
+  /** Set when the question asks for this unit rather than minutes or kilometres. */
+  displayUnit: z.enum(['hours', 'miles']).optional(),
   /** The divisor of `average`. */
   averagePer: z.enum(['record', 'day', 'week', 'month']).optional(),
   /** What `top` ranks. */

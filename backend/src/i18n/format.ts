@@ -6,6 +6,7 @@ const DATE_FORMATS = {
   shortDayMonth: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'long' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,0 +1,215 @@
+import type { DateRange } from '../../common/dates.js';
+import { getBudgetStatus } from '../../ledger/budget-status.js';
+import type { AnswerDraft } from '../answer.js';
+import { countUnits, findCalendarUnit, getElapsedPeriod, getTrendPeriod } from '../period-math.js';
+import { getTotalValue, sumGroups, type Group, type Total } from '../sources/record-source.js';
+import { addPeriod, describePeriod, getPeriodLabel } from '../wording/periods.js';
+import { createFigure, describeExactQuantity, describeQuantity } from '../wording/quantities.js';
+import { finishSentence } from '../wording/sentences.js';
+import { describeSubject } from '../wording/subjects.js';
+import { describeBudget } from './answer-budget.js';
+import { answerList } from './answer-records.js';
+import { describeGroups } from './answer-top.js';
+import { createBar, createTimeBars } from './charts.js';
+import { createQuestionCard, loadSources, type Question } from './question.js';
+import { rankGroups } from './ranking.js';
+
+const BREAKDOWN_GROUP_COUNT = 5;
+
+interface Measurement {
+  days: Group[];
+  total: Total;
+  /** The asked figure: the total, or the average that the query names. */
+  value: number;
+}
+
+/** Answers `total`, `count` and `average`. */
+export async function answerTotal(question: Question): Promise<AnswerDraft> {
+  const { context, query, subject, source } = question;
+  const { days, total, value } = await measurePeriod(question, query.period);
+  if (source.unit === 'mood' && total.valueCount === 0) {
+    return answerList(question);
+  }
+  const sentences = [describeValue(question, value), ...describeCoverage(question, total)];
+  let bars = createTimeBars(context, days, source.unit);
+
+  if (query.comparisonPeriod) {
+    const other = await measurePeriod(question, query.comparisonPeriod);
+    sentences.push(describeDifference(question, value, other.value, query.comparisonPeriod));
+    const currentLabel = query.period
+      ? getPeriodLabel(context, query.period)
+      : context.t('labels.total');
+    bars = [
+      createBar(context, getPeriodLabel(context, query.comparisonPeriod), other.value, source.unit),
+      createBar(context, currentLabel, value, source.unit),
+    ];
+  }
+  if (context.tier === 'pro' && total.recordCount > 0) {
+    sentences.push(
+      ...(await describeBreakdown(question)),
+      ...(await describeTrend(question, value)),
+    );
+  }
+  const card = createQuestionCard(question, {
+    figure: createFigure(context, value, source.unit),
+    caption: await getCaption(question),
+    bars,
+    sources: await loadSources(source, subject, query.period, total.recordCount),
+  });
+  return { sentences, card };
+}
+
+function getAverageUnit({
+  query,
+  subject,
+  source,
+}: Question): 'record' | 'day' | 'week' | 'month' | null {
+  if (query.metric !== 'average' || source.unit === 'mood') {
+    return null;
+  }
+  if (subject.measure === 'steps' || subject.measure === 'sleep') {
+    return query.averagePer === 'week' || query.averagePer === 'month' ? query.averagePer : 'day';
+  }
+  const countsRecords = ['times', 'days', 'expense', 'income'].includes(source.unit);
+  const unit = query.averagePer ?? 'record';
+  return countsRecords && unit === 'record' ? 'week' : unit;
+}
+
+async function measurePeriod(
+  question: Question,
+  period: DateRange | undefined,
+): Promise<Measurement> {
+  const { context, subject, source } = question;
+  const days = await source.getGroups(period, 'day');
+  const total = sumGroups(days);
+  const averageUnit = getAverageUnit(question);
+  if (averageUnit === null || total.valueCount === 0) {
+    return { days, total, value: getTotalValue(total, source.unit) };
+  }
+  // A day with no health figure is unknown, whereas a day with no expense is zero.
+  const isHealthDay =
+    averageUnit === 'day' && (subject.measure === 'steps' || subject.measure === 'sleep');
+  if (averageUnit === 'record' || isHealthDay) {
+    return { days, total, value: total.sum / total.valueCount };
+  }
+  const firstDate = days.reduce((first, { key }) => (key < first ? key : first), context.today);
+  const elapsedPeriod = getElapsedPeriod(
+    period ?? { from: firstDate, to: context.today },
+    context.today,
+  );
+  return { days, total, value: total.sum / countUnits(elapsedPeriod, averageUnit) };
+}
+
+function describeValue(question: Question, value: number): string {
+  const { context, query, subject, source } = question;
+  const { t } = context;
+  const { action, scope } = describeSubject(context, subject);
+  const averageUnit = getAverageUnit(question);
+  const amount = describeExactQuantity(context, value, source.unit);
+  const quantity = averageUnit ? t(`averages.${averageUnit}`, { quantity: amount }) : amount;
+  const values = { action, scope, quantity };
+  switch (source.unit) {
+    case 'mood':
+      return addPeriod(context, t('total.mood', values), query.period);
+    case 'expense':
+    case 'income':
+      return addPeriod(context, t('total.recordCount', values), query.period);
+    case 'minutes':
+    case 'hours':
+      return addPeriod(context, t('total.duration', values), query.period);
+    default:
+      return addPeriod(context, t('total.quantity', values), query.period);
+  }
+}
+
+function describeCoverage(
+  { context, subject, source }: Question,
+  { recordCount, valueCount }: Total,
+): string[] {
+  const { t } = context;
+  if (recordCount === 0) {
+    return [t('total.noRecords')];
+  }
+  const sentences = [];
+  if (source.unit === 'money' && subject.type !== 'entry' && valueCount > 1) {
+    sentences.push(
+      t('total.sourceCount', { quantity: describeQuantity(context, valueCount, subject.type) }),
+    );
+  }
+  if (valueCount < recordCount) {
+    const count = recordCount - valueCount;
+    sentences.push(
+      t(source.unit === 'money' ? 'total.unconverted' : 'total.unmeasured', { count }),
+    );
+  }
+  return sentences;
+}
+
+function describeDifference(
+  { context, source }: Question,
+  value: number,
+  otherValue: number,
+  otherPeriod: DateRange,
+): string {
+  const direction = value > otherValue ? 'more' : 'less';
+  const sentence = context.t(`comparison.${value === otherValue ? 'same' : direction}`, {
+    difference: describeQuantity(context, Math.abs(value - otherValue), source.unit),
+    quantity: describeQuantity(context, otherValue, source.unit),
+    period: describePeriod(context, otherPeriod),
+  });
+  return finishSentence(sentence, context.locale);
+}
+
+async function describeBreakdown(question: Question): Promise<string[]> {
+  const { context, query, subject, source } = question;
+  if (query.metric === 'average' || source.unit === 'days') {
+    return [];
+  }
+  const groups = await rankGroups(
+    question,
+    subject.type === 'entry' ? 'activity' : 'category',
+    BREAKDOWN_GROUP_COUNT,
+  );
+  return groups.length > 1
+    ? [context.t('total.breakdown', { items: describeGroups(question, groups) })]
+    : [];
+}
+
+async function describeTrend(question: Question, value: number): Promise<string[]> {
+  const { period, comparisonPeriod } = question.query;
+  if (!period || comparisonPeriod) {
+    return [];
+  }
+  const trendPeriod = getTrendPeriod(period, question.context.today);
+  const previous = await measurePeriod(question, trendPeriod);
+  return previous.total.valueCount > 0
+    ? [describeDifference(question, value, previous.value, trendPeriod)]
+    : [];
+}
+
+/** Names the divisor of an average, or the state of the budget that covers exactly these expenses. */
+async function getCaption(question: Question): Promise<string | null> {
+  const { context, query, subject, source } = question;
+  const averageUnit = getAverageUnit(question);
+  if (averageUnit) {
+    return context.t(`averageCaptions.${averageUnit}`);
+  }
+  const { type, category, ...otherFilters } = subject;
+  const hasOtherFilter = Object.values(otherFilters).some((filter) => filter !== undefined);
+  if (
+    type !== 'expense' ||
+    source.unit !== 'money' ||
+    hasOtherFilter ||
+    !query.period ||
+    findCalendarUnit(query.period) !== 'month'
+  ) {
+    return null;
+  }
+  const budget = await getBudgetStatus(
+    context.database,
+    context.userId,
+    query.period.from.slice(0, 7),
+    category?.id,
+  );
+  return budget && describeBudget(context, budget);
+}

@@ -1,0 +1,91 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { convertAmount, type Money } from '../common/money.js';
+import type { Database } from '../database/database.js';
+import { customRates, fxRates } from '../database/schema/money.js';
+
+interface DatedRate {
+  currency: string;
+  date: string;
+  perEur: string;
+}
+
+/** The stored rates of some currencies. Wherever `date` is omitted, the latest rate applies. */
+export class RateTable {
+  private readonly ratesByCurrency = new Map<string, DatedRate[]>();
+
+  /** `rates` is in ascending date order within each currency. */
+  constructor(rates: DatedRate[]) {
+    for (const currency of new Set(rates.map((rate) => rate.currency))) {
+      this.ratesByCurrency.set(
+        currency,
+        rates.filter((rate) => rate.currency === currency),
+      );
+    }
+  }
+
+  /** Returns the units per euro: the latest rate on or before `date`, else the earliest. */
+  findRate(currency: string, date?: string): string | null {
+    if (currency === 'EUR') {
+      return '1';
+    }
+    const rates = this.ratesByCurrency.get(currency) ?? [];
+    const rate = rates.findLast((row) => date === undefined || row.date <= date) ?? rates[0];
+    return rate?.perEur ?? null;
+  }
+
+  /** Returns minor units of `toCurrency`, or null when either currency has no rate. */
+  convertMoney(money: Money, toCurrency: string, date?: string): number | null {
+    if (money.currency === toCurrency) {
+      return money.amountMinor;
+    }
+    const fromRate = this.findRate(money.currency, date);
+    const toRate = this.findRate(toCurrency, date);
+    if (fromRate === null || toRate === null) {
+      return null;
+    }
+    return convertAmount(
+      money.amountMinor,
+      { currency: money.currency, rate: fromRate },
+      { currency: toCurrency, rate: toRate },
+    );
+  }
+}
+
+/** Runs no query when `currencies` holds a single currency, since nothing then needs a rate. */
+export async function loadRateTable(
+  database: Database,
+  userId: string,
+  currencies: string[],
+): Promise<RateTable> {
+  const distinctCurrencies = [...new Set(currencies)];
+  if (distinctCurrencies.length < 2) {
+    return new RateTable([]);
+  }
+  const feedRates = await database
+    .select()
+    .from(fxRates)
+    .where(inArray(fxRates.currency, distinctCurrencies))
+    .orderBy(fxRates.date);
+  const userRates = await database
+    .select()
+    .from(customRates)
+    .where(and(eq(customRates.userId, userId), inArray(customRates.currency, distinctCurrencies)))
+    .orderBy(customRates.date, customRates.version);
+  const feedCurrencies = new Set(feedRates.map((rate) => rate.currency));
+  return new RateTable([
+    ...feedRates,
+    ...userRates.filter((rate) => !feedCurrencies.has(rate.currency)),
+  ]);
+}
+
+/** Converts one amount at the rate of `date`. Returns null when either currency has no rate. */
+export async function convertMoneyOnDate(
+  database: Database,
+  userId: string,
+  money: Money,
+  toCurrency: string,
+  date: string,
+): Promise<number | null> {
+  const rates = await loadRateTable(database, userId, [money.currency, toCurrency]);
+  return rates.convertMoney(money, toCurrency, date);
+}
