@@ -38,6 +38,17 @@ const STATUS_BY_ERROR_CODE = {
   referral_already_redeemed: HttpStatus.CONFLICT,
   referral_window_closed: HttpStatus.CONFLICT,
 
+  account_not_found: HttpStatus.NOT_FOUND,
+  import_limit_reached: HttpStatus.TOO_MANY_REQUESTS,
+  image_too_large: HttpStatus.PAYLOAD_TOO_LARGE,
+  image_unreadable: HttpStatus.UNPROCESSABLE_ENTITY,
+  no_transactions_found: HttpStatus.UNPROCESSABLE_ENTITY,
+  import_busy: HttpStatus.SERVICE_UNAVAILABLE,
+  import_timeout: HttpStatus.SERVICE_UNAVAILABLE,
+
+  sensitive_content: HttpStatus.UNPROCESSABLE_ENTITY,
+  memory_full: HttpStatus.CONFLICT,
+
   pro_required: HttpStatus.FORBIDDEN,
   billing_unavailable: HttpStatus.NOT_IMPLEMENTED,
   invalid_receipt: HttpStatus.BAD_REQUEST,

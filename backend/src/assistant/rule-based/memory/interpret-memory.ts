@@ -1,4 +1,5 @@
 import type { MemoryGroup } from '../../../common/enums.js';
+import { MAX_NOTE_LENGTH } from '../../../memory/memory-limits.js';
 import { containsSensitiveData } from '../../../privacy/contains-sensitive-data.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation } from '../../operations.js';
@@ -26,7 +27,6 @@ import { countShared, getTopic } from './topic.js';
 
 type MemoryContext = Pick<InterpreterContext, 'locale' | 'memoryNotes'>;
 
-const MAX_NOTE_LENGTH = 280;
 /** A longer sentence is a story. The bound also caps the cost of pattern matching. */
 const MAX_SENTENCE_LENGTH = 600;
 

@@ -24,7 +24,7 @@ export const TURKISH_MEMORY_VOCABULARY: MemoryVocabulary = {
   fillers: `hep, hergun, genel*, duzenli, surekli, asla, amac*, hayal*, plan*, dusunuyor*, calisiyor(um|uz), birak*, eskiden, onun`,
   lightVerbs: `gid*, git*, yap*, ed(er|iyor)*, etme*, oyn*, ic(er|iyor|me|mi)*, yi?(yor|erim|emek)*, al(ir|iyor|ma|mi)*, ogren*, izl*, dinl*, cik*, basla*, ders*, kurs*, ol(mak|uyor)*, ist(iyor|er)*`,
 
-  pastEvents: `[a-z]*[a-z][a-z](?<!ken|yar|sim|vak|plas|prak|pra|man|lojis|kah|ya|egi|ogre|ure|yone|tuke|hayal|saa|sana|tak|ka|fiya|haya|sirke|sepe|bile|marke|hizme|diye|sohbe)[dt][iu](m|k)(?![a-z']),
+  pastEvents: `[a-z]*[a-z][a-z](?<!ken|yar|sim|vak|plas|prak|pra|man|lojis|kah|ya|egi|ogre|ure|yone|tuke|hayal|saa|sana|tak|ka|fiya|haya|sirke|sepe|bile|marke|hizme|diye|sohbe)[dt][iu](m|k),
     [a-z]*[a-z][a-z](?<!sim|ken|ke|ye|kre|haf|al|kahval|par|saa|spaget|sem|stu)[dt][iu]$, (aldi|geldi|verdi|odedi|aradi|gitti|tuttu|yapti|dedi), [a-z]*[a-z]m[iu]s(im|um)?$, her zamanki`,
   lastingChanges: `(basla|karar ver|degistir|degis|tasin|yerles|birak|vazgec|gec|cikar|yukselt|dusur|indir|artir|guncelle|evlen|nisanlan|bosan|ayril|edin|koy|belirle|emekli ol|mezun ol|ise gir|terfi et|terfi al|yasina gir|yasina bas|dog|kazan|ulas)[dt][iu](m|k|lar|ler)?,
     (tasin|basla|yerles|evlen|gec)m[iu]s, (gunune|gunlerine|${WEEKDAY}y?[ae]) (aldim|aldik|cektim|alindi), [a-z]*(ordum|[aei]rdim) (?=ama|artik)`,
