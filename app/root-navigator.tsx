@@ -1,8 +1,13 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { SignInScreen } from '@/components/auth/sign-in-screen';
+import { VerifyCodeScreen } from '@/components/auth/verify-code-screen';
+import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
+import { PrivacyScreen } from '@/components/settings/privacy-screen';
 import { useTheme } from '@/hooks/use-theme';
+import { SettingsContext } from '@/lib/session/user-data';
 
 import { MainTabs } from './main-tabs';
 import { createNavigationTheme } from './navigation-theme';
@@ -19,7 +24,16 @@ import { Stack } from './stack';
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 
+function useStage(): 'signedOut' | 'onboarding' | 'main' {
+  const settings = useContext(SettingsContext);
+  if (!settings) {
+    return 'signedOut';
+  }
+  return settings.onboardedAt ? 'main' : 'onboarding';
+}
+
 export function RootNavigator(): ReactElement {
+  const stage = useStage();
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
 
@@ -36,15 +50,33 @@ export function RootNavigator(): ReactElement {
           ...(isMotionReduced && { animation: 'none' }),
         }}
       >
-        <Stack.Screen name="Tabs" component={MainTabs} />
-        {renderChatScreens()}
-        {renderTimelineScreens()}
-        {renderTransactionsScreens()}
-        {renderPlanningScreens()}
-        {renderGoalsScreens()}
-        {renderInsightsScreens()}
-        {renderAccountScreens()}
-        {renderSettingsScreens()}
+        {stage === 'signedOut' && (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          </>
+        )}
+        {stage === 'onboarding' && (
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            initialParams={{ stepIndex: 0, answers: {} }}
+          />
+        )}
+        {stage === 'main' && (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {renderChatScreens()}
+            {renderTimelineScreens()}
+            {renderTransactionsScreens()}
+            {renderPlanningScreens()}
+            {renderGoalsScreens()}
+            {renderInsightsScreens()}
+            {renderAccountScreens()}
+            {renderSettingsScreens()}
+          </>
+        )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={stage} />
       </Stack.Navigator>
     </NavigationContainer>
   );

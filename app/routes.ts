@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Money } from '@/lib/money/money';
 
+import type { OnboardingAnswers } from '@/lib/onboarding/complete-onboarding';
+
 import type { AccountParamList } from './screens/account';
 import type { ChatParamList } from './screens/chat';
 import type { GoalsParamList } from './screens/goals';
@@ -29,7 +31,7 @@ export type MainTabParamList = {
 type EntryParamList = {
   SignIn: undefined;
   VerifyCode: { email: string };
-  Onboarding: undefined;
+  Onboarding: { stepIndex: number; answers: OnboardingAnswers };
   Tabs: NavigatorScreenParams<MainTabParamList> | undefined;
   Privacy: undefined;
 };

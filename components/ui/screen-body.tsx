@@ -14,6 +14,8 @@ export interface ScreenBodyProps {
   footerColor?: string;
   /** Turn off for content that has its own virtualized list. */
   scrollable?: boolean;
+  /** The space kept between the focused field and the footer or the keyboard. */
+  keyboardClearance?: number;
   /** The space between children. */
   gap?: number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -31,6 +33,7 @@ export function ScreenBody({
   footer,
   footerColor,
   scrollable = true,
+  keyboardClearance = spacing.xxxl,
   gap = spacing.cardGap,
   contentStyle,
   children,
@@ -44,7 +47,7 @@ export function ScreenBody({
     <>
       {scrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xxxl}
+          bottomOffset={footerHeight + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.content, { gap, paddingBottom }, contentStyle]}

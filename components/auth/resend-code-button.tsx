@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useToast } from '@/components/ui/toast';
+import { useLocale } from '@/hooks/use-locale';
+import { useSession } from '@/hooks/use-session';
+import { translateError } from '@/lib/i18n/translate-error';
+
+/** The server's cooldown between two codes for one address. */
+const COOLDOWN_SECONDS = 60;
+
+interface ResendCodeButtonProps {
+  email: string;
+  onSent: () => void;
+}
+
+export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const locale = useLocale();
+  const showToast = useToast();
+  const { sessionStore } = useSession();
+  const [sentAt, setSentAt] = useState(Date.now);
+  const [now, setNow] = useState(sentAt);
+  const [isSending, setIsSending] = useState(false);
+  const remainingSeconds = COOLDOWN_SECONDS - Math.floor(Math.max(0, now - sentAt) / 1000);
+
+  // Reads the clock instead of counting ticks, since timers pause while the mail app is open.
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  async function resendCode(): Promise<void> {
+    setIsSending(true);
+    try {
+      await sessionStore.requestCode(email, locale);
+      setSentAt(Date.now());
+      showToast({ message: t('code.resent') });
+      onSent();
+    } catch (error) {
+      showToast({ variant: 'error', message: translateError(error) });
+    }
+    setIsSending(false);
+  }
+
+  return (
+    <Button
+      variant="text"
+      size="medium"
+      label={
+        remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')
+      }
+      disabled={remainingSeconds > 0}
+      loading={isSending}
+      onPress={() => void resendCode()}
+    />
+  );
+}

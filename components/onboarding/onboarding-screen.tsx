@@ -1,0 +1,65 @@
+import { StackActions } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/screen';
+import { useRecordWrite } from '@/components/ui/use-record-write';
+import { useToday } from '@/hooks/use-local-clock';
+import { useRouteParams } from '@/hooks/use-route-params';
+import { useSettings } from '@/hooks/use-settings';
+import { getRegionCurrency } from '@/lib/currencies/currencies';
+import { completeOnboarding, type OnboardingAnswers } from '@/lib/onboarding/complete-onboarding';
+
+import { BudgetStep } from './budget-step';
+import { CurrencyStep } from './currency-step';
+import { LanguageStep } from './language-step';
+import { OnboardingHeader } from './onboarding-header';
+import type { OnboardingStepProps } from './onboarding-step';
+
+const STEPS: ComponentType<OnboardingStepProps>[] = [LanguageStep, CurrencyStep, BudgetStep];
+
+/** Each step is its own stack entry, so the back gesture and Android's back key return one step. */
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const today = useToday();
+  const { stepIndex, answers } = useRouteParams<'Onboarding'>();
+  const mainCurrency = answers.mainCurrency ?? getRegionCurrency() ?? settings.mainCurrency;
+  const completion = useRecordWrite({
+    write: (writer, allAnswers: OnboardingAnswers) =>
+      completeOnboarding(writer, {
+        mainCurrency,
+        ...allAnswers,
+        userId: settings.id,
+        defaultAccountName: t('defaultAccountName'),
+        today,
+      }),
+  });
+  const Step = STEPS[stepIndex];
+
+  function finishStep(stepAnswers?: OnboardingAnswers): void {
+    const allAnswers = { ...answers, ...stepAnswers };
+    if (stepIndex === STEPS.length - 1) {
+      completion.mutate(allAnswers);
+    } else {
+      navigation.dispatch(
+        StackActions.push('Onboarding', { stepIndex: stepIndex + 1, answers: allAnswers }),
+      );
+    }
+  }
+
+  return (
+    <Screen>
+      <OnboardingHeader stepIndex={stepIndex} stepCount={STEPS.length} />
+      {Step && (
+        <Step
+          mainCurrency={mainCurrency}
+          isSaving={completion.isPending || completion.isSuccess}
+          onContinue={finishStep}
+        />
+      )}
+    </Screen>
+  );
+}
