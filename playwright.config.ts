@@ -29,7 +29,7 @@ export default defineConfig({
     },
     {
       command: `expo start dev --port ${APP_PORT}`,
-      url: `http://localhost:${APP_PORT}/dev/index.bundle?platform=web`,
+      url: `http://localhost:${APP_PORT}/dev/index.ts.bundle?platform=web&dev=true&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
       env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' },
       reuseExistingServer: !process.env.CI,
       timeout: 240_000,

@@ -17,6 +17,8 @@ function createDatabase(execute: SqliteDriver['execute']): Database {
       const rows = await execute(statement, parameters);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

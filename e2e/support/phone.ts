@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import { API_PORT, API_URL } from './environment';
+import type { TestUser } from './test-user';
+
+/** Opens the dev entry point, signed in as `user` when one is given. `page.reload()` restarts it. */
+export async function openApp(page: Page, user?: TestUser) {
+  // Fast refresh would reload the page whenever a source file is saved.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  if (user) {
+    await page.addInitScript((session) => {
+      if (!sessionStorage.getItem('hasStarted')) {
+        sessionStorage.setItem('hasStarted', 'true');
+        localStorage.setItem('session', session);
+      }
+    }, JSON.stringify(user.session));
+  }
+  await page.goto(`/?apiPort=${API_PORT}`);
+}
+
+/** Cuts off the API alone, so that the app can still restart. */
+export async function goOffline(page: Page) {
+  await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
+  await requestSync(page);
+}
+
+export async function goOnline(page: Page) {
+  await page.unroute(`${API_URL}/**`);
+  await requestSync(page);
+}
+
+/** The app syncs when it returns to the foreground. */
+export async function requestSync(page: Page) {
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
