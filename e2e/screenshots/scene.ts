@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { TestUser } from '../support/test-user';
+
+export interface SceneContext {
+  page: Page;
+  /** Signed in, unless the scene's `user` is `none`. */
+  user: TestUser;
+  locale: 'en' | 'fr' | 'tr';
+  /** Translates a key such as `common:tabs.money`, so that one scene serves every language. */
+  t: TFunction;
+}
+
+export interface Scene {
+  name: string;
+  /** `demo` is a Pro user with 14 months of records, whom scenes share. `new` is free and empty. */
+  user: 'demo' | 'new' | 'none';
+  /** Runs before the app opens. */
+  prepare?: (context: SceneContext) => Promise<unknown>;
+  /** Brings the opened app to the state to capture. */
+  show: (context: SceneContext) => Promise<unknown>;
+}
