@@ -1,0 +1,159 @@
+import { type Locale, LOCALES } from '../../../common/enums.js';
+import { SHARED_VOCABULARY, VOCABULARIES } from '../vocabulary/vocabularies.js';
+import type { Marker } from './markers.js';
+import { isFirstName } from './names.js';
+import { buildPhraseIndex, matchPhrase, type PhraseMatch, type WordForms } from './phrase-index.js';
+import { listStems } from './stems.js';
+import { joinText, type Term } from './term.js';
+import { type Token, tokenize } from './tokenize.js';
+import { inferVerbMarkers, parseDetachedSuffix } from './turkish-suffixes.js';
+
+export interface Lookup {
+  /** The language of most of the words. The locale wins a tie. */
+  language: Locale;
+  terms: Term[];
+}
+
+interface Candidate extends PhraseMatch {
+  language?: Locale;
+}
+
+/** A shorter stem is too often an unrelated word of another language. */
+const MIN_FOREIGN_STEM_LENGTH = 4;
+const LOCALE_VOTES = 1.5;
+
+const SHARED_INDEX = buildPhraseIndex(SHARED_VOCABULARY, listUnpunctuatedVariants);
+const INDEXES = {
+  en: buildPhraseIndex(VOCABULARIES.en, listUnpunctuatedVariants),
+  fr: buildPhraseIndex(VOCABULARIES.fr, listUnpunctuatedVariants),
+  tr: buildPhraseIndex(VOCABULARIES.tr, listCompoundVariants),
+};
+
+/** Looks every token of `text` up in all three languages and keeps the longest phrases. */
+export function lookUpTerms(text: string, locale: Locale): Lookup {
+  const tokens = tokenize(text);
+  const candidatesByToken = listCandidates(tokens);
+  const votes = countVotes(tokens, candidatesByToken, locale);
+  const language = LOCALES.reduce((best, next) => (votes[next] > votes[best] ? next : best));
+  const terms: Term[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) {
+      continue;
+    }
+    const match = selectCandidate(candidatesByToken[index] ?? [], language, votes);
+    nextIndex = index + (match?.tokenCount ?? 1);
+    terms.push(
+      match
+        ? createKnownTerm(token, tokens.slice(index, nextIndex), match)
+        : createUnknownTerm(token, language),
+    );
+  }
+  return { language, terms };
+}
+
+function listUnpunctuatedVariants(phrase: string): string[] {
+  return phrase.includes("'") ? [phrase.replaceAll("'", ''), phrase.replaceAll("'", ' ')] : [];
+}
+
+/** The last noun of a compound trades its suffix for a possessive: "su faturası", "su faturam". */
+function listCompoundVariants(phrase: string): string[] {
+  const stem = phrase.replace(/(?<= \p{L}{3,})s?[ıiuü]$/u, '');
+  return stem === phrase ? [] : [stem];
+}
+
+function listCandidates(tokens: Token[]): Candidate[][] {
+  const formsByLanguage = LOCALES.map((language) => ({
+    language,
+    words: tokens.map((token) => listWordForms(token, language)),
+  }));
+  return tokens.map((_, index) =>
+    formsByLanguage.flatMap(({ language, words }) => {
+      const ownMatch = matchPhrase(INDEXES[language], words, index);
+      const sharedMatch = matchPhrase(SHARED_INDEX, words, index);
+      return [
+        ...(ownMatch ? [{ ...ownMatch, language }] : []),
+        ...(sharedMatch ? [sharedMatch] : []),
+      ];
+    }),
+  );
+}
+
+function listWordForms({ kind, normalized }: Token, language: Locale): WordForms {
+  const exact = { stem: normalized, markers: [] };
+  return kind === 'word' ? [exact, ...listStems(normalized, language)] : [exact];
+}
+
+/** A word votes for a language when no other language knows it. */
+function countVotes(
+  tokens: Token[],
+  candidatesByToken: Candidate[][],
+  locale: Locale,
+): Record<Locale, number> {
+  const votes = { en: 0, fr: 0, tr: 0, [locale]: LOCALE_VOTES };
+  for (const [index, token] of tokens.entries()) {
+    const [first, ...others] = (candidatesByToken[index] ?? []).filter(
+      ({ isInflected, stem }) => !isInflected || stem.length >= MIN_FOREIGN_STEM_LENGTH,
+    );
+    const isDistinctive = token.kind === 'word' && others.length === 0;
+    if (first?.language && isDistinctive && !isFirstName(token.normalized)) {
+      votes[first.language] += 1;
+    }
+  }
+  return votes;
+}
+
+function selectCandidate(
+  candidates: Candidate[],
+  language: Locale,
+  votes: Record<Locale, number>,
+): Candidate | undefined {
+  const isPlausible = (candidate: Candidate): boolean => {
+    if (!candidate.isInflected || candidate.language === language) {
+      return true;
+    }
+    const isLanguagePresent = votes[candidate.language ?? 'tr'] > 0;
+    return candidate.stem.length >= MIN_FOREIGN_STEM_LENGTH - Number(isLanguagePresent);
+  };
+  const getScore = (candidate: Candidate): number => {
+    const languageScore = candidate.language === language ? 3 : Number(!candidate.language) * 2;
+    const voteScore = candidate.language ? votes[candidate.language] / 1000 : 0;
+    return (
+      candidate.tokenCount * 10 + (candidate.isInflected ? 0 : 2.5) + languageScore + voteScore
+    );
+  };
+  return candidates.filter(isPlausible).sort((left, right) => getScore(right) - getScore(left))[0];
+}
+
+function createKnownTerm(first: Token, tokens: Token[], match: Candidate): Term {
+  return {
+    ...first,
+    ...match.meaning,
+    text: joinText(tokens),
+    normalized: tokens.map((token) => token.normalized).join(' '),
+    end: (tokens.at(-1) ?? first).end,
+    stem: match.stem,
+    language: match.language,
+    isKnown: true,
+    markers: new Set(match.markers),
+  };
+}
+
+function createUnknownTerm(token: Token, language: Locale): Term {
+  const [stem = '', suffix] = token.normalized.split(/'(?=\p{L})/u);
+  const markers = new Set(inferMarkers(stem, suffix, language));
+  return { ...token, stem, isKnown: false, markers };
+}
+
+function inferMarkers(stem: string, suffix: string | undefined, language: Locale): Marker[] {
+  if (suffix !== undefined) {
+    return suffix === 's' ? ['possessor'] : (parseDetachedSuffix(suffix) ?? []);
+  }
+  if (isFirstName(stem)) {
+    return [];
+  }
+  if (language === 'tr') {
+    return inferVerbMarkers(stem);
+  }
+  return language === 'en' && /..[^e]ed$/.test(stem) ? ['past'] : [];
+}

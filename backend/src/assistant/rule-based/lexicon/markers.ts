@@ -1,0 +1,127 @@
+/** Words that structure a sentence. */
+type SyntaxMarker =
+  | 'function_word'
+  | 'determiner'
+  | 'indefinite' // "a", "un", "bir": the number one only before a unit or a currency
+  | 'and'
+  | 'sequence' // "then", "so": always starts a clause
+  | 'contrast'
+  | 'with'
+  | 'at'
+  | 'to'
+  | 'from'
+  | 'for'
+  | 'of'
+  | 'on'
+  | 'circumstance' // "after", "on the way to": what it governs is not the clause's topic
+  | 'self' // first-person subject
+  | 'self_object'
+  | 'other_subject'
+  | 'copula'
+  | 'filler';
+
+/** What a plural ending or a Turkish suffix adds to a stem. */
+type InflectionMarker =
+  | 'plural'
+  | 'possessor' // "Sam's", "Ayşe'nin"
+  | 'accusative'
+  | 'dative'
+  | 'locative'
+  | 'ablative'
+  | 'comitative'
+  | 'third_person'
+  | 'present'
+  | 'past';
+
+/** Whether a clause reports something that happened. */
+type ModalityMarker =
+  | 'negation'
+  | 'plan'
+  | 'intention' // a plan that can state a goal
+  | 'habit'
+  | 'price_mention'
+  | 'abandoned' // cancels the nearest price: "changed my mind"
+  | 'other_paid'
+  | 'self_paid';
+
+type MoneyMarker =
+  | 'spend'
+  | 'obtain' // "got", "pris": a purchase only beside a price
+  | 'cost'
+  | 'charge'
+  | 'give'
+  | 'receive'
+  | 'arrive' // "came in", "geldi": income unless the subject is a bill
+  | 'sell'
+  | 'back'
+  | 'withdraw'
+  | 'deposit'
+  | 'transfer'
+  | 'savings'
+  | 'total'
+  | 'each'
+  | 'share'
+  | 'split'
+  | 'tip'
+  | 'former_price'
+  | 'discount'
+  | 'balance'
+  | 'subunit'
+  | 'limit'
+  | 'save'
+  | 'membership';
+
+/** How a term with a category competes with the others of its clause. */
+type CategoryMarker = 'merchant' | 'venue' | 'provider' | 'generic' | 'dominant';
+
+type NumberMarker =
+  | 'multiplier'
+  | 'half'
+  | 'decimal_point'
+  | 'approximation'
+  | 'label' // precedes an identifier: "room 12"
+  | 'measure' // follows a number that is not money: "3 kg"
+  | 'times'
+  | 'party_size';
+
+type TimeMarker =
+  | 'ago'
+  | 'last'
+  | 'next'
+  | 'future'
+  | 'since'
+  | 'per'
+  | 'clock' // precedes a time of day
+  | 'before_noon'
+  | 'after_noon'
+  | 'night'
+  | 'abbreviation';
+
+type JournalMarker =
+  | 'food'
+  | 'meal'
+  | 'eat'
+  | 'meet' // social by itself
+  | 'encounter' // social with a person: "saw"
+  | 'relative'
+  | 'pastime' // an activity only with a duration or a verb of doing
+  | 'perform'
+  | 'sleep'
+  | 'symptom'
+  | 'body_part'
+  | 'ache'
+  | 'feel'
+  | 'evaluation'; // a mood only with a verb of feeling: "good"
+
+type ConversationMarker = 'greeting' | 'thanks' | 'help' | 'correction' | 'deletion' | 'reference';
+
+export type Marker =
+  | SyntaxMarker
+  | InflectionMarker
+  | ModalityMarker
+  | MoneyMarker
+  | CategoryMarker
+  | NumberMarker
+  | TimeMarker
+  | JournalMarker
+  | ConversationMarker;

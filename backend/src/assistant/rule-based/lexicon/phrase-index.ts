@@ -1,0 +1,103 @@
+import type { Marker } from './markers.js';
+import { type StemCandidate, VERB_STEM_SUFFIX } from './stems.js';
+import { tokenize } from './tokenize.js';
+import { type Meaning, splitPhrases, type Vocabulary, type WordGroup } from './vocabulary.js';
+
+interface PhraseEntry {
+  meaning: Meaning;
+  markers: Marker[];
+}
+
+/** A trie of phrases, with one word on each edge. */
+export interface PhraseIndex {
+  children?: Map<string, PhraseIndex>;
+  entry?: PhraseEntry;
+}
+
+export interface PhraseMatch extends PhraseEntry {
+  stem: string;
+  tokenCount: number;
+  isInflected: boolean;
+}
+
+/** A token as written, followed by the stems that it could be an inflection of. */
+export type WordForms = [exact: StemCandidate, ...inflected: StemCandidate[]];
+
+/** `listVariants` returns other spellings of a phrase, which yield to the phrases as written. */
+export function buildPhraseIndex(
+  { functionWords, contentWords }: Vocabulary,
+  listVariants: (phrase: string) => string[],
+): PhraseIndex {
+  const groups = [...functionWords.map(markAsFunctionWord), ...contentWords];
+  const root: PhraseIndex = {};
+  const variants: [phrase: string, source: PhraseIndex][] = [];
+  for (const { phrases, markers = [], ...meaning } of groups) {
+    for (const phrase of splitPhrases(phrases)) {
+      const node = createPath(root, phrase);
+      node.entry = {
+        meaning: { ...meaning, ...node.entry?.meaning },
+        markers: [...(node.entry?.markers ?? []), ...markers],
+      };
+      listVariants(phrase).forEach((variant) => variants.push([variant, node]));
+    }
+  }
+  for (const [phrase, source] of variants) {
+    createPath(root, phrase).entry ??= source.entry;
+  }
+  return root;
+}
+
+/** Returns the longest phrase that starts at `words[index]`. An exact match wins a tie. */
+export function matchPhrase(
+  node: PhraseIndex,
+  words: readonly WordForms[],
+  index: number,
+): PhraseMatch | null {
+  let best: PhraseMatch | null = null;
+  for (const [formIndex, form] of (words[index] ?? []).entries()) {
+    const child = node.children?.get(form.stem);
+    const match = child ? extendMatch(child, form, formIndex > 0, words, index) : null;
+    if (match && match.tokenCount > (best?.tokenCount ?? 0)) {
+      best = match;
+    }
+  }
+  return best;
+}
+
+function extendMatch(
+  node: PhraseIndex,
+  form: StemCandidate,
+  isInflected: boolean,
+  words: readonly WordForms[],
+  index: number,
+): PhraseMatch | null {
+  const rest = matchPhrase(node, words, index + 1);
+  if (rest && !(isInflected && rest.markers.includes('function_word'))) {
+    return { ...rest, stem: `${form.stem} ${rest.stem}`, tokenCount: rest.tokenCount + 1 };
+  }
+  if (!node.entry || (isInflected && node.entry.markers.includes('function_word'))) {
+    return null;
+  }
+  const markers = [...node.entry.markers, ...form.markers];
+  return { meaning: node.entry.meaning, markers, stem: form.stem, tokenCount: 1, isInflected };
+}
+
+function markAsFunctionWord(group: WordGroup): WordGroup {
+  return { ...group, markers: ['function_word', ...(group.markers ?? [])] };
+}
+
+function createPath(root: PhraseIndex, phrase: string): PhraseIndex {
+  const isVerbStem = phrase.length > 1 && phrase.endsWith(VERB_STEM_SUFFIX);
+  const words = tokenize(isVerbStem ? phrase.slice(0, -1) : phrase).map(
+    (token) => token.normalized,
+  );
+  let node = root;
+  for (const [index, word] of words.entries()) {
+    const key = isVerbStem && index === words.length - 1 ? word + VERB_STEM_SUFFIX : word;
+    node.children ??= new Map();
+    const child = node.children.get(key) ?? {};
+    node.children.set(key, child);
+    node = child;
+  }
+  return node;
+}

@@ -1,0 +1,307 @@
+import type { WordGroup } from '../../lexicon/vocabulary.js';
+
+export const ENGLISH_JOURNAL: WordGroup[] = [
+  {
+    activityKey: 'run',
+    phrases: `
+      run, running, jog, jogging, trail run, treadmill, parkrun, marathon, sprints, intervals,
+      long run, tempo run, half marathon`,
+  },
+  { activityKey: 'run', markers: ['past'], phrases: 'ran, jogged, sprinted' },
+  {
+    activityKey: 'walk',
+    phrases: 'walk, walking, hike, hiking, stroll, trek, trekking, dog walk, ramble',
+  },
+  {
+    activityKey: 'walk',
+    markers: ['past'],
+    phrases: 'walked, hiked, strolled, trekked, walked the dog, wandered',
+  },
+  {
+    activityKey: 'cycle',
+    phrases: 'cycling, biking, bike ride, mountain biking, stationary bike, exercise bike',
+  },
+  { activityKey: 'cycle', markers: ['pastime'], phrases: 'bike, bicycle, ride' },
+  {
+    activityKey: 'cycle',
+    markers: ['past'],
+    phrases: 'biked, cycled, rode my bike, rode the bike, pedaled',
+  },
+  { activityKey: 'cycle', markers: ['past', 'pastime'], phrases: 'rode' },
+  {
+    activityKey: 'cycle',
+    category: 'fitness',
+    phrases: 'spin, spinning, spin class, cycling class',
+  },
+  {
+    activityKey: 'swim',
+    category: 'fitness',
+    phrases: 'swim, swimming, pool, swimming pool, aqua aerobics',
+  },
+  { activityKey: 'swim', category: 'fitness', markers: ['past'], phrases: 'swam' },
+  {
+    activityKey: 'gym',
+    category: 'fitness',
+    phrases: `
+      gym, workout, work out, working out, weights, lifting, weightlifting, weight training,
+      strength training, crossfit, hiit, cardio, leg day, push day, pull day, arm day, chest day,
+      upper body, lower body, exercise, elliptical, rowing machine, stairmaster,
+      circuit training, calisthenics, pushups, push ups, pull ups, pullups, squats, deadlifts,
+      bench press, sit ups, situps, plank, burpees, abs, core workout, boot camp,
+      training session`,
+  },
+  {
+    activityKey: 'gym',
+    category: 'fitness',
+    markers: ['past'],
+    phrases: 'worked out, lifted, exercised, trained, hit the gym',
+  },
+  {
+    activityKey: 'yoga',
+    category: 'fitness',
+    phrases: `
+      yoga, hot yoga, vinyasa, pilates, reformer, stretching, barre, tai chi, mobility`,
+  },
+  { activityKey: 'yoga', markers: ['past'], phrases: 'stretched' },
+  { activityKey: 'read', phrases: 'read, reading' },
+  {
+    activityKey: 'read',
+    markers: ['past'],
+    phrases: `
+      finished the book, finished my book, finished a book, finished reading, started reading`,
+  },
+  {
+    activityKey: 'meditate',
+    phrases: 'meditation, meditating, meditate, mindfulness, breathwork, breathing exercises',
+  },
+  { activityKey: 'meditate', markers: ['past'], phrases: 'meditated' },
+  {
+    activityKey: 'study',
+    phrases: 'study, studying, revision, homework, flashcards, coursework, anki',
+  },
+  { activityKey: 'study', markers: ['past'], phrases: 'studied, revised' },
+  {
+    activityKey: 'other',
+    category: 'fitness',
+    phrases: `
+      tennis, squash, badminton, padel, pickleball, table tennis, ping pong, golf, soccer,
+      football, basketball, volleyball, baseball, softball, hockey, rugby, cricket, frisbee,
+      climbing, rock climbing, bouldering, boxing, kickboxing, muay thai, judo, karate,
+      jiu jitsu, bjj, taekwondo, martial arts, fencing, skiing, snowboarding, skating,
+      ice skating, skateboarding, rollerblading, surfing, kayaking, canoeing, paddleboarding,
+      rowing, sailing, diving, snorkeling, horse riding, horseback riding, dance, dancing, zumba,
+      ballet class, aerobics, gymnastics, jump rope, skipping rope, archery, five a side, hoops,
+      pickup game, erg`,
+  },
+  {
+    activityKey: 'other',
+    markers: ['past'],
+    phrases: `
+      climbed, boxed, skied, snowboarded, skated, surfed, kayaked, rowed, sailed, danced, golfed,
+      bouldered, practiced, practised, rehearsed, painted, sketched, drew, knitted, crocheted,
+      sewed, gardened, journaled, journalled, volunteered, gamed, fished, jammed, sang, coded,
+      played, bowled, shoveled, mowed`,
+  },
+  {
+    activityKey: 'other',
+    phrases: `
+      painting, drawing, sketching, knitting, crochet, sewing, pottery, gardening, journaling,
+      volunteering, gaming, fishing, photography, singing, choir, chess, rehearsal,
+      band practice, practice, woodworking, birdwatching, camping, sightseeing, yard work`,
+  },
+  {
+    activityKey: 'other',
+    markers: ['pastime'],
+    phrases: `
+      guitar, piano, violin, drums, ukulele, cello, bass, flute, saxophone, writing, wrote,
+      coding, baking, crossword, sudoku, podcast, series, documentary, cleaning, cleaned, chores,
+      spanish, french, german, music, worked on`,
+  },
+  {
+    markers: ['past', 'perform'],
+    phrases: `
+      went, went to, did, watched, attended, visited, saw, listened, finished, completed, binged,
+      caught, explored, toured, checked out, rewatched, binge watched`,
+  },
+  { markers: ['perform'], phrases: 'watching, playing, listening, session' },
+  {
+    markers: ['past'],
+    phrases: `
+      had, came, left, stayed, stopped, stopped by, woke, woke up, drove, flew, brought, told,
+      said, forgot, broke, began, kept, built, taught, thought, knew, became, fell, stood,
+      threw out, held, went home, got home, came home, got back, got up, done, ran out,
+      ran out of, ran late, ran till, ran until, ran over, ran long, ran errands,
+      ran some errands, ran a meeting, walked into, walked in, dropped off, turned out, worked`,
+  },
+  {
+    phrases: `
+      errand, running late, running errands, running low, work, office, meeting, job, house,
+      apartment, airport, station, park, beach, library, downtown, town, city, river, lake,
+      weather, rain, snow, email, package, call, commute home, place, time, money, sale, on sale,
+      deal, presentation, interview, deadline, report, bed, chat, long story short, driving test,
+      round trip, one way, weekend, shift`,
+  },
+  {
+    markers: ['eat', 'past'],
+    phrases: `
+      ate, eaten, drank, cooked, baked, snacked, devoured, munched, grilled, whipped up,
+      made myself, meal prepped, reheated, heated up, dined, sipped, roasted, scarfed`,
+  },
+  { markers: ['eat'], phrases: 'eat, eating, cooking, homemade, home cooked, meal prep, drinking' },
+  {
+    markers: ['meet', 'past'],
+    phrases: `
+      hung out, met up, caught up, got together, hosted, had people over, had friends over,
+      socialized, partied, facetimed, came over, came round, came by, came to visit, stayed over,
+      spent time, spent the day, spent the evening, spent the afternoon, spent the morning`,
+  },
+  {
+    markers: ['meet'],
+    phrases: `
+      hangout, hang out, hanging out, meetup, catch up, catching up, get together, party,
+      birthday party, dinner party, date night, first date, a date, game night, movie night,
+      girls night, guys night, book club, reunion, potluck, playdate, sleepover, family dinner,
+      family lunch, family time, team dinner, work drinks, baby shower, housewarming, facetime,
+      video call, phone call, quality time`,
+  },
+  {
+    markers: ['encounter', 'past'],
+    phrases: `
+      saw, met, visited, called, phoned, rang, talked, spoke, chatted, ran into, bumped into,
+      invited, joined, helped, took, treated, dropped by, stopped by, swung by, went to see,
+      went over to, babysat, picked up`,
+  },
+  { markers: ['encounter'], phrases: 'seeing, visiting, visit, meeting up, meet' },
+  {
+    markers: ['relative'],
+    phrases: `
+      mom, mum, mother, mama, mommy, dad, father, papa, daddy, parent, folks, sister, sis,
+      brother, bro, sibling, son, daughter, kid, children, wife, husband, hubby, spouse, partner,
+      girlfriend, gf, boyfriend, bf, fiance, fiancee, grandma, grandmother, granny, nana, gran,
+      grandpa, grandfather, granddad, grandad, grandparent, grandson, granddaughter, grandkid,
+      aunt, auntie, uncle, cousin, niece, nephew, in-law, mother in law, father in law,
+      sister in law, brother in law, stepmom, stepdad, godmother, godfather, godson, goddaughter,
+      family, fam, friend, best friend, bestie, bff, buddy, pal, mate, roommate, roomie,
+      flatmate, housemate, neighbor, neighbour, coworker, co-worker, colleague, teammate,
+      classmate, boss, manager, team, the girls, the guys, the boys, the gang, the crew,
+      the lads, my ex, mentor`,
+  },
+  {
+    markers: ['past', 'sleep'],
+    phrases: `
+      slept, napped, overslept, dozed, slept in, fell asleep, went to bed, took a nap,
+      didn't sleep, couldn't sleep, barely slept, did not sleep, could not sleep,
+      tossed and turned`,
+  },
+  {
+    markers: ['sleep'],
+    phrases: "sleep, nap, sleeping, asleep, power nap, shut eye, no sleep, can't sleep",
+  },
+  {
+    markers: ['symptom'],
+    phrases: `
+      headache, migraine, fever, feverish, cough, coughing, sore throat, a cold, head cold, flu,
+      covid, nausea, nauseous, nauseated, vomiting, vomited, threw up, throwing up, diarrhea,
+      constipated, dizzy, dizziness, lightheaded, cramps, cramp, my period, stomachache,
+      stomach ache, stomach bug, upset stomach, backache, toothache, earache, heartburn,
+      acid reflux, bloated, bloating, allergies, hay fever, rash, hives, congested, congestion,
+      runny nose, stuffy nose, sneezing, sniffles, chills, sick, ill, unwell, under the weather,
+      hungover, hangover, insomnia, sprained, twisted my ankle, injured, injury, pulled a muscle,
+      shin splints, blister, sunburn, food poisoning, infection, asthma, eczema, panic attack,
+      blood pressure, blood sugar, heart rate, resting heart rate, weighed, weighed in, weight,
+      weigh in, sinus, strep, bronchitis, vertigo, fatigue, nosebleed, palpitations, sciatica,
+      took my meds, took my pills, jet lag, jet lagged`,
+  },
+  {
+    markers: ['ache'],
+    phrases: `
+      pain, ache, aching, achy, hurt, hurting, sore, stiff, throbbing, killing me, swollen,
+      acting up, tweaked, bruised, itchy, pounding`,
+  },
+  {
+    markers: ['body_part'],
+    phrases: `
+      head, back, lower back, neck, shoulder, knee, ankle, wrist, hip, leg, foot, feet, stomach,
+      tummy, belly, throat, tooth, ear, eye, chest, arm, elbow, muscle, calf, hamstring, jaw`,
+  },
+  {
+    markers: ['feel'],
+    phrases: `
+      feel, feeling, felt, feelin, mood, vibes, spirits, mentally, emotionally, morale`,
+  },
+  {
+    mood: 5,
+    phrases: `
+      ecstatic, thrilled, elated, overjoyed, over the moon, on top of the world, on cloud nine,
+      euphoric, so happy, really happy, very happy, super happy, best day, amazing day,
+      fantastic day, wonderful day, perfect day, awesome day, stoked, delighted, buzzing, pumped,
+      blessed, never been better`,
+  },
+  {
+    mood: 4,
+    phrases: `
+      happy, glad, content, cheerful, grateful, thankful, proud, relaxed, calm, peaceful,
+      at peace, relieved, excited, motivated, energized, energetic, hopeful, optimistic,
+      confident, inspired, refreshed, rested, satisfied, accomplished, upbeat, joyful, pleased,
+      good mood, great mood, good day, great day, nice day, lovely day, productive day,
+      in good spirits, life is good, zen, psyched, chuffed, serene, in love`,
+  },
+  {
+    mood: 3,
+    phrases: `
+      meh, blah, so-so, bored, tired, sleepy, groggy, restless, nostalgic, indifferent, numb,
+      unmotivated, distracted, confused, mixed feelings, sluggish, emotional, okay day, ok day,
+      knackered, wiped, wiped out, low energy`,
+  },
+  {
+    mood: 2,
+    phrases: `
+      sad, unhappy, anxious, anxiety, stressed, stress, stressed out, stressful, worried,
+      nervous, overwhelmed, frustrated, annoyed, irritated, irritable, grumpy, cranky, angry,
+      mad, upset, lonely, homesick, disappointed, exhausted, drained, burnt out, burned out,
+      burnout, gloomy, moody, tense, on edge, scared, afraid, guilty, ashamed, embarrassed,
+      jealous, insecure, bummed, gutted, fed up, discouraged, bad mood, bad day, rough day,
+      tough day, hard day, crappy day, not my day, in a funk, down in the dumps, cried, crying,
+      pissed, sick of, sick and tired, uneasy, melancholy, frazzled, not in the mood,
+      not feeling it, not feeling great, not feeling good, not great, not okay`,
+  },
+  {
+    mood: 1,
+    phrases: `
+      miserable, depressed, devastated, heartbroken, hopeless, furious, livid, worst day,
+      terrible day, awful day, horrible day, shitty day, despair, rock bottom, breakdown,
+      meltdown`,
+  },
+  {
+    mood: 5,
+    markers: ['evaluation'],
+    phrases: `
+      amazing, fantastic, wonderful, awesome, incredible, excellent, brilliant, unstoppable,
+      terrific, fabulous`,
+  },
+  {
+    mood: 4,
+    markers: ['evaluation'],
+    phrases: `
+      good, great, better, nice, positive, strong, alive, chill, productive, fresh, lucky, loved,
+      focused, light`,
+  },
+  {
+    mood: 3,
+    markers: ['evaluation'],
+    phrases: `
+      fine, okay, ok, alright, neutral, weird, flat, lazy, average, off, not bad, foggy`,
+  },
+  {
+    mood: 2,
+    markers: ['evaluation'],
+    phrases: `
+      bad, down, low, blue, rough, crappy, lousy, worse, empty, lost, stuck, gross, rubbish,
+      defeated, heavy`,
+  },
+  {
+    mood: 1,
+    markers: ['evaluation'],
+    phrases: 'awful, terrible, horrible, like crap, like shit, like garbage, worthless',
+  },
+];

@@ -1,0 +1,279 @@
+import type { WordGroup } from '../../lexicon/vocabulary.js';
+
+export const FRENCH_JOURNAL: WordGroup[] = [
+  {
+    activityKey: 'run',
+    phrases: `
+      course à pied, footing, jogging, running, run, courir, trail, fractionné, marathon, semi,
+      semi-marathon, sortie longue, tapis de course, de course`,
+  },
+  { activityKey: 'run', markers: ['past'], phrases: 'couru, trottiné' },
+  { activityKey: 'run', markers: ['pastime'], phrases: 'course' },
+  {
+    activityKey: 'walk',
+    phrases: `
+      marche, marcher, de marche, marche à pied, marche rapide, marche nordique, balade, ballade,
+      promenade, rando, randonnée, trek`,
+  },
+  {
+    activityKey: 'walk',
+    markers: ['past'],
+    phrases: `
+      baladé, promené, randonné, ai marché, a marché, avons marché, beaucoup marché, bien marché,
+      flâné, sorti le chien`,
+  },
+  { activityKey: 'walk', markers: ['past', 'self'], phrases: "j'ai marché, on a marché" },
+  { activityKey: 'walk', markers: ['pastime'], phrases: 'à pied' },
+  {
+    activityKey: 'cycle',
+    phrases: 'vélo, vtt, cyclisme, bicyclette, home trainer, vélotaf, sortie vélo, gravel',
+  },
+  { activityKey: 'cycle', markers: ['past'], phrases: 'pédalé' },
+  { activityKey: 'cycle', markers: ['past', 'pastime'], phrases: 'roulé' },
+  { activityKey: 'cycle', category: 'fitness', phrases: 'spinning, rpm, aquabike' },
+  {
+    activityKey: 'swim',
+    category: 'fitness',
+    phrases: 'natation, piscine, nage, nager, aquagym, baignade, crawl, brasse',
+  },
+  { activityKey: 'swim', category: 'fitness', markers: ['past'], phrases: 'nagé, baigné' },
+  {
+    activityKey: 'gym',
+    category: 'fitness',
+    phrases: `
+      muscu, musculation, salle de sport, à la salle, la salle, séance de sport, sport, gym,
+      fitness, crossfit, hiit, cardio, renfo, renforcement, entraînement, rameur, elliptique,
+      vélo elliptique, pompes, abdos, tractions, squats, gainage, circuit training, body pump,
+      séance jambes`,
+  },
+  { activityKey: 'gym', category: 'fitness', markers: ['past'], phrases: 'entraîné' },
+  {
+    activityKey: 'yoga',
+    category: 'fitness',
+    phrases: 'yoga, pilates, étirements, stretching, tai-chi, qi gong',
+  },
+  { activityKey: 'read', phrases: 'lecture, lire, bouquiner' },
+  {
+    activityKey: 'read',
+    markers: ['past'],
+    phrases: `
+      lu, relu, bouquiné, fini mon livre, fini mon roman, terminé mon livre, terminé mon roman`,
+  },
+  {
+    activityKey: 'meditate',
+    phrases: `
+      méditation, méditer, sophrologie, cohérence cardiaque, relaxation, pleine conscience`,
+  },
+  { activityKey: 'meditate', markers: ['past'], phrases: 'médité' },
+  { activityKey: 'study', phrases: 'révisions, devoirs, réviser, étudier' },
+  { activityKey: 'study', markers: ['past'], phrases: 'révisé, étudié, potassé' },
+  {
+    activityKey: 'other',
+    category: 'fitness',
+    phrases: `
+      tennis, squash, badminton, bad, padel, ping-pong, tennis de table, golf, foot, football,
+      futsal, five, basket, volley, hand, handball, rugby, hockey, escalade, grimpe, bloc, boxe,
+      judo, karaté, escrime, ski, ski de fond, snowboard, snow, patinage, patin, roller, skate,
+      surf, kayak, canoë, paddle, aviron, voile, plongée, équitation, danse, zumba, salsa,
+      gymnastique, corde à sauter, tir à l'arc, pétanque, krav maga`,
+  },
+  {
+    activityKey: 'other',
+    markers: ['past'],
+    phrases: `
+      grimpé, boxé, skié, patiné, surfé, ramé, dansé, pratiqué, répété, peint, dessiné, tricoté,
+      cousu, jardiné, bricolé, chanté, codé, joué, pêché`,
+  },
+  {
+    activityKey: 'other',
+    phrases: `
+      peinture, dessin, aquarelle, tricot, crochet, couture, poterie, jardinage, bénévolat,
+      chant, chorale, échecs, répétition, répète, solfège`,
+  },
+  {
+    activityKey: 'other',
+    markers: ['pastime'],
+    phrases: `
+      guitare, piano, violon, ukulélé, violoncelle, flûte, saxo, écriture, écrit, mots croisés,
+      sudoku, podcast, série, documentaire, ménage, rangement, anglais, espagnol, allemand,
+      musique, photo, pêche`,
+  },
+  {
+    markers: ['past', 'perform'],
+    phrases: `
+      allé, fait, regardé, maté, assisté, visité, vu, écouté, fini, terminé, découvert`,
+  },
+  { markers: ['perform'], phrases: 'séance, session, partie' },
+  {
+    markers: ['past'],
+    phrases: `
+      passé, parti, resté, venu, venue, réveillé, levé, dit, oublié, cassé, commencé, rangé,
+      nettoyé, travaillé, bossé, conduit, appris, réussi, installé, signé, posé, fêté, bouclé,
+      raccompagné, couru après, ça a marché, dû`,
+  },
+  {
+    phrases: `
+      boulot, taf, travail, réunion, maison, aéroport, gare, parc, plage, bibliothèque, ville,
+      centre-ville, météo, pluie, neige, temps, argent, promo, soldé, rdv, rendez-vous, journée,
+      aller-retour, départ, lit, panne, entretien, dossier, projet, forêt, mer, montagne, bord,
+      bonne, belle, compris, technicien, au courant, en cours, sécu, la sécu, cpam, ameli`,
+  },
+  {
+    markers: ['eat', 'past'],
+    phrases: `
+      mangé, bouffé, bu, cuisiné, grignoté, dégusté, avalé, dévoré, siroté, mijoté, réchauffé,
+      englouti, picolé`,
+  },
+  {
+    category: 'restaurant',
+    markers: ['eat', 'meal', 'past'],
+    phrases: 'déjeuné, dîné, soupé, brunché, petit-déjeuné, pique-niqué',
+  },
+  { markers: ['eat'], phrases: 'fait maison, batch cooking' },
+  {
+    markers: ['meet', 'past'],
+    phrases: `
+      traîné avec, papoté, passé du temps, passé la journée, passé la soirée, passé l'après-midi,
+      passé l'aprem, passé la matinée, fait la fête, reçu des amis`,
+  },
+  {
+    markers: ['meet'],
+    phrases: `
+      soirée, fête, teuf, retrouvailles, rencard, date, repas de famille, en famille, entre amis,
+      entre potes, entre copines, entre copains, entre collègues, entre filles, en amoureux,
+      crémaillère, pot de départ, visio, facetime, coup de fil, soirée jeux, cousinade`,
+  },
+  {
+    markers: ['encounter', 'past'],
+    phrases: `
+      vu, vue, revu, rencontré, retrouvé, croisé, rejoint, appelé, téléphoné, parlé, discuté,
+      invité, rendu visite, passé voir, allé voir, emmené, accompagné, aidé, hébergé, accueilli,
+      gardé, tombé sur, venu, venue, eu au téléphone`,
+  },
+  { markers: ['encounter'], phrases: 'voir, visite, appel' },
+  {
+    markers: ['relative'],
+    phrases: `
+      maman, mère, papa, père, parent, daron, daronne, sœur, frangine, frère, frangin, fils,
+      fille, enfant, femme, mari, époux, épouse, conjoint, conjointe, compagnon, compagne,
+      copain, copine, chéri, chérie, mec, meuf, fiancé, mamie, mamy, mémé, grand-mère, papi,
+      papy, pépé, grand-père, grands-parents, petit-fils, petite-fille, petits-enfants, tante,
+      tata, tatie, oncle, tonton, cousin, cousine, nièce, neveu, belle-mère, beau-père,
+      belle-sœur, beau-frère, beaux-parents, belle-famille, marraine, parrain, filleul, filleule,
+      famille, ami, amie, pote, meilleur ami, meilleure amie, coloc, colocataire, voisin,
+      voisine, collègue, camarade, patron, patronne, chef, boss, équipe, mon ex, la bande`,
+  },
+  {
+    markers: ['past', 'sleep'],
+    phrases: `
+      dormi, endormi, pioncé, roupillé, couché, pas dormi, mal dormi, pas fermé l'œil,
+      pas bien dormi, rien dormi`,
+  },
+  {
+    markers: ['sleep'],
+    phrases: `
+      sommeil, sieste, dodo, nuit blanche, grasse mat, grasse matinée, nuit de, mauvaise nuit,
+      bonne nuit de, nuit courte`,
+  },
+  {
+    markers: ['symptom'],
+    phrases: `
+      migraine, fièvre, fiévreux, fiévreuse, toux, tousse, rhume, enrhumé, grippe, grippé, covid,
+      angine, bronchite, sinusite, otite, gastro, nausée, vomi, diarrhée, constipé, vertige,
+      crampe, courbature, courbaturé, mes règles, règles douloureuses, ballonné,
+      brûlures d'estomac, allergie, eczéma, asthme, nez bouché, nez qui coule, frissons, malade,
+      patraque, barbouillé, la crève, gueule de bois, insomnie, entorse, foulé, tendinite,
+      blessé, blessure, lumbago, sciatique, torticolis, coup de soleil, intoxication, infection,
+      crise d'angoisse, tension, glycémie, pesée, pèse, poids, mal de tête, mal de dos,
+      mal de gorge, mal de ventre, mal de crâne, mal de dents, maux, mal au, mal à la, mal aux,
+      mal à l', mal partout, douleur, malaise, dos bloqué, dos en compote, palpitations,
+      de fièvre, de tension`,
+  },
+  {
+    markers: ['ache'],
+    phrases: `
+      fait mal, me fait mal, douloureux, douloureuse, bloqué, coincé, enflé, gonflé, tordu,
+      qui gratte, en vrac, me lance`,
+  },
+  {
+    markers: ['body_part'],
+    phrases: `
+      tête, crâne, dos, cou, nuque, épaule, genou, cheville, poignet, hanche, jambe, pied,
+      ventre, estomac, gorge, dent, oreille, yeux, bras, coude, mollet`,
+  },
+  {
+    markers: ['feel'],
+    phrases: 'me sens, me sentais, senti, sentie, humeur, moral, mentalement, ressenti',
+  },
+  {
+    markers: ['feel', 'self'],
+    phrases: 'je me sens, je me sentais, je me suis senti, je me suis sentie',
+  },
+  {
+    mood: 5,
+    phrases: `
+      aux anges, ravi, ravie, euphorique, sur un nuage, sur un petit nuage, trop content,
+      trop contente, trop heureux, trop heureuse, super content, super contente, super journée,
+      excellente journée, journée parfaite, journée géniale, meilleure journée, comblé, au top,
+      refait, refaite, fou de joie, folle de joie, que du bonheur, journée de rêve`,
+  },
+  {
+    mood: 4,
+    phrases: `
+      content, contente, heureux, heureuse, joyeux, joyeuse, serein, sereine, détendu, détendue,
+      apaisé, calme, zen, soulagé, fier, fière, motivé, reconnaissant, reconnaissante, confiant,
+      confiante, optimiste, enthousiaste, excité, satisfait, satisfaite, épanoui, épanouie,
+      reposé, en forme, pleine forme, la pêche, la patate, la forme, bonne humeur, bonne journée,
+      belle journée, chouette journée, journée productive, bon moral, le moral, plein d'énergie,
+      pleine d'énergie, inspiré, amoureux, amoureuse, de bonne humeur, bien dans ma peau, joie,
+      ça va mieux`,
+  },
+  {
+    mood: 3,
+    phrases: `
+      bof, mouais, moyen, fatigué, fatigue, crevé, ennuyé, ennui, nostalgique, mitigé, blasé,
+      vaseux, vaseuse, dans le brouillard, naze, ko, hs, ému, émue, comme ci comme ça, mou,
+      molle, raplapla, lessivé, pas motivé`,
+  },
+  {
+    mood: 2,
+    phrases: `
+      triste, tristesse, malheureux, malheureuse, anxieux, anxieuse, anxiété, angoissé, angoisse,
+      stressé, stress, stressante, inquiet, inquiète, nerveux, nerveuse, débordé, submergé,
+      frustré, agacé, énervé, irrité, irritable, grognon, en colère, vénère, saoulé, soûlé,
+      contrarié, déçu, déçue, dégoûté, deg, épuisé, vidé, à cran, à plat, à bout, tendu, tendue,
+      démotivé, découragé, morose, maussade, mélancolique, cafard, le blues, le seum, marre,
+      ras le bol, pleuré, mauvaise humeur, mauvaise journée, sale journée, journée difficile,
+      dure journée, journée pourrie, pas le moral, pas trop le moral, moral à zéro,
+      moral dans les chaussettes, moral en berne, coup de mou, coup de blues, pas en forme,
+      pas la forme, pas bien, ça va pas, pas top, pas dans mon assiette, sur les nerfs, solitude,
+      honte, culpabilise, peur, déprimé, déprime, j'en peux plus`,
+  },
+  {
+    mood: 1,
+    phrases: `
+      désespéré, effondré, anéanti, dévasté, furieux, furieuse, au fond du trou,
+      au bout du rouleau, au bout de ma vie, pire journée, journée horrible, journée de merde,
+      journée catastrophique, cœur brisé, burn-out`,
+  },
+  {
+    mood: 5,
+    markers: ['evaluation'],
+    phrases: 'génial, super bien, merveilleusement, excellent, excellente, incroyable, top',
+  },
+  {
+    mood: 4,
+    markers: ['evaluation'],
+    phrases: `
+      bien, mieux, super, léger, légère, positif, positive, tranquille, cool, libre, productif,
+      productive`,
+  },
+  { mood: 3, markers: ['evaluation'], phrases: 'bizarre, neutre, correct, vide' },
+  {
+    mood: 2,
+    markers: ['evaluation'],
+    phrases: `
+      mal, bas, nul, nulle, perdu, perdue, seul, seule, lourd, coupable, mauvais, mauvaise`,
+  },
+  { mood: 1, markers: ['evaluation'], phrases: 'horrible, affreux, très mal, minable' },
+];

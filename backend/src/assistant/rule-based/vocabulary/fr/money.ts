@@ -1,0 +1,216 @@
+import type { WordGroup } from '../../lexicon/vocabulary.js';
+
+export const FRENCH_MONEY: WordGroup[] = [
+  { currency: 'EUR', phrases: 'e, eu, eurs, boule, balle' },
+  { currency: 'USD', phrases: 'dollar, dollar américain, dollars américains, dollars us' },
+  { currency: 'CAD', phrases: 'dollar canadien, piasse, piastre' },
+  { currency: 'GBP', phrases: 'livre sterling, livres sterling, livre, pound' },
+  { currency: 'TRY', phrases: 'livre turque, livres turques, lire turque, lire' },
+  { currency: 'CHF', phrases: 'franc, franc suisse, francs suisses' },
+  { currency: 'MAD', phrases: 'dirham, dh, dhs' },
+  { currency: 'TND', phrases: 'dinar tunisien' },
+  { currency: 'DZD', phrases: 'dinar algérien' },
+  { currency: 'XOF', phrases: 'fcfa, franc cfa, cfa' },
+  { currency: 'MXN', phrases: 'peso' },
+  { currency: 'INR', phrases: 'roupie' },
+  { currency: 'SEK', phrases: 'couronne suédoise' },
+  { currency: 'DKK', phrases: 'couronne danoise' },
+  { currency: 'NOK', phrases: 'couronne norvégienne' },
+  { currency: 'CZK', phrases: 'couronne tchèque' },
+  { markers: ['subunit'], phrases: 'centime, ct, cts' },
+  {
+    markers: ['past', 'spend'],
+    phrases: `
+      payé, dépensé, acheté, racheté, réglé, commandé, réservé, renouvelé, claqué, déboursé,
+      lâché, craqué, craqué pour, craqué sur, cramé, raqué, casqué, loué, souscrit, rechargé,
+      flambé, chopé, cotisé, participé, avancé, me suis offert, me suis payé,
+      me suis fait plaisir, dû payer, dû acheter, dû racheter, fini par acheter,
+      fini par prendre, investi dans, douillé`,
+  },
+  {
+    markers: ['past', 'self', 'spend'],
+    phrases: 'je me suis offert, je me suis payé, je me suis acheté, je me suis fait plaisir',
+  },
+  {
+    markers: ['spend'],
+    phrases: `
+      payer, acheter, dépenser, achat, paiement, règlement, commande, achète, dépenses`,
+  },
+  {
+    markers: ['obtain', 'past'],
+    phrases: `
+      pris, prise, repris, mis, remis, laissé, perdu, changé, remplacé, réparé, récupéré, trouvé,
+      déniché, ramené, sorti, ai eu, l'ai eu`,
+  },
+  {
+    markers: ['obtain', 'past', 'self'],
+    phrases: "j'ai eu, je l'ai eu, je l'ai eue, je les ai eus, je les ai eues",
+  },
+  { markers: ['cost'], phrases: 'prix, montant, coût, la note, note de, ça fait, soit' },
+  {
+    markers: ['cost', 'past'],
+    phrases: `
+      coûté, m'a coûté, nous a coûté, m'ont coûté, j'en ai eu pour, on en a eu pour,
+      en ai eu pour, revenu à, m'est revenu à, ça m'a fait, ça a fait, partis, envolés`,
+  },
+  {
+    markers: ['charge', 'past'],
+    phrases: `
+      prélevé, débité, facturé, m'a pris, m'ont pris, m'a compté, ponctionné, m'a facturé,
+      m'a prélevé, m'a débité, m'ont prélevé, m'ont facturé, retenu`,
+  },
+  { markers: ['charge'], phrases: 'prélèvement, prlv, prélèvement auto, débit' },
+  {
+    markers: ['give', 'past'],
+    phrases: `
+      donné, filé, envoyé, viré, versé, offert, prêté, glissé, refilé, fait un virement,
+      fait un lydia, fait un chèque, rendu`,
+  },
+  {
+    markers: ['past', 'receive'],
+    phrases: `
+      reçu, reçue, touché, gagné, encaissé, perçu, empoché, crédité, hérité, m'a payé,
+      m'ont payé, m'a réglé, été payé, rapporté, virement reçu, virement de la part de,
+      rentrée d'argent`,
+  },
+  { markers: ['arrive', 'past'], phrases: 'tombé, arrivé, rentré, est là' },
+  {
+    category: 'other_income',
+    markers: ['dominant', 'past', 'sell'],
+    phrases: 'vendu, vendue, revendu, revendue, vente, revente',
+  },
+  { markers: ['past', 'withdraw'], phrases: 'retiré, tiré' },
+  { markers: ['withdraw'], phrases: 'retrait, distributeur, dab, tirette, distrib' },
+  { markers: ['deposit', 'past'], phrases: 'déposé' },
+  { markers: ['deposit'], phrases: 'dépôt' },
+  { markers: ['past', 'transfer'], phrases: 'transféré, basculé, déplacé, mis de côté, placé' },
+  { markers: ['transfer'], phrases: 'virement, transfert' },
+  {
+    accountKind: 'bank',
+    markers: ['savings'],
+    phrases: 'épargne, compte épargne, livret, livret a, ldd, ldds, pel, lep',
+  },
+  {
+    accountKind: 'bank',
+    phrases: `
+      banque, compte, compte courant, compte bancaire, compte chèque, compte joint, mon compte,
+      le compte`,
+  },
+  { accountKind: 'card', phrases: 'carte, cb, carte bleue, carte bancaire, carte de crédit' },
+  { accountKind: 'cash', phrases: 'espèces, liquide, cash, porte-monnaie' },
+  {
+    markers: ['total'],
+    phrases: `
+      total, au total, en tout, tout compris, le tout, pour le tout, pour les deux, les deux,
+      pourboire compris, pourboire inclus, ttc, au final, reste à charge, de ma poche,
+      après réduction, après remise`,
+  },
+  {
+    markers: ['each'],
+    phrases: `
+      chacun, chacune, par personne, par tête, pièce, l'unité, la place, par pers, la nuit, l'un,
+      l'une`,
+  },
+  {
+    markers: ['share'],
+    phrases: `
+      ma part, pour ma part, pour moi, ma moitié, ma participation, de mon côté, ma pomme`,
+  },
+  {
+    markers: ['split'],
+    phrases: 'partagé, divisé, moitié-moitié, moit-moit, fait moitié, coupé en',
+  },
+  { markers: ['tip'], phrases: 'pourboire, pourliche' },
+  {
+    markers: ['former_price'],
+    phrases: `
+      au lieu de, au lieu d', à la base, prix initial, affiché, initialement, normalement,
+      valait, d'une valeur de, prix normal, plutôt que`,
+  },
+  {
+    markers: ['discount'],
+    phrases: `
+      réduction, réduc, remise, économisé, économie, de moins, bon d'achat, ristourne,
+      de plus que`,
+  },
+  {
+    markers: ['balance'],
+    phrases: 'reste, restant, solde, budget, plafond, à découvert de, dette',
+  },
+  {
+    markers: ['price_mention'],
+    phrases: `
+      devis, estimation, estimé, coûte, coûtent, vaut, valent, augmente, augmenté, augmentation,
+      passe à, monte à, grimpé, le litre, le kilo, du litre, demande, demandent, réclame,
+      propose, proposé, trop cher, trop chère, trop chers, c'est trop, hors de prix,
+      pas les moyens, repéré, essayé, en vitrine, à partir de, paraît, en ce moment, annoncé,
+      veut`,
+  },
+  {
+    markers: ['abandoned'],
+    phrases: `
+      changé d'avis, mais non, reposé, renoncé, laissé tomber, pas acheté, pas pris, pas prise,
+      pas payé, pas encore payé, pas encore réglé, pas craqué, pas commandé, pas réservé,
+      rien acheté, rien pris, rien payé, non merci, je réfléchis, c'était offert, était offert,
+      c'était gratuit, gratuit, gratuite, gratos, j'ai dit non, j'ai refusé, j'ai résisté,
+      me suis retenu, me suis retenue, me suis abstenu, pas question, pas encore, sous garantie,
+      pris en charge, prise en charge, ça attendra, je passe mon tour`,
+  },
+  {
+    markers: ['other_paid'],
+    phrases: `
+      m'a invité, m'ont invité, nous a invité, nous ont invité, lui qui a payé, elle qui a payé,
+      eux qui ont payé, lui qui paie, elle qui paie, qui a payé, qui a réglé, qui ont payé,
+      qui régale, qui a régalé, qui invitait, qui invite, qui a invité, qui payait, offert par,
+      payé par, réglé par, invité par, aux frais de, note de frais, sa tournée, m'a payé le,
+      m'a payé un, m'a payé une, m'a offert le, m'a offert un, m'a offert une, m'a offert des,
+      m'a acheté, a tout payé, a régalé`,
+  },
+  {
+    markers: ['self_paid'],
+    phrases: `
+      moi qui ai payé, moi qui paye, moi qui paie, moi qui régale, moi qui invite,
+      moi qui ai invité, moi qui ai réglé, ma tournée, c'est pour moi, moi qui offre`,
+  },
+  {
+    markers: ['limit'],
+    phrases: 'moins de, maximum, max, au plus, pas plus de, limiter, pas dépasser, sous les',
+  },
+  { markers: ['save'], phrases: 'économiser, épargner, mettre de côté' },
+  {
+    markers: ['membership'],
+    phrases: `
+      abonnement, abo, forfait, adhésion, licence, cotisation, inscription, renouvellement, pass,
+      mensuel, annuel`,
+  },
+  {
+    category: 'salary',
+    phrases: `
+      salaire, paie, paye, prime, treizième mois, 13e mois, 13ème mois, heures sup, heures supp,
+      retraite, intéressement, acompte sur salaire, gratification, indemnité, prime de noël,
+      solde de tout compte`,
+  },
+  {
+    category: 'freelance',
+    phrases: `
+      freelance, client, cliente, mission, presta, prestation, pige, auto-entrepreneur,
+      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de`,
+  },
+  {
+    category: 'refund',
+    markers: ['dominant'],
+    phrases: `
+      remboursement, remboursé, rembourse, remb, trop-perçu, m'a rendu, m'ont rendu,
+      caution rendue, caution récupérée, récupéré ma caution, crédit d'impôt, dédommagement`,
+  },
+  { category: 'refund', markers: ['generic'], phrases: 'retourné, renvoyé, retour' },
+  { category: 'investment', phrases: 'intérêts, dividende, plus-value, coupons, rendement' },
+  { category: 'investment', markers: ['generic'], phrases: 'actions, crypto, pea, placement' },
+  { category: 'gift_income', phrases: "étrennes, héritage, argent d'anniversaire" },
+  {
+    category: 'other_income',
+    phrases: `
+      revenu, caf, apl, allocation, alloc, allocs, chômage, pôle emploi, france travail, bourse,
+      gain, locataire, vide-grenier, prime d'activité, rsa`,
+  },
+];

@@ -1,0 +1,148 @@
+import type { WordGroup } from '../../lexicon/vocabulary.js';
+
+export const TURKISH_MONEY: WordGroup[] = [
+  { currency: 'TRY', phrases: 'kağıt, kaat, papel, gayme, lr, tele, ytl' },
+  { currency: 'USD', phrases: 'dolar, amerikan doları' },
+  { currency: 'EUR', phrases: 'avro, yuro' },
+  { currency: 'GBP', phrases: 'sterlin, paund' },
+  { currency: 'CHF', phrases: 'frank, isviçre frangı' },
+  { currency: 'CAD', phrases: 'kanada doları' },
+  { currency: 'RUB', phrases: 'ruble' },
+  { currency: 'AED', phrases: 'dirhem' },
+  { currency: 'SAR', phrases: 'riyal' },
+  { markers: ['subunit'], phrases: 'kuruş, krş' },
+  {
+    markers: ['spend'],
+    phrases: `
+      öde-, harca-, satın al-, bayıl-, sipariş et-, sipariş ver-, söyle-, kirala-, yenile-,
+      yükle-, doldur-, abone ol-, masraf yap-, masraf et-, göm-, ısmarla-, ateşle-, sökül-,
+      yaptır-, taktır-, değiştir-, yıkat-, kestir-, boyat-, ayırt-, rezervasyon yap-, ödeme yap-,
+      ödeme, harcama, masraf, sipariş, para ver-, kapat-, uzat-, yazıl-, hallet-`,
+  },
+  { markers: ['obtain'], phrases: 'al-, bırak-, kaybet-, kap-, getirt-' },
+  { markers: ['cost'], phrases: 'tut-, mal ol-, patla-, tutar, fiyat, uç-' },
+  { markers: ['charge'], phrases: 'kes-, tahsil et-, çekil-, otomatik ödeme, kesinti' },
+  {
+    markers: ['give'],
+    phrases: `
+      ver-, gönder-, yolla-, at-, havale et-, havale yap-, eft yap-, tak-, sıkıştır-, borç ver-`,
+  },
+  {
+    markers: ['receive'],
+    phrases: `
+      kazan-, tahsilat, hesaba geç-, hesabıma geç-, hesaba yat-, hesabıma yat-, elime geç-,
+      ödeme al-, ödeme gel-, para gel-, ödemesi gel-, parası gel-, ödemesini al-, parasını al-,
+      kazanç, kâr et-`,
+  },
+  { markers: ['arrive'], phrases: 'gel-, yat-, çık-, bul-' },
+  { category: 'other_income', markers: ['dominant', 'sell'], phrases: 'sat-, satış, elden çıkar-' },
+  { markers: ['withdraw'], phrases: 'çek-, atm, bankamatik, para çek-' },
+  { markers: ['deposit'], phrases: 'yatır-' },
+  {
+    markers: ['transfer'],
+    phrases: `
+      aktar-, transfer et-, transfer yap-, transfer, virman, geçir-, kenara koy-, kenara at-`,
+  },
+  {
+    accountKind: 'bank',
+    markers: ['savings'],
+    phrases: 'birikim, birikim hesabı, vadeli, vadeli hesap, tasarruf hesabı',
+  },
+  {
+    accountKind: 'bank',
+    phrases: 'banka, banka hesabı, vadesiz, vadesiz hesap, maaş hesabı, hesaptan, hesabımdan',
+  },
+  {
+    accountKind: 'card',
+    phrases: 'kart, kredi kartı, banka kartı, kart borcu, kredi kartı borcu, ekstre',
+  },
+  { accountKind: 'cash', phrases: 'nakit, cüzdan, elden, peşin' },
+  {
+    markers: ['total'],
+    phrases: `
+      toplam, toplamda, hepsi, tamamı, hepsine, bahşiş dahil, her şey dahil, ikisi, ikisine,
+      indirimle, topu topu`,
+  },
+  {
+    markers: ['each'],
+    phrases: 'kişi başı, adam başı, tanesi, kelle başı, geceliği, kişi başına, her biri',
+  },
+  {
+    markers: ['share'],
+    phrases: `
+      payım, payıma, benim payım, bana düşen, hissem, kendi payım, benimki, bana düş-,
+      payıma düş-`,
+  },
+  { markers: ['split'], phrases: 'bölüş-, paylaş-, böl-, yarı yarıya, alman usulü, kırış-' },
+  { markers: ['tip'], phrases: 'bahşiş' },
+  { markers: ['former_price'], phrases: 'yerine, normalde, etiket fiyatı, eski fiyatı, değerinde' },
+  { markers: ['discount'], phrases: 'indirim, kupon, tasarruf, daha ucuz, puan' },
+  {
+    markers: ['balance'],
+    phrases: 'bakiye, kalan, bütçe, limit, borcum, param kal-, lira kal-, liram kal-',
+  },
+  {
+    markers: ['price_mention'],
+    phrases: `
+      istedi, istiyor, istiyorlar, istediler, istemiş, fiyat ver-, fiyat çek-, teklif, olmuş,
+      zam, zamlan-, kilosu, litresi, gramı, çok pahalı, pahalı, dedi, dediler, diyor, diyorlar,
+      satılıyor, vitrin, fiyatları, fiyatlar, fiyatı, baktım, denedim, beğendim, çıkmış, yüksel-,
+      fırla-, liraymış, tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi`,
+  },
+  {
+    markers: ['abandoned'],
+    phrases: `
+      vazgeç-, almadım, almadık, alamadım, ödemedim, ödemedik, bedava, ücretsiz, beleş,
+      karar vermedim, geri koy-, geri bırak-, cay-, kalsın, kendimi tut-, para almadı,
+      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-`,
+  },
+  {
+    markers: ['other_paid'],
+    phrases: `
+      ısmarladı, ısmarladılar, ısmarlamış, o ödedi, onlar ödedi, o verdi, ondandı, şirket ödedi,
+      şirket karşıladı, şirketten, karşıladı, ödetmedi, hesabı o, hesap ondan, bana aldı,
+      hediye etti, hediye aldı, hediye almış`,
+  },
+  {
+    markers: ['self_paid'],
+    phrases: 'bendendi, hesap benden, ben ısmarladım, ben ödedim, hesabı ben',
+  },
+  {
+    markers: ['limit'],
+    phrases: `
+      en fazla, en çok, maksimum, geçme-, aşma-, altında, fazla harcama-, geçmemek, aşmamak`,
+  },
+  { markers: ['save'], phrases: 'biriktir-, tasarruf et-' },
+  { markers: ['membership'], phrases: 'üyelik, abonelik, aylık, yıllık, kayıt, paketi' },
+  {
+    category: 'salary',
+    phrases: `
+      maaş, ikramiye, prim, mesai ücreti, mesai parası, avans, emekli maaşı, yevmiye, haftalığım,
+      aylığım, promosyon, tazminat`,
+  },
+  {
+    category: 'freelance',
+    phrases: `
+      freelance, müşteri, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi,
+      hakediş, bionluk, logo işi`,
+  },
+  { category: 'freelance', markers: ['generic'], phrases: 'proje, işinden, çeviri, tasarım' },
+  {
+    category: 'refund',
+    markers: ['dominant'],
+    phrases: `
+      iade, geri ödeme, para iadesi, vergi iadesi, geri yat-, geri ödedi, geri verdi,
+      geri gönderdi, borcunu öde-, borcunu ver-, borcunu gönder-, iade et-, paramı geri,
+      depozito iadesi, depozitoyu geri`,
+  },
+  {
+    category: 'investment',
+    phrases: 'faiz, temettü, mevduat faizi, kâr payı, getiri, nema, fon getirisi',
+  },
+  { category: 'investment', markers: ['generic'], phrases: 'hisse, borsa, fon, kripto, mevduat' },
+  { category: 'gift_income', phrases: 'harçlık, bayram harçlığı, miras' },
+  {
+    category: 'other_income',
+    phrases: 'gelir, burs, kira geliri, kiracı, işsizlik maaşı, ödül, kyk',
+  },
+];

@@ -1,0 +1,108 @@
+import { enumerateWords, type WordGroup } from '../../lexicon/vocabulary.js';
+
+export const TURKISH_QUANTITIES: WordGroup[] = [
+  ...enumerateWords(
+    'number',
+    2,
+    `
+      iki; üç; dört; beş; altı; yedi; sekiz; dokuz; on; onbir; oniki; onüç; ondört; onbeş;
+      onaltı; onyedi; onsekiz; ondokuz; yirmi`,
+  ),
+  { number: 25, phrases: 'yirmibeş' },
+  { number: 30, phrases: 'otuz' },
+  { number: 35, phrases: 'otuzbeş' },
+  { number: 40, phrases: 'kırk' },
+  { number: 45, phrases: 'kırkbeş' },
+  { number: 50, phrases: 'elli' },
+  { number: 60, phrases: 'altmış' },
+  { number: 70, phrases: 'yetmiş' },
+  { number: 80, phrases: 'seksen' },
+  { number: 90, phrases: 'doksan' },
+  { number: 150, phrases: 'yüzelli' },
+  { number: 200, phrases: 'ikiyüz' },
+  { number: 250, phrases: 'ikiyüzelli' },
+  { number: 300, phrases: 'üçyüz' },
+  { number: 400, phrases: 'dörtyüz' },
+  { number: 500, phrases: 'beşyüz' },
+  { number: 600, phrases: 'altıyüz' },
+  { number: 700, phrases: 'yediyüz' },
+  { number: 800, phrases: 'sekizyüz' },
+  { number: 900, phrases: 'dokuzyüz' },
+  { number: 100, markers: ['multiplier'], phrases: 'yüz' },
+  { number: 1000, markers: ['multiplier'], phrases: 'bin' },
+  { number: 1000000, markers: ['multiplier'], phrases: 'milyon' },
+  { markers: ['half'], phrases: 'buçuk' },
+  { markers: ['decimal_point'], phrases: 'virgül, nokta' },
+  ...enumerateWords(
+    'month',
+    1,
+    `
+      ocak; şubat; mart; nisan; mayıs; haziran; temmuz; ağustos; eylül; ekim; kasım; aralık`,
+  ),
+  ...enumerateWords(
+    'weekday',
+    1,
+    `
+      pazartesi, pzt, ptesi; salı; çarşamba, çrş; perşembe, prş; cuma; cumartesi, cmt, ctesi;
+      pazar, pazar günü, pazar sabahı, pazar akşamı`,
+  ),
+  { weekday: 6, phrases: 'geçen hafta sonu, geçen haftasonu' },
+  { dayOffset: 0, phrases: 'bugün, bu gün, bgn, az önce, demin, biraz önce' },
+  { dayOffset: 0, time: '08:00', phrases: 'bu sabah' },
+  { dayOffset: 0, time: '12:30', phrases: 'bu öğlen' },
+  { dayOffset: 0, time: '19:00', phrases: 'bu akşam' },
+  { dayOffset: 0, markers: ['night'], phrases: 'bu gece' },
+  { dayOffset: -1, phrases: 'dün, dünkü' },
+  { dayOffset: -1, time: '20:00', phrases: 'dün akşam' },
+  { dayOffset: -1, time: '22:00', markers: ['night'], phrases: 'dün gece' },
+  {
+    dayOffset: -2,
+    phrases: `
+      evvelsi gün, evvelki gün, önceki gün, dünden önceki gün, evelsi gün, dün değil evvelsi gün,
+      evvelsi akşam, önceki akşam, evvelki akşam`,
+  },
+  {
+    markers: ['future'],
+    phrases: `
+      yarın, yarınki, öbür gün, haftaya, seneye, yazın, yaza, ileride, ay sonunda, birazdan`,
+  },
+  { time: '08:00', phrases: 'sabah, sabahleyin' },
+  { time: '12:30', phrases: 'öğlen, öğle, öğleyin' },
+  { time: '15:00', phrases: 'öğleden sonra' },
+  { time: '19:00', phrases: 'akşam, akşamüstü, akşamleyin' },
+  { time: '22:00', phrases: 'gece' },
+  { calendarUnit: 'day', phrases: 'gün' },
+  { calendarUnit: 'week', phrases: 'hafta' },
+  { calendarUnit: 'month', phrases: 'ay' },
+  { calendarUnit: 'year', phrases: 'yıl, sene' },
+  { calendarUnit: 'day', markers: ['per'], phrases: 'günde' },
+  { calendarUnit: 'week', markers: ['per'], phrases: 'haftada' },
+  { calendarUnit: 'month', markers: ['per'], phrases: 'ayda' },
+  { calendarUnit: 'year', markers: ['per'], phrases: 'yılda, senede' },
+  { unit: { name: 'km', factor: 1 }, phrases: 'kilometre' },
+  { unit: { name: 'km', factor: 0.001 }, phrases: 'mt' },
+  { unit: { name: 'km', factor: 1.609344 }, phrases: 'mil' },
+  { number: 1, unit: { name: 'km', factor: 21.0975 }, phrases: 'yarı maraton' },
+  { unit: { name: 'min', factor: 1 }, phrases: 'dakika, dk, dak, dakka' },
+  { unit: { name: 'min', factor: 60 }, markers: ['clock'], phrases: 'saat' },
+  { unit: { name: 'min', factor: 60 }, phrases: 'sa' },
+  { number: 1, unit: { name: 'min', factor: 30 }, phrases: 'yarım saat' },
+  { number: 1, unit: { name: 'min', factor: 15 }, phrases: 'çeyrek saat' },
+  { unit: { name: 'steps', factor: 1 }, phrases: 'adım' },
+  {
+    markers: ['measure'],
+    phrases: `
+      tane, adet, litre, paket, koli, düzine, porsiyon, dilim, şişe, bardak, fincan, kutu, çift,
+      sayfa, bölüm, tur, set, tekrar, kat, derece, kalori, yaş, puan, yıldız, saniye, soru,
+      seans, doz, nolu, no'lu, numara, numaralı, sınıf, beden, taksit, parça, gecelik, durak,
+      kadeh, duble, top, demet`,
+  },
+  { markers: ['times'], phrases: 'kez, kere, defa, sefer' },
+  { markers: ['party_size'], phrases: 'kişi' },
+  {
+    markers: ['label'],
+    phrases: `
+      oda, daire, no, numara, kapı, peron, koltuk, hat, sezon, sayfa, bölüm, yüzde, ateşim,
+      tansiyon, nabız, kilom, skor, blok, salon no`,
+  },
+];
