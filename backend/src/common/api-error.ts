@@ -77,3 +77,8 @@ export class ApiError extends Error {
     this.status = STATUS_BY_ERROR_CODE[code];
   }
 }
+
+/** For a request that was authenticated just before its account was deleted. */
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', 'The account was deleted during the request');
+}

@@ -26,7 +26,7 @@ export function buildTermPattern(...termLists: string[]): string {
 
 /** Normalises like `normalizeText` but keeps every offset, so a match can be cut from `text`. */
 export function normalizeKeepingOffsets(text: string): string {
-  return text.replaceAll(/[^\n]/g, (character) => {
+  return text.replaceAll(/[^\na-z0-9 ]/g, (character) => {
     const normalized = normalizeText(character);
     return normalized.length === 1 ? normalized : normalized.charAt(0) || ' ';
   });

@@ -1,14 +1,14 @@
-import { Global, Logger, Module, type OnApplicationShutdown } from '@nestjs/common';
-import pg from 'pg';
+import { Global, Inject, Logger, Module, type OnApplicationShutdown } from '@nestjs/common';
+import { Pool } from 'pg';
 import { describeError } from '../common/describe-error.js';
 import { SECOND_MS } from '../common/durations.js';
 import { ENVIRONMENT, type Environment } from '../config/environment.js';
 import { createDatabase, DATABASE } from './database.js';
 
-function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }: Environment): pg.Pool {
+function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }: Environment): Pool {
   const logger = new Logger('Database');
   const logError = (error: Error): void => logger.error(describeError(error));
-  const pool = new pg.Pool({
+  const pool = new Pool({
     connectionString: DATABASE_URL,
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10 * SECOND_MS,
@@ -26,13 +26,13 @@ function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }: Environment): pg.Pool 
 @Global()
 @Module({
   providers: [
-    { provide: pg.Pool, inject: [ENVIRONMENT], useFactory: createPool },
-    { provide: DATABASE, inject: [pg.Pool], useFactory: createDatabase },
+    { provide: Pool, inject: [ENVIRONMENT], useFactory: createPool },
+    { provide: DATABASE, inject: [Pool], useFactory: createDatabase },
   ],
   exports: [DATABASE],
 })
 export class DatabaseModule implements OnApplicationShutdown {
-  constructor(private readonly pool: pg.Pool) {}
+  constructor(@Inject(Pool) private readonly pool: Pool) {}
 
   async onApplicationShutdown(): Promise<void> {
     await this.pool.end();

@@ -18,6 +18,7 @@ const i18n = createInstance();
 await i18n.init({
   resources: TRANSLATIONS,
   fallbackLng: 'en',
+  showSupportNotice: false,
   // The output is plain text, so HTML escaping would corrupt names such as "O'Neil".
   interpolation: { escapeValue: false },
 });

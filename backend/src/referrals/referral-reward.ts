@@ -1,9 +1,10 @@
 import { and, isNull } from 'drizzle-orm';
-import { addProDays } from '../account/tier.js';
+import { extendPro } from '../account/tier.js';
+import { DAY_MS } from '../common/durations.js';
 import { isAnyOf, type Database } from '../database/database.js';
 import { users } from '../database/schema/users.js';
 
-const REFERRAL_REWARD_DAYS = 30;
+const REFERRAL_REWARD_MS = 30 * DAY_MS;
 
 /** `inviterId` is null when the inviter has deleted their account. */
 export async function grantReferralReward(
@@ -11,10 +12,8 @@ export async function grantReferralReward(
   { inviteeId, inviterId }: { inviteeId: string; inviterId: string | null },
   now: Date,
 ): Promise<void> {
-  await transaction
-    .update(users)
-    .set({ proUntil: addProDays(REFERRAL_REWARD_DAYS, now) })
-    .where(isAnyOf(users.id, inviterId === null ? [inviteeId] : [inviteeId, inviterId]));
+  const userIds = inviterId === null ? [inviteeId] : [inviteeId, inviterId];
+  await extendPro(transaction, userIds, { durationMs: REFERRAL_REWARD_MS, now });
 }
 
 /** Sets `firstEntryAt` where it is unset, and rewards those of these users who redeemed a code. */

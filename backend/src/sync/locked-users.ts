@@ -3,7 +3,7 @@ import type { Database } from '../database/database.js';
 import { users } from '../database/schema/users.js';
 import { recordFirstEntries } from '../referrals/referral-reward.js';
 import { upsertRows } from './row-storage.js';
-import type { AnyRow, Row, SyncTableName } from './sync-tables.js';
+import type { Row, SyncTableName } from './sync-tables.js';
 
 export interface LockedUser {
   id: string;
@@ -48,7 +48,7 @@ export class LockedUsers {
       return [];
     }
     const versionedRows = rows.map((row) => ({ ...row, version: this.reserveVersion(row.userId) }));
-    await upsertRows(this.transaction, name, versionedRows as AnyRow[]);
+    await upsertRows(this.transaction, name, versionedRows);
     if (name === 'entries' || name === 'transactions') {
       for (const { userId } of rows) {
         if (this.usersById.get(userId)?.firstEntryAt === null) {

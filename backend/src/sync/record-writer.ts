@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { eq, type SQL } from 'drizzle-orm';
-import { ApiError } from '../common/api-error.js';
+import { createAccountDeletedError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { InjectDatabase, type Database } from '../database/database.js';
 import { users } from '../database/schema/users.js';
@@ -22,7 +22,7 @@ export class RecordWriter {
   ): Promise<Result> {
     return this.runLocked(eq(users.id, userId), {}, (lockedUsers) => {
       if (lockedUsers.userIds.length === 0) {
-        throw new ApiError('account_deleted', 'The account was deleted during the request');
+        throw createAccountDeletedError();
       }
       return action(new RecordBatch(lockedUsers, userId));
     });

@@ -26,6 +26,7 @@ import {
   timeZoneSchema,
 } from '../common/field-schemas.js';
 import { MAX_AMOUNT_MINOR } from '../common/money.js';
+import { replyDetailsSchema } from '../messages/reply-details.dto.js';
 import type { Row, SyncTableName } from './sync-tables.js';
 
 /** Any text may have been taken from a message, which has this limit. */
@@ -193,7 +194,7 @@ export const ROW_SCHEMAS = {
       text: z.string(),
       replyToId: optionalId,
       recordIds: z.array(idSchema),
-      details: z.unknown(),
+      details: replyDetailsSchema.nullable(),
       createdAt: instantSchema,
     })
     .meta({ id: 'MessageRow' }),

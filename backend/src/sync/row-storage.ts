@@ -40,7 +40,7 @@ export async function selectRows<Name extends SyncTableName>(
 export async function upsertRows(
   transaction: Database,
   name: SyncTableName,
-  rows: AnyRow[],
+  rows: object[],
 ): Promise<void> {
   const table = getSyncTable(name);
   const columns = Object.entries(getColumns(name)).map(([key, column]) => ({

@@ -45,7 +45,13 @@ export type PushedChange = z.infer<typeof pushedChangeSchema>;
 export const pushRequestSchema = z
   .object({
     deviceId: textSchema.min(1).max(100),
-    changes: z.array(pushedChangeSchema).max(MAX_PUSH_CHANGE_COUNT, 'too_many_changes'),
+    changes: z
+      .array(pushedChangeSchema)
+      .max(MAX_PUSH_CHANGE_COUNT, 'too_many_changes')
+      .refine(
+        (changes) => new Set(changes.map(({ sequence }) => sequence)).size === changes.length,
+        'Each sequence must be unique',
+      ),
   })
   .meta({ id: 'PushRequest' });
 export type PushRequest = z.infer<typeof pushRequestSchema>;

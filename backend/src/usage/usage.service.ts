@@ -16,6 +16,8 @@ const DAILY_LIMITS: Record<Tier, Record<QuotaName, number>> = {
   pro: { question: 100, import: 20 },
 };
 
+type QuotaUser = Pick<AuthenticatedUser, 'id' | 'tier' | 'timeZone'>;
+
 @Injectable()
 export class UsageService {
   constructor(
@@ -23,7 +25,7 @@ export class UsageService {
     private readonly clock: Clock,
   ) {}
 
-  async getUsage(user: AuthenticatedUser, database = this.database): Promise<Usage> {
+  async getUsage(user: QuotaUser, database = this.database): Promise<Usage> {
     const { questionCount, importCount, resetsAt } = await this.getCurrentRow(user, database);
     return {
       questionCount,
@@ -36,7 +38,7 @@ export class UsageService {
 
   /** Counts one use. Returns false, and leaves the counter unchanged, when it is at its limit. */
   async consumeQuota(
-    user: AuthenticatedUser,
+    user: QuotaUser,
     quotaName: QuotaName,
     database = this.database,
   ): Promise<boolean> {
@@ -59,7 +61,7 @@ export class UsageService {
   }
 
   /** A row applies until midnight has passed both in its original time zone and in the current one. */
-  private async getCurrentRow(user: AuthenticatedUser, database: Database): Promise<UsageRow> {
+  private async getCurrentRow(user: QuotaUser, database: Database): Promise<UsageRow> {
     const now = this.clock.now();
     const today = getLocalDate(now, user.timeZone);
     const [row] = await database

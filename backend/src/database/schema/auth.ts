@@ -8,6 +8,8 @@ export const signInCodes = pgTable('sign_in_codes', {
   /** The language of the request, which becomes a new user's first setting. */
   locale: text({ enum: LOCALES }).notNull(),
   attemptCount: integer().notNull().default(0),
+  /** The codes sent since the last successful sign-in. */
+  sendCount: integer().notNull().default(1),
   sentAt: timestamp({ withTimezone: true }).notNull(),
 });
 

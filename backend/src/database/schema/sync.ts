@@ -11,12 +11,13 @@ export const tombstones = pgTable(
     id: uuid().notNull(),
     tableName: text().$type<SyncTableName>().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
-    /** The live category or person that takes over references to `id`. */
+    /** The category or person that took over references to `id`. */
     replacedById: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id, table.tableName] }),
     index().on(table.userId, table.version),
+    index().on(table.userId, table.replacedById),
   ],
 );
 
