@@ -1,0 +1,42 @@
+import { and, lte, ne } from 'drizzle-orm';
+import type { Database } from '@/lib/database/local-database';
+import { entries, transactions } from '@/lib/database/schema';
+
+const DAY_MS = 86_400_000;
+
+export interface Streak {
+  /** Consecutive days that end today or yesterday. */
+  currentDayCount: number;
+  bestDayCount: number;
+  /** Every date up to today with an entry, or a transaction that was not posted automatically. */
+  loggedDates: string[];
+}
+
+function isDayBefore(date: string, nextDate: string): boolean {
+  return Date.parse(nextDate) - Date.parse(date) === DAY_MS;
+}
+
+export async function getStreak(database: Database, today: string): Promise<Streak> {
+  const entryDates = await database
+    .selectDistinct({ date: entries.date })
+    .from(entries)
+    .where(lte(entries.date, today));
+  const transactionDates = await database
+    .selectDistinct({ date: transactions.date })
+    .from(transactions)
+    .where(and(lte(transactions.date, today), ne(transactions.source, 'recurring')));
+  const loggedDates = [
+    ...new Set([...entryDates, ...transactionDates].map(({ date }) => date)),
+  ].sort();
+
+  let dayCount = 0;
+  let bestDayCount = 0;
+  let lastDate = '';
+  for (const date of loggedDates) {
+    dayCount = isDayBefore(lastDate, date) ? dayCount + 1 : 1;
+    bestDayCount = Math.max(bestDayCount, dayCount);
+    lastDate = date;
+  }
+  const isAlive = lastDate === today || isDayBefore(lastDate, today);
+  return { currentDayCount: isAlive ? dayCount : 0, bestDayCount, loggedDates };
+}
