@@ -34,7 +34,9 @@ export class TranscriptionService {
       throw new ApiError('audio_too_long', 'The audio is longer than 2 minutes');
     }
 
-    const audio = new File([upload.buffer], upload.originalname, { type: upload.mimetype });
+    const audio = new File([new Uint8Array(upload.buffer)], upload.originalname, {
+      type: upload.mimetype,
+    });
     const text = extractSpeech(await this.transcriber.transcribeAudio(audio, locale));
     if (text === null) {
       throw new ApiError('no_speech', 'The audio holds no speech');
