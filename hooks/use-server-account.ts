@@ -1,7 +1,7 @@
 import { getResponseBody, type ApiSchemas } from '@/lib/api/api-client';
 import { useServerQuery, type ServerQueryResult } from './use-server-query';
 
-export type ServerAccount = ApiSchemas['AccountResponse'];
+export type ServerAccount = ApiSchemas['UserAccount'];
 
 /** What only the server writes: tier, usage, referral, and which optional features are on. */
 export function useServerAccount(): ServerQueryResult<ServerAccount> {
