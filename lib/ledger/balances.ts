@@ -17,6 +17,11 @@ export interface Balances {
   totalMinor: number;
 }
 
+/** In the main currency. Accounts with no rate are left out. */
+export function sumConvertedBalances(balances: readonly AccountBalance[]): number {
+  return balances.reduce((total, { convertedMinor }) => total + (convertedMinor ?? 0), 0);
+}
+
 export async function getBalances(database: Database, mainCurrency: string): Promise<Balances> {
   // Each sum reads one range of a covering index.
   const sumColumn = (column: SQLiteColumn, condition: SQL | undefined): SQL =>
@@ -55,8 +60,6 @@ export async function getBalances(database: Database, mainCurrency: string): Pro
   }));
   return {
     accounts: balances,
-    totalMinor: balances
-      .filter(({ archived }) => !archived)
-      .reduce((total, { convertedMinor }) => total + (convertedMinor ?? 0), 0),
+    totalMinor: sumConvertedBalances(balances.filter(({ archived }) => !archived)),
   };
 }

@@ -43,6 +43,8 @@ function createQueryClient(database: LocalDatabase): QueryClient {
   database.subscribe((scope) => {
     void queryClient.invalidateQueries({ queryKey: ['outbox'] });
     if (scope === 'records') {
+      // A form takes its initial values from the first result, which must not be a stale one.
+      queryClient.removeQueries({ queryKey: ['records'], type: 'inactive' });
       void queryClient.invalidateQueries({ queryKey: ['records'] });
     }
   });

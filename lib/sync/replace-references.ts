@@ -1,4 +1,5 @@
 import { eq, like } from 'drizzle-orm';
+import { BUILT_IN_CATEGORIES, BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Database } from '@/lib/database/local-database';
 import {
   budgets,
@@ -12,6 +13,12 @@ import {
 
 // The server moves the same references when it receives the delete, so these edits are not sent.
 
+async function isSubcategory(database: Database, id: string): Promise<boolean> {
+  const builtInCategory = BUILT_IN_CATEGORIES.find(({ key }) => BUILT_IN_CATEGORY_IDS[key] === id);
+  const [customCategory] = await database.select().from(categories).where(eq(categories.id, id));
+  return Boolean(builtInCategory?.parentKey ?? customCategory?.parentId);
+}
+
 export async function replaceCategoryReferences(
   database: Database,
   categoryId: string,
@@ -23,10 +30,9 @@ export async function replaceCategoryReferences(
       .set({ categoryId: replacementId })
       .where(eq(table.categoryId, categoryId));
   }
-  await database
-    .update(categories)
-    .set({ parentId: replacementId })
-    .where(eq(categories.parentId, categoryId));
+  // A subcategory cannot be a parent, so the children then move to the top level.
+  const parentId = (await isSubcategory(database, replacementId)) ? null : replacementId;
+  await database.update(categories).set({ parentId }).where(eq(categories.parentId, categoryId));
 }
 
 export async function replacePersonReferences(
