@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/use-session';
 import { translateError } from '@/lib/i18n/translate-error';
 
 /** The server's cooldown between two codes for one address. */
-const COOLDOWN_SECONDS = 60;
+const COOLDOWN_SECONDS = 30;
 
 interface ResendCodeButtonProps {
   email: string;

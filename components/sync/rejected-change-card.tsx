@@ -67,7 +67,7 @@ export function RejectedChangeCard({ change }: { change: OutboxChange }): ReactE
         visible={isConfirming}
         title={t('issues.discardTitle')}
         message={t(change.restorableRow ? 'issues.discardEdit' : 'issues.discardNew')}
-        confirmLabel={t('issues.discard')}
+        confirmLabel={t('issues.confirmDiscard')}
         onConfirm={discardChange}
         onCancel={() => setIsConfirming(false)}
       />

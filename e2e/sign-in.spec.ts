@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { API_URL } from './support/environment';
+import { openApp } from './support/phone';
+import { expect, test } from './support/test';
+import { createEmail, getSignInCode, TestUser } from './support/test-user';
+
+async function requestCode(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+}
+
+async function signIn(page: Page, email: string) {
+  await requestCode(page, email);
+  const codeInput = page.getByLabel('6-digit code');
+  await codeInput.waitFor();
+  await codeInput.fill(await getSignInCode(email));
+}
+
+test('a new user signs in, onboards, and is still signed in after a restart', async ({ page }) => {
+  await openApp(page);
+
+  await signIn(page, createEmail());
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('radio', { name: /US Dollar/ })).toBeChecked();
+  await page.getByRole('searchbox').fill('swiss');
+  await page.getByRole('radio', { name: /Swiss Franc/ }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Monthly budget').fill('1500');
+  await page.getByRole('button', { name: 'Set budget' }).click();
+  await page.getByRole('tab', { name: 'Chat' }).waitFor();
+  await page.reload();
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('button', { name: 'Main currency, CHF' })).toBeVisible();
+});
+
+test('a second phone skips onboarding', async ({ page }) => {
+  const user = await TestUser.createOnboarded();
+  await openApp(page);
+
+  await signIn(page, user.session.email);
+
+  await expect(page.getByRole('tab', { name: 'Chat' })).toBeVisible();
+});
+
+test('a wrong code is refused', async ({ page }) => {
+  const email = createEmail();
+  await openApp(page);
+  await requestCode(page, email);
+  const codeInput = page.getByLabel('6-digit code');
+  await codeInput.waitFor();
+
+  await codeInput.fill((await getSignInCode(email)) === '000000' ? '111111' : '000000');
+
+  await expect(page.getByText('That code isn’t right')).toBeVisible();
+});
+
+test('a retry succeeds once the server is reachable again', async ({ page }) => {
+  await openApp(page);
+  await page.route(`${API_URL}/auth/code`, (route) => route.abort(), { times: 1 });
+  await requestCode(page, createEmail());
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+});
+
+test('signing out returns to sign-in', async ({ page }) => {
+  await openApp(page, await TestUser.createOnboarded());
+  await page.getByRole('button', { name: 'Settings' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+});
