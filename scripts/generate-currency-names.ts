@@ -1,4 +1,4 @@
-// Hermes has no Intl.DisplayNames, so the app ships the names that Node's Intl gives.
+// Hermes has no Intl.DisplayNames, so the app ships the names and symbols that Node's Intl gives.
 import { writeFileSync } from 'node:fs';
 
 import { data as isoCurrencies } from 'currency-codes';
@@ -27,7 +27,15 @@ function getCurrencyNames(locale: string): Record<string, string> {
   );
 }
 
-const namesByLocale = Object.fromEntries(
-  LOCALES.map((locale) => [locale, getCurrencyNames(locale)]),
-);
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(namesByLocale, null, 2)}\n`);
+function getNarrowSymbol(currency: string): string {
+  const formatter = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  });
+  return formatter.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? currency;
+}
+
+const names = Object.fromEntries(LOCALES.map((locale) => [locale, getCurrencyNames(locale)]));
+const symbols = Object.fromEntries(currencies.map(({ code }) => [code, getNarrowSymbol(code)]));
+writeFileSync(OUTPUT_PATH, `${JSON.stringify({ names, symbols }, null, 2)}\n`);

@@ -1,8 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
+import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { useSession } from '@/hooks/use-session';
 import { translateError } from '@/lib/i18n/translate-error';
@@ -44,16 +47,24 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): Reac
     setIsSending(false);
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text tabular tone="secondary" align="center" style={styles.countdown}>
+        {t('code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="text"
       size="medium"
-      label={
-        remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')
-      }
-      disabled={remainingSeconds > 0}
+      label={t('code.resend')}
       loading={isSending}
       onPress={() => void resendCode()}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

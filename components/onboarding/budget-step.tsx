@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AmountField } from '@/components/ui/amount-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ScreenBody } from '@/components/ui/screen-body';
+import { fontFamilies, typography } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { getCalendarRange, listDates } from '@/lib/dates/calendar';
@@ -53,6 +55,7 @@ export function BudgetStep({
         label={t('budget.label')}
         currency={mainCurrency}
         value={text}
+        style={styles.amount}
         onChangeText={setText}
         onSubmitEditing={submitBudget}
         error={isSubmitted && error ? translateErrorCode(error) : undefined}
@@ -72,3 +75,7 @@ export function BudgetStep({
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: fontFamilies.bold, fontSize: typography.display.fontSize },
+});

@@ -5,9 +5,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing, type Hue } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
-import { getCurrencyName } from '@/lib/currencies/currencies';
+import { getCurrencyName, getNarrowSymbol } from '@/lib/currencies/currencies';
 import { getCurrencySections, type CurrencySection } from '@/lib/currencies/currency-sections';
-import { formatMoney, getCurrencySymbol } from '@/lib/money/format-money';
+import { formatMoney } from '@/lib/money/format-money';
 
 import { IconTile } from './icon-tile';
 import { ListCell } from './list-group';
@@ -91,10 +91,7 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
               : currency
           }
           leading={
-            <IconTile
-              text={getCurrencySymbol(currency, locale)}
-              hue={TILE_HUES[currency] ?? 'blue'}
-            />
+            <IconTile text={getNarrowSymbol(currency)} hue={TILE_HUES[currency] ?? 'blue'} />
           }
           checked={isSelected}
           onPress={() => selectCurrency(currency)}
@@ -105,7 +102,7 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
 
   return (
     <View style={styles.picker}>
-      {query === '' && header}
+      {query === '' && header ? <View style={styles.header}>{header}</View> : null}
       <SearchField placeholder={t('currencies.search')} value={query} onChangeText={changeQuery} />
       <FlashList
         key={query}
@@ -129,5 +126,6 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
 
 const styles = StyleSheet.create({
   picker: { flex: 1 },
+  header: { marginBottom: spacing.sm },
   noMatch: { padding: spacing.xxl },
 });

@@ -5,13 +5,19 @@ import { normalizeText } from '@/lib/text/normalize-text';
 
 import currencyNames from './currency-names.generated.json';
 
-const NAMES_BY_LOCALE: Record<Locale, Record<string, string>> = currencyNames;
-const CURRENCY_CODES = Object.keys(currencyNames.en);
+const NAMES_BY_LOCALE: Record<Locale, Record<string, string>> = currencyNames.names;
+const NARROW_SYMBOLS: Record<string, string> = currencyNames.symbols;
+const CURRENCY_CODES = Object.keys(NARROW_SYMBOLS);
 
 export const POPULAR_CURRENCIES = ['USD', 'EUR', 'GBP', 'TRY', 'CAD', 'CHF'];
 
 export function getCurrencyName(currency: string, locale: Locale): string {
   return NAMES_BY_LOCALE[locale][currency] ?? currency;
+}
+
+/** Several currencies share one narrow symbol, so it is shown only beside the name. */
+export function getNarrowSymbol(currency: string): string {
+  return NARROW_SYMBOLS[currency] ?? currency;
 }
 
 /** Returns the currency of the phone's region, or null when the phone reports none that is known. */

@@ -92,6 +92,9 @@ export const shellScenes: Scene[] = [
     name: 'sync-issues',
     user: 'new',
     prepare: rejectTimeZoneChange,
-    show: (context) => pressButton(context, 'sync:rejected.review'),
+    async show(context) {
+      await openTab(context.page, context.t('common:tabs.money'));
+      await pressButton(context, 'sync:rejected.review');
+    },
   },
 ];
