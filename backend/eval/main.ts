@@ -5,6 +5,7 @@ import { evaluateExtraction } from './extraction-cases.js';
 import { evaluateMemory } from './memory-cases.js';
 import { evaluateQuestions } from './question-cases.js';
 import { printFailures, printRates, type CaseResult } from './report.js';
+import { evaluateScreenshots } from './screenshot-cases.js';
 
 /** A part returns no results when the corpus lacks its file. */
 type EvaluatePart = (application: TestApplication, directory: string) => Promise<CaseResult[]>;
@@ -13,6 +14,7 @@ const PARTS: Record<string, EvaluatePart> = {
   extraction: evaluateExtraction,
   questions: evaluateQuestions,
   memory: evaluateMemory,
+  screenshots: evaluateScreenshots,
 };
 
 const { values: options, positionals } = parseArgs({
@@ -22,7 +24,9 @@ const { values: options, positionals } = parseArgs({
 const [directory = 'eval/corpus'] = positionals;
 const parts = Object.entries(PARTS).filter(([name]) => name === (options.part ?? name));
 if (parts.length === 0 || !existsSync(directory)) {
-  console.error(`Usage: npm run eval -- [existing corpus directory] [--part ${Object.keys(PARTS).join('|')}] [--failures]`);
+  console.error(
+    `Usage: npm run eval -- [existing corpus directory] [--part ${Object.keys(PARTS).join('|')}] [--failures]`,
+  );
   process.exit(1);
 }
 
@@ -34,6 +38,9 @@ try {
   console.log(`Interpreter: ${LLM_BASE_URL ? 'model server' : 'rule-based'}`);
   for (const [name, evaluatePart] of parts) {
     const results = await evaluatePart(application, directory);
+    if (results.length === 0) {
+      continue;
+    }
     console.log(`\n${name}: ${results.length} cases`);
     if (options.failures) {
       printFailures(results);
