@@ -8,6 +8,12 @@ function listCategoryKeys(type: CategoryType): string {
     .join(' ');
 }
 
+function listChoices({ options }: { options: string[] }): string {
+  return options.join('|');
+}
+
+const { metric, subject, measure, averagePer, groupBy } = querySchema.shape;
+
 /** A model server enforces the JSON schema but does not show it to the model, so this restates it. */
 export const INSTRUCTIONS = `Turn a journal message (English, French, Turkish or a mix) into JSON: {"operations":[{"operation":NAME,...}]}.
 Omit fields that are not stated. Amounts are decimal strings ("12.50"), currencies ISO 4217, dates YYYY-MM-DD. Use only ids from the context. Keep the user's words in titles and notes.
@@ -18,7 +24,7 @@ create_recurring_payment: name, type, amount, currency, category, accountId, int
 create_goal: title, metric (count|distance|amount|minutes), target, period (day|week|month), direction (at_least|at_most), activityKey, entryKind, category
 correct_record: recordId and the changed fields. delete_record: recordId
 add_memory (a lasting fact): group (habit|goal|person), text. replace_memory: noteId, text. remove_memory: noteId
-run_query: query {metric (${querySchema.shape.metric.options.join('|')}), subject (${querySchema.shape.subject.options.join('|')}), period {from,to}, comparisonPeriod, category, accountId, person, place, activityKey, entryKind}
+run_query: query {metric (${listChoices(metric)}), subject (${listChoices(subject)}), measure (${listChoices(measure.unwrap())}), averagePer (${listChoices(averagePer.unwrap())}), groupBy (for top: ${listChoices(groupBy.unwrap())}), period {from,to}, comparisonPeriod, category, accountId, goalId, person, place, activityKey, entryKind, searchText}
 give_coaching: topic (saving|overview|activity|social|wellbeing)
 ask_for_detail: detail (amount|account|record), subject
 respond: intent (greeting|thanks|help|unsupported_question|nothing_to_record|sensitive_fact)
