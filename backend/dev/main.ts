@@ -11,6 +11,8 @@ import { RateSource } from '../src/rates/rate-source.js';
 import { ReceiptVerifier } from '../src/subscriptions/receipt-verifier.js';
 import { Transcriber } from '../src/transcription/transcriber.js';
 import { createAndMigrateDatabase, DEFAULT_DATABASE_URL } from './database.js';
+import { DemoModule } from './demo/demo.module.js';
+import { DEMO_EMAIL } from './demo/demo.service.js';
 import { DevModule } from './dev.module.js';
 import { FakeReceiptVerifier } from './fake-receipt-verifier.js';
 import { SampleRateSource } from './sample-rate-source.js';
@@ -42,7 +44,7 @@ await runEntryPoint(async () => {
       ...(environment.FX_RATES_URL === undefined ? [sampleRates] : []),
       ...(environment.TRANSCRIPTION_BASE_URL === undefined ? [sampleTranscriber] : []),
     ],
-    extraModules: [JobsModule, DevModule],
+    extraModules: [JobsModule, DevModule, DemoModule],
     // Only the browser preview needs CORS.
     cors: true,
     logger: ['error', 'warn'],
@@ -56,4 +58,5 @@ await runEntryPoint(async () => {
         : error;
     });
   console.log(`The Deftera server is listening on http://localhost:${environment.PORT}`);
+  console.log(`Sign in as ${DEMO_EMAIL} to see the demo account`);
 });

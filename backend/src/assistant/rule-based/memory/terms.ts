@@ -17,25 +17,33 @@ const VOCABULARIES = [
   TURKISH_MEMORY_VOCABULARY,
 ];
 
-const patternCache = new Map<TermListName, RegExp>();
+const patternCache = new Map<string, RegExp>();
 
 export function getTermLists(listName: TermListName): string[] {
   return VOCABULARIES.map((vocabulary) => vocabulary[listName]);
 }
 
-function getPattern(listName: TermListName): RegExp {
-  const pattern =
-    patternCache.get(listName) ?? new RegExp(buildTermPattern(...getTermLists(listName)), 'gu');
-  patternCache.set(listName, pattern);
+function getPattern(termList: string): RegExp {
+  const pattern = patternCache.get(termList) ?? new RegExp(buildTermPattern(termList), 'gu');
+  patternCache.set(termList, pattern);
   return pattern;
 }
 
-/** Finds the terms of a list, in any language. The offsets refer to `text` as it was typed. */
+/** Keeps Turkish suffix rules away from French words: "vendredi" is not a past tense. */
+function selectVocabularies(normalizedText: string): MemoryVocabulary[] {
+  const detected = VOCABULARIES.filter(
+    ({ languageMarkers }) => normalizedText.search(getPattern(languageMarkers)) >= 0,
+  );
+  return detected.length > 0 ? detected : VOCABULARIES;
+}
+
+/** Finds the terms of a list in order. The offsets refer to `text` as it was typed. */
 export function findTerms(text: string, listName: TermListName): TermMatch[] {
-  return [...normalizeKeepingOffsets(text).matchAll(getPattern(listName))].map((match) => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const normalizedText = normalizeKeepingOffsets(text);
+  return selectVocabularies(normalizedText)
+    .flatMap((vocabulary) => [...normalizedText.matchAll(getPattern(vocabulary[listName]))])
+    .map((match) => ({ start: match.index, end: match.index + match[0].length }))
+    .toSorted((first, second) => first.start - second.start || second.end - first.end);
 }
 
 export function hasTerm(text: string, ...listNames: TermListName[]): boolean {

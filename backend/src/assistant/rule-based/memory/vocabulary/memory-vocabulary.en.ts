@@ -5,6 +5,7 @@ const IRREGULAR_PAST = `(went|ran|had|got|bought|paid|met|saw|ate|took|did|didn'
 const PAST_VERB = `(${IRREGULAR_PAST}|[a-z]*[a-df-z]ed)`;
 
 export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
+  languageMarkers: `^i, i (am|have|go|do|want), i'm, my, our, we, the, to, and, every, with, of, for, now, lives, works`,
   rememberCommands: `(can you |could you )?(remember|memori[sz]e)(?! to | when )( that| this)?, (keep|bear) in mind( that)?,
     note( down)? that, make a note( that)?, don't forget(?! to )( that)?, you should know( that)?, for future reference`,
   forgetCommands: `(you can |can you )?forget( that| about| what i said about)?, stop remembering( that)?,

@@ -4,6 +4,7 @@ const WEEKDAY = '(lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)';
 const PARTICIPLE = `([a-z]*[a-z](?<!un|ec|anc|nt|ll|ur|tur|qu|habitud|envi|ag)e|pris|mis|fait|eu|vu|bu|lu|couru|recu|vendu|perdu|dormi|fini|offert|dit|ecrit|rendu|du|pu)`;
 
 export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
+  languageMarkers: `je, j'ai, mon, ma, mes, notre, est, (?<![a-z].)(le|la), (le|la) ${WEEKDAY}, les, tous, chaque, une, du, des, au, pour, chez, avec, maintenant, habite`,
   rememberCommands: `(souviens|rappelle) toi( bien)?( que| qu'| de)?, (retiens|retenez|memorise)( bien)?( que| qu')?, (note|notez|sache)( bien)? (que|qu'),
     n'oublie pas (que|qu'), garde en (tete|memoire)( que| qu')?, a retenir, (tu peux|peux tu) (retenir|noter)( que| qu')?`,
   forgetCommands: `(oublie|oubliez)(?! de )( que| qu'| ce que j'ai dit sur)?, tu peux oublier( que| qu')?,
@@ -20,9 +21,9 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
   lightVerbs: `vais, va, aller, allons, fais, fait, faire, faisons, prends, prend, prendre, joue, jouer, bois, boire, mange, manger, achete, acheter, apprendre, apprends,
     regarde*, ecoute*, pratique*, appelle, vois, voir, commence*, passe, passer, seances?, cours (?=de), partir, mettre, mets, devenir`,
 
-  pastEvents: `(j'ai|on a|nous avons|il a|elle a|m'a|m'ont|nous a|je l'ai|ont) (pas |bien |enfin |encore |deja |trop |beaucoup )?${PARTICIPLE},
-    (suis|est|sommes|sont) (alle|venu|passe|sorti|parti|rentre|arrive|reste|tombe)e?s?, (me suis|s'est) _, c'etait, j'etais, etait, coute, m'a _,
-    a (paye|achete|appele|offert|mis|fait|pris|dit|depense|donne|envoye|invite|rembourse), ^(paye|achete|vu|couru|nage|dormi|lu|pris|fait|mange|bu|recu|depense),
+  pastEvents: `(j'ai|on a|nous avons|il a|elle a|m[\\x27]a|m'ont|nous a|je l'ai|ont) (pas |bien |enfin |encore |deja |trop |beaucoup )?${PARTICIPLE},
+    (suis|est|sommes|sont) (alle|venu|passe|sorti|parti|rentre|arrive|reste|tombe)e?s?, (me suis|s'est) _, c'etait, j'etais, etait, coute, m[\\x27]a _,
+    a (paye|achete|appele|offert|mis|fait|pris|dit|depense|donne|envoye|invite|rembourse), ^(paye|achete|vu|couru|nage|dormi|lu|pris|fait|mange|bu (un|une|du|de|des)|recu|depense),
     comme (d'habitude|d'hab|toujours|tous les|chaque)`,
   lastingChanges: `(j'ai|on a|il a|elle a|a|ont) (enfin |finalement )?(commence|decide|change|demenage|emmenage|arrete|abandonne|remplace|decale|deplace|augmente|baisse|revu|repris|quitte|rejoint|laisse tomber|renonce|atteint|pris l'habitude|pris sa retraite|toujours (reve|voulu)|trouve un (travail|poste|boulot|job)|ete (diagnostique|embauche|mute|promu)e?|eu [0-9]+ ans),
     (me suis|s'est) (mise?|inscrite?|fixee?|promis|installee?|mariee?|convertie?), (suis|est) (passee? (a|au|aux|chez|de|du)|partie? (vivre|habiter|s'installer|travailler))`,

@@ -12,6 +12,7 @@ function inflectRoles(roles: string): string {
 }
 
 export const TURKISH_MEMORY_VOCABULARY: MemoryVocabulary = {
+  languageMarkers: `[a-z]*[iu]yor*, [a-z]*(mek|mak|lari|leri), bir, benim, hep, ve, icin, artik, cok, ile, arkadas*, kardes*, hedef*, her (gun|sabah|aksam|hafta|ay)`,
   rememberCommands: `(sunu |bunu )?(unutma|hatirla|not et|not al|aklinda tut|aklinda (olsun|bulunsun)|hafizana (al|kaydet|yaz))( ki)?, bilgin olsun, haberin olsun`,
   forgetCommands: `(sunu |bunu )?(unut|unutabilirsin)( gitsin)?, (notunu|notu|bilgisini|hafizandan|hafizadan) (sil|cikar|kaldir)`,
   openers: `aslinda, bu arada, ha, ya, sey, yani, tamam, ayrica, bir de, duzeltme, guncelleme, pardon, lutfen,

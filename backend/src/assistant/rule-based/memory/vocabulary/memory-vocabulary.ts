@@ -11,6 +11,8 @@ export type PersonAttribute = (typeof PERSON_ATTRIBUTES)[number];
 
 /** Every list is in the syntax of `buildTermPattern`, without accents and in lower case. */
 export interface MemoryVocabulary extends Record<PersonAttribute, string> {
+  /** Frequent words that no other supported language has. They select the vocabulary. */
+  languageMarkers: string;
   rememberCommands: string;
   forgetCommands: string;
   /** Words that open a sentence and add nothing to a note. */
