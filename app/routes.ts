@@ -1,7 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Money } from '@/lib/money/money';
-
 import type { OnboardingAnswers } from '@/lib/onboarding/complete-onboarding';
 
 import type { AccountParamList } from './screens/account';

@@ -1,5 +1,4 @@
-import { StackActions } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useToday } from '@/hooks/use-local-clock';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { useSettings } from '@/hooks/use-settings';
-import { getRegionCurrency } from '@/lib/currencies/currencies';
+import { getSuggestedCurrency } from '@/lib/currencies/currencies';
 import { completeOnboarding, type OnboardingAnswers } from '@/lib/onboarding/complete-onboarding';
 
 import { BudgetStep } from './budget-step';
@@ -26,7 +25,7 @@ export function OnboardingScreen(): ReactElement {
   const settings = useSettings();
   const today = useToday();
   const { stepIndex, answers } = useRouteParams<'Onboarding'>();
-  const mainCurrency = answers.mainCurrency ?? getRegionCurrency() ?? settings.mainCurrency;
+  const mainCurrency = answers.mainCurrency ?? getSuggestedCurrency(settings.locale);
   const completion = useRecordWrite({
     write: (writer, allAnswers: OnboardingAnswers) =>
       completeOnboarding(writer, {

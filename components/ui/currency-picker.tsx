@@ -101,31 +101,36 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
   }
 
   return (
-    <View style={styles.picker}>
-      {query === '' && header ? <View style={styles.header}>{header}</View> : null}
-      <SearchField placeholder={t('currencies.search')} value={query} onChangeText={changeQuery} />
-      <FlashList
-        key={query}
-        data={rows}
-        extraData={value}
-        renderItem={renderRow}
-        keyExtractor={(row) => (row.type === 'header' ? row.section : row.currency)}
-        getItemType={(row) => row.type}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        ListEmptyComponent={
-          <Text tone="secondary" align="center" style={styles.noMatch}>
-            {t('currencies.noMatch', { query: query.trim() })}
-          </Text>
-        }
-      />
-    </View>
+    <FlashList
+      ListHeaderComponent={
+        <>
+          {query === '' && header ? <View style={styles.header}>{header}</View> : null}
+          <SearchField
+            placeholder={t('currencies.search')}
+            value={query}
+            onChangeText={changeQuery}
+          />
+        </>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      data={rows}
+      extraData={value}
+      renderItem={renderRow}
+      keyExtractor={(row) => (row.type === 'header' ? row.section : row.currency)}
+      getItemType={(row) => row.type}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      ListEmptyComponent={
+        <Text tone="secondary" align="center" style={styles.noMatch}>
+          {t('currencies.noMatch', { query: query.trim() })}
+        </Text>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1 },
   header: { marginBottom: spacing.sm },
   noMatch: { padding: spacing.xxl },
 });

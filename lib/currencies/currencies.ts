@@ -8,6 +8,7 @@ import currencyNames from './currency-names.generated.json';
 const NAMES_BY_LOCALE: Record<Locale, Record<string, string>> = currencyNames.names;
 const NARROW_SYMBOLS: Record<string, string> = currencyNames.symbols;
 const CURRENCY_CODES = Object.keys(NARROW_SYMBOLS);
+const CURRENCIES_BY_LOCALE: Record<Locale, string> = { en: 'USD', fr: 'EUR', tr: 'TRY' };
 
 export const POPULAR_CURRENCIES = ['USD', 'EUR', 'GBP', 'TRY', 'CAD', 'CHF'];
 
@@ -20,10 +21,10 @@ export function getNarrowSymbol(currency: string): string {
   return NARROW_SYMBOLS[currency] ?? currency;
 }
 
-/** Returns the currency of the phone's region, or null when the phone reports none that is known. */
-export function getRegionCurrency(): string | null {
+/** Returns the currency of the phone's region. A phone with no region gets one by language. */
+export function getSuggestedCurrency(locale: Locale): string {
   const { currencyCode } = getLocales()[0];
-  return CURRENCY_CODES.find((code) => code === currencyCode) ?? null;
+  return CURRENCY_CODES.find((code) => code === currencyCode) ?? CURRENCIES_BY_LOCALE[locale];
 }
 
 /** Matches the code and the names in `locale` and English. An exact code sorts first, then by name. */

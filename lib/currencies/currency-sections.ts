@@ -1,6 +1,6 @@
 import type { Locale } from '@/lib/i18n/languages';
 
-import { getRegionCurrency, POPULAR_CURRENCIES, searchCurrencies } from './currencies';
+import { getSuggestedCurrency, POPULAR_CURRENCIES, searchCurrencies } from './currencies';
 
 export interface CurrencySection {
   key: 'suggested' | 'selected' | 'popular' | 'all' | 'results';
@@ -37,7 +37,7 @@ export function getCurrencySections({
   }
   return [
     {
-      key: pinnedCurrency === getRegionCurrency() ? 'suggested' : 'selected',
+      key: pinnedCurrency === getSuggestedCurrency(locale) ? 'suggested' : 'selected',
       currencies: [pinnedCurrency],
     },
     ...sections,
