@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { Box } from '../box.js';
-import { classifySignGlyph, trimToDigits } from './amount-glyphs.js';
+import { classifySignGlyph, hasDecimalGlyphs, trimToDigits } from './amount-glyphs.js';
 
 const BODY: Box = { left: 0, top: 0, right: 200, bottom: 30 };
 const MINUS: Box = { left: 0, top: 16, right: 12, bottom: 20 };
@@ -35,5 +35,19 @@ describe('trimToDigits', () => {
 
   it('does not cut a symbol that touches a digit', () => {
     expect(trimToDigits([createGlyph(0, 42), createGlyph(45)], BODY, 'prefix')).toBeNull();
+  });
+});
+
+describe('hasDecimalGlyphs', () => {
+  const digit = createGlyph(0);
+  const separator = { ...digit, top: 24 };
+  const smallDigit = { ...digit, top: 8 };
+
+  it.each([
+    ['two digits after a separator', true, [digit, separator, digit, digit]],
+    ['two digits in smaller type', true, [digit, smallDigit, smallDigit]],
+    ['three digits after a separator', false, [digit, separator, digit, digit, digit]],
+  ])('answers for %s with %s', (_name, expected, glyphs) => {
+    expect(hasDecimalGlyphs(glyphs, 2)).toBe(expected);
   });
 });

@@ -5,6 +5,8 @@ import type { SymbolPosition } from './amount-text.js';
 // Lengths are multiples of the digit height.
 const MAX_MINUS_HEIGHT = 0.27;
 const MAX_PLUS_HEIGHT = 0.86;
+const MAX_SEPARATOR_HEIGHT = 0.5;
+const MAX_SMALL_DIGIT_HEIGHT = 0.85;
 /** A wider box is a symbol that touches its neighbour. */
 const MAX_SYMBOL_WIDTH = 1.05;
 
@@ -43,4 +45,19 @@ export function trimToDigits(
   const digits = isPrefix ? dropSign(unsigned.slice(1)) : unsigned.slice(0, -1);
   const isSeparate = symbol !== undefined && getWidth(symbol) <= MAX_SYMBOL_WIDTH * getHeight(body);
   return isSeparate && digits.length > 0 ? digits : null;
+}
+
+/** True when the last `minorDigits` glyphs follow a separator, or are set in smaller type. */
+export function hasDecimalGlyphs(digitGlyphs: Box[], minorDigits: number): boolean {
+  const [firstDigit] = digitGlyphs;
+  const separator = digitGlyphs.at(-minorDigits - 1);
+  if (!firstDigit || !separator || minorDigits === 0) {
+    return false;
+  }
+  const isShorterThan = (glyph: Box, ratio: number): boolean =>
+    getHeight(glyph) < ratio * getHeight(firstDigit);
+  return (
+    isShorterThan(separator, MAX_SEPARATOR_HEIGHT) ||
+    digitGlyphs.slice(-minorDigits).every((glyph) => isShorterThan(glyph, MAX_SMALL_DIGIT_HEIGHT))
+  );
 }

@@ -42,11 +42,11 @@ function readSign(affixes: string): AmountSign {
   return MINUS.test(affixes) ? 'minus' : 'none';
 }
 
-function findSymbolPosition(prefixLabel: string, suffixLabel: string): SymbolPosition | null {
+function findSymbolPosition(prefixLabel: string, suffix: string): SymbolPosition | null {
   if (prefixLabel.length === 1) {
     return 'prefix';
   }
-  return suffixLabel.length === 1 ? 'suffix' : null;
+  return /^[^-−–—+).,]$/.test(suffix) ? 'suffix' : null;
 }
 
 /** Reads `1,250.40`, `1 250,40` and `1.250,40` alike. Returns null when `text` holds anything else. */
@@ -69,7 +69,7 @@ export function parseAmountText(text: string, minorDigits: number): AmountReadin
     digits: integer.replaceAll(/\D/g, '') + fraction,
     fractionLength: hasThreeDecimals ? 3 : fraction.length,
     sign: readSign(`${prefix} ${suffix}`),
-    symbolPosition: findSymbolPosition(prefixLabel, suffixLabel),
+    symbolPosition: findSymbolPosition(prefixLabel, suffix.trim()),
     hasCurrency: labels.some(isCurrencyLabel),
   };
 }

@@ -6,7 +6,11 @@ const FORMAT: AmountFormat = { minorDigits: 2, symbolPosition: 'prefix', hasDeci
 
 function voteOnTexts(whole: string, ...trimmed: string[]): ReturnType<typeof voteOnAmount> {
   return voteOnAmount(
-    { whole: parseAmountText(whole, 2), trimmed: trimmed.map((text) => parseAmountText(text, 2)) },
+    {
+      whole: parseAmountText(whole, 2),
+      trimmed: trimmed.map((text) => parseAmountText(text, 2)),
+      hasDecimalGlyphs: false,
+    },
     FORMAT,
   );
 }
@@ -41,6 +45,14 @@ describe('voteOnAmount', () => {
 
   it('is uncertain about a whole number on a page of decimals', () => {
     expect(voteOnTexts('$117', '117', '117')?.isUncertain).toBe(true);
+  });
+
+  it('restores decimals that only the glyph shapes show', () => {
+    const whole = parseAmountText('€4215', 2);
+
+    const vote = voteOnAmount({ whole, trimmed: [], hasDecimalGlyphs: true }, FORMAT);
+
+    expect(vote).toEqual({ amountMinor: 4215, isUncertain: true });
   });
 
   it('rejects an amount above the storable maximum', () => {

@@ -14,6 +14,8 @@ export interface AmountVotes {
   whole: AmountReading | null;
   /** Readings of the crop with its sign and currency symbol cut off. */
   trimmed: (AmountReading | null)[];
+  /** True when the glyph shapes show decimals, whether or not a reading has a separator. */
+  hasDecimalGlyphs: boolean;
 }
 
 /** OCR reads the lira sign as a digit more often than not, so a minority of readings decides. */
@@ -32,7 +34,7 @@ export function detectAmountFormat(
   return {
     minorDigits,
     symbolPosition: getSymbolShare(position) >= MIN_SYMBOL_SHARE ? position : null,
-    hasDecimals: getShare((reading) => reading.fractionLength > 0) > 0.5,
+    hasDecimals: getShare((reading) => reading.fractionLength > 0) > 0,
   };
 }
 
@@ -47,7 +49,7 @@ function isSymbolReadAsDigit(whole: AmountReading, digits: string, format: Amoun
 
 /** Takes the digits that most readings agree on. The result is certain only if all of them do. */
 export function voteOnAmount(
-  { whole, trimmed }: AmountVotes,
+  { whole, trimmed, hasDecimalGlyphs }: AmountVotes,
   format: AmountFormat,
 ): { amountMinor: number; isUncertain: boolean } | null {
   const readings = [...trimmed, whole].filter((reading) => reading !== null);
@@ -63,7 +65,8 @@ export function voteOnAmount(
   }
   const supporters = listSupporters(winner.digits);
   // A decimal separator is often lost and hardly ever invented.
-  const fractionLength = Math.max(...supporters.map((reading) => reading.fractionLength));
+  const readFractionLength = Math.max(...supporters.map((reading) => reading.fractionLength));
+  const fractionLength = readFractionLength || (hasDecimalGlyphs ? format.minorDigits : 0);
   const amountMinor = Math.round(
     Number(winner.digits) * 10 ** (format.minorDigits - fractionLength),
   );
@@ -71,7 +74,7 @@ export function voteOnAmount(
     return null;
   }
   const hasLostSeparator = fractionLength === 0 && format.hasDecimals && winner.digits.length > 2;
-  const hasOddDecimals = fractionLength > 0 && fractionLength !== format.minorDigits;
+  const hasOddDecimals = fractionLength > 0 && readFractionLength !== format.minorDigits;
   const isUnanimous = supporters.length === trimmed.length + 1;
   return { amountMinor, isUncertain: !isUnanimous || hasLostSeparator || hasOddDecimals };
 }

@@ -2,7 +2,7 @@ import { getHeight, mergeBoxes } from '../box.js';
 import { parseStandaloneDate } from '../dates/date-text.js';
 import type { Amount } from '../layout/segment.js';
 import type { LineReader, TextLine } from '../ocr/line-reader.js';
-import { classifySignGlyph, trimToDigits } from './amount-glyphs.js';
+import { classifySignGlyph, hasDecimalGlyphs, trimToDigits } from './amount-glyphs.js';
 import {
   type AmountReading,
   isMoneyReading,
@@ -54,11 +54,24 @@ async function readAmount(
     TRIMMED_PASSES.map((pass) => reader.readRegion({ ...region, left, right }, pass)),
   );
   const trimmed = trimmedLines.map(({ text }) => parseAmountText(text, format.minorDigits));
-  const vote = voteOnAmount({ whole: readings[0] ?? null, trimmed }, format);
+  const vote = voteOnAmount(
+    {
+      whole: readings[0] ?? null,
+      trimmed,
+      hasDecimalGlyphs: hasDecimalGlyphs(digitGlyphs ?? [], format.minorDigits),
+    },
+    format,
+  );
   if (!vote) {
     return null;
   }
-  const signs = [classifySignGlyph(glyphs[0], body), ...readings.map(({ sign }) => sign)];
+  // A reading that lacks the page's leading symbol may have taken that symbol for a plus.
+  const textSigns = readings
+    .filter(
+      (each) => format.symbolPosition !== 'prefix' || each.symbolPosition || each.sign !== 'plus',
+    )
+    .map(({ sign }) => sign);
+  const signs = [classifySignGlyph(glyphs[0], body), ...textSigns];
   const mayHoldSymbolAsDigit = !digitGlyphs && !readings.some((each) => each.symbolPosition);
   return {
     amountMinor: vote.amountMinor,

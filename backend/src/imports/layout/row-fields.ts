@@ -1,6 +1,7 @@
 import { normalizeMerchant } from '../../common/text.js';
 import { getHeight, getWidth, isOnSameLine } from '../box.js';
 import { type DateExpression, findDate, parseStandaloneDate } from '../dates/date-text.js';
+import { foldDateWord, MONTHS } from '../dates/date-vocabulary.js';
 import { findMaximum } from '../statistics.js';
 import { DECLINED_WORDS } from './bank-vocabulary.js';
 import type { Block } from './blocks.js';
@@ -78,7 +79,9 @@ export function readRowFields(block: Block, pageWidth: number): RowFields | null
   const labels = block.filter((segment) => segment.amount === null);
   const leftLabels = labels.filter(({ box }) => box.left < pageWidth / 2);
   // Icons and initials are read as short words, so the widest text marks the description column.
-  const column = findMaximum(leftLabels.filter(hasWords), ({ box }) => getWidth(box));
+  const column = findMaximum(leftLabels.filter(hasWords), ({ text, box }) =>
+    MONTHS.has(foldDateWord(text)) ? 0 : getWidth(box),
+  );
   if (!amount || !column) {
     return null;
   }

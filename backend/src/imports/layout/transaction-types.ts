@@ -41,7 +41,7 @@ export function detectSignConvention(
     !hasPlus &&
     negatives.every(({ color }) => color !== 'red') &&
     ((usesColor && negatives.some(({ color }) => color === 'green')) ||
-      (accountKind === 'card' && listBySign('none').length > negatives.length));
+      (accountKind === 'card' && listBySign('none').length >= negatives.length));
   const marksIncome = hasPlus || (usesColor && amounts.some(({ color }) => color === 'green'));
   const marksExpenses = negatives.length > 0 || amounts.some(({ color }) => color === 'red');
   return {

@@ -8,6 +8,8 @@ import type { OcrLanguage } from './ocr-engine.js';
 const CAPITAL_HEIGHT = 30;
 const RETRY_CAPITAL_HEIGHT = 18;
 const MIN_CONFIDENCE = 80;
+/** A multiple of the capital height. */
+const MIN_COLUMN_GAP = 0.6;
 
 const TRAILING_AMOUNT = /\d[.,]\d{2}\D{0,4}$/;
 const TRAILING_CHEVRON = /\d.*[>›»]$/;
@@ -16,15 +18,16 @@ const AMOUNT_OR_TIME = /\d[.,:]\d{2}(?![./])/;
 /** Returns the two halves of a long description that runs into its amount, or null. */
 function splitBeforeAmount({ text, crop }: TextLine, pageWidth: number): Box[] | null {
   const { region, glyphs, body } = crop;
-  const isAcrossColumns = region.left < 0.5 * pageWidth && region.right > 0.8 * pageWidth;
+  const isAcrossColumns = region.left < 0.5 * pageWidth && region.right > 0.6 * pageWidth;
   if (!isAcrossColumns || !TRAILING_AMOUNT.test(text)) {
     return null;
   }
   const gaps = glyphs
     .map((glyph, index) => ({ left: glyphs[index - 1]?.right ?? glyph.left, right: glyph.left }))
-    .filter(({ right }) => right > 0.5 * pageWidth && right < region.right - 2 * getHeight(body));
+    .filter(({ right }) => right > 0.35 * pageWidth && right < region.right - 2 * getHeight(body));
   const gap = findMaximum(gaps, ({ left, right }) => right - left);
-  return gap
+  // A number after an ordinary space is part of the description.
+  return gap && gap.right - gap.left >= MIN_COLUMN_GAP * getHeight(body)
     ? [
         { ...region, right: gap.left + 1 },
         { ...region, left: gap.right - 1 },

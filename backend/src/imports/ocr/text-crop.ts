@@ -90,7 +90,7 @@ function getBody(glyphs: Box[], region: Box): Box {
   const bottoms = letters.map((glyph) => glyph.bottom);
   // The second highest top ignores a tall currency sign, unless it is only at x-height.
   const [highestTop = region.top, secondTop = highestTop] = tops.toSorted((a, b) => a - b);
-  const top = secondTop - highestTop < 0.15 * tallestHeight ? secondTop : highestTop;
+  const top = secondTop - highestTop < 0.18 * tallestHeight ? secondTop : highestTop;
   return { ...region, top, bottom: getQuantile(bottoms, 0.3) || region.bottom };
 }
 
