@@ -22,7 +22,7 @@ test('a new user signs in, onboards, and is still signed in after a restart', as
   await signIn(page, createEmail());
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('radio', { name: /US Dollar/ })).toBeChecked();
-  await page.getByRole('searchbox').fill('swiss');
+  await page.getByRole('searchbox').pressSequentially('swiss');
   await page.getByRole('radio', { name: /Swiss Franc/ }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Monthly budget').fill('1500');

@@ -15,6 +15,9 @@ const NON_CASH_CODES = new Set(
   ),
 );
 
+/** At most three characters, from the Latin and Currency Symbols blocks, to suit a tile in Inter. */
+const DISPLAYABLE_SYMBOL = /^[!-\u017F\u20A0-\u20BF]{1,3}$/;
+
 const currencies = isoCurrencies.filter(({ code }) => !NON_CASH_CODES.has(code));
 
 function getCurrencyNames(locale: string): Record<string, string> {
@@ -33,7 +36,8 @@ function getNarrowSymbol(currency: string): string {
     currency,
     currencyDisplay: 'narrowSymbol',
   });
-  return formatter.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? currency;
+  const symbol = formatter.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? '';
+  return DISPLAYABLE_SYMBOL.test(symbol) ? symbol : currency;
 }
 
 const names = Object.fromEntries(LOCALES.map((locale) => [locale, getCurrencyNames(locale)]));

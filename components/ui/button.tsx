@@ -15,6 +15,7 @@ const VARIANT_COLORS = {
   neutral: { background: 'fill', content: 'text' },
   text: { background: 'transparent', content: 'accent' },
   danger: { background: 'dangerFill', content: 'onPrimary' },
+  destructiveText: { background: 'transparent', content: 'danger' },
   dangerText: { background: 'transparent', content: 'danger' },
   onGradient: { background: 'onGradient', content: 'primary' },
   onGradientTonal: { background: 'onGradientFill', content: 'onGradient' },
