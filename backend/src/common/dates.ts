@@ -23,6 +23,8 @@ export function getLocalInstant(date: string, time: string, timeZone: string): D
 
 export function isTimeZone(name: string): boolean {
   try {
+    // Temporal rejects abbreviations such as "PST", and Intl rejects offsets such as "+05:30".
+    Temporal.Now.zonedDateTimeISO(name);
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
     return false;

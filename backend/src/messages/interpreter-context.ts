@@ -7,6 +7,7 @@ import type {
 } from '../assistant/interpreter.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { BUILT_IN_CATEGORIES_BY_ID } from '../categories/built-in-categories.js';
+import { MIN_RULE_HIT_COUNT } from '../categories/category-rules.js';
 import { convertToMajorUnits } from '../common/money.js';
 import { isAnyOf, type Database } from '../database/database.js';
 import { memoryNotes } from '../database/schema/assistant.js';
@@ -15,8 +16,6 @@ import { accounts, categories, categoryRules, transactions } from '../database/s
 import type { Row } from '../sync/sync-tables.js';
 import type { IncomingMessage } from './incoming-message.js';
 import type { ReplyState } from './messages.repository.js';
-
-const MIN_RULE_HIT_COUNT = 2;
 
 function getCategoryReference(categoryId: string): string {
   return BUILT_IN_CATEGORIES_BY_ID.get(categoryId)?.key ?? categoryId;

@@ -15,7 +15,10 @@ export const messageRequestSchema = z
   .object({
     id: idSchema,
     text: z.string().max(MAX_MESSAGE_LENGTH, 'message_too_long').overwrite(cleanText).min(1),
-    sentAt: instantSchema,
+    sentAt: instantSchema.refine(
+      (value) => value >= '1970' && value < '2200',
+      'Year must be 1970 to 2199',
+    ),
     timeZone: timeZoneSchema,
     /** The id of the previous user message, or of its reply. */
     previousMessageId: idSchema.nullish(),

@@ -108,7 +108,8 @@ export class MessagesService {
 
     const scope = await createRecordingScope(batch, user, message);
     await recordOperations(scope, operations);
-    const content = await this.replyService.composeReply(scope, operations);
+    const previousRecordIds = previousState?.contextRecordIds ?? [];
+    const content = await this.replyService.composeReply(scope, operations, previousRecordIds);
     const replyRow = await batch.insert('messages', {
       ...content,
       role: 'assistant',
@@ -122,7 +123,7 @@ export class MessagesService {
     // After a correction or a request for a detail, the earlier records can still be corrected.
     const continuesTurn =
       undoSteps.length > 0 || (requestedDetail !== null && recordIds.length === 0);
-    const earlierRecordIds = continuesTurn ? (previousState?.contextRecordIds ?? []) : [];
+    const earlierRecordIds = continuesTurn ? previousRecordIds : [];
     const changes = batch.getChanges();
     await saveReplyState(batch.transaction, {
       replyId: replyRow.id,

@@ -4,6 +4,9 @@ import { operationSchema, type Operation } from '../assistant/operations.js';
 import type { Query } from '../assistant/query.js';
 import { textSchema } from '../common/field-schemas.js';
 
+const operationListSchema = z.array(operationSchema);
+const nonBlankTextSchema = textSchema.regex(/\S/);
+
 /** Returns the key and value of every string that `value` holds, at any depth. */
 function listStringFields(value: object): [key: string, value: string][] {
   return Object.entries(value).flatMap(([key, field]: [string, unknown]): [string, string][] => {
@@ -37,7 +40,7 @@ export function validateOperations(
   text: string,
   context: InterpreterContext,
 ): Operation[] {
-  const operations = z.array(operationSchema).safeParse(output).data;
+  const operations = operationListSchema.safeParse(output).data;
   if (!operations) {
     throw new InterpreterError('the output does not match the operations schema');
   }
@@ -46,7 +49,7 @@ export function validateOperations(
     if (idsByField[key]?.every(({ id }) => id !== value)) {
       throw new InterpreterError(`${key} names no row of the context`);
     }
-    if (!textSchema.regex(/\S/).safeParse(value).success) {
+    if (!nonBlankTextSchema.safeParse(value).success) {
       throw new InterpreterError(`${key} is blank or is not storable text`);
     }
   }

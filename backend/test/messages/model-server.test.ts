@@ -46,10 +46,13 @@ function getLastPrompt(): string {
   return messages.map(({ content }) => content).join('');
 }
 
-async function expectFailedMessage(sender: TestUser): Promise<void> {
-  const response = await sender.api.post('/messages').send(buildMessageRequest(sender, 'Coffee 6'));
-  expect(response).toMatchObject({ status: 502, body: { code: 'assistant_failed' } });
-  expect(await listRecords(sender, 'messages')).toEqual([]);
+const FAILED_OUTCOME = { status: 502, code: 'assistant_failed', storedMessages: [] };
+
+async function getMessageOutcome(sender: TestUser): Promise<unknown> {
+  const { status, body } = await sender.api
+    .post('/messages')
+    .send(buildMessageRequest(sender, 'Coffee 6'));
+  return { status, code: body.code, storedMessages: await listRecords(sender, 'messages') };
 }
 
 describe('a request to the model server', () => {
@@ -146,34 +149,35 @@ describe('a message fails and saves nothing when the model server', () => {
   it.each([400, 500])('answers %i, with no retry', async (status) => {
     modelServer.respondWithJson({ error: { message: 'failure' } }, status);
 
-    await expectFailedMessage(user);
-
+    expect(await getMessageOutcome(user)).toEqual(FAILED_OUTCOME);
     expect(modelServer.requests).toHaveLength(1);
   });
 
   it('closes the connection', async () => {
     modelServer.handleRequest = (response) => response.destroy();
 
-    await expectFailedMessage(user);
+    expect(await getMessageOutcome(user)).toEqual(FAILED_OUTCOME);
   });
 
   it('never answers', async () => {
     modelServer.handleRequest = () => undefined;
+    const sender = await createTestUser(shortTimeoutApplication);
 
-    await expectFailedMessage(await createTestUser(shortTimeoutApplication));
+    expect(await getMessageOutcome(sender)).toEqual(FAILED_OUTCOME);
   });
 
   it('stalls after the headers', async () => {
     modelServer.handleRequest = (response) =>
       response.writeHead(200, { 'content-type': 'application/json' }).write('{');
+    const sender = await createTestUser(shortTimeoutApplication);
 
-    await expectFailedMessage(await createTestUser(shortTimeoutApplication));
+    expect(await getMessageOutcome(sender)).toEqual(FAILED_OUTCOME);
   });
 
   it('truncates its output', async () => {
     setCompletion(JSON.stringify({ operations: [buildExpense()] }), 'length');
 
-    await expectFailedMessage(user);
+    expect(await getMessageOutcome(user)).toEqual(FAILED_OUTCOME);
   });
 
   it.each([null, 'Sure! Saved.', '{"operations":[{"operation":"drop_table"}]}'])(
@@ -181,7 +185,7 @@ describe('a message fails and saves nothing when the model server', () => {
     async (content) => {
       setCompletion(content);
 
-      await expectFailedMessage(user);
+      expect(await getMessageOutcome(user)).toEqual(FAILED_OUTCOME);
     },
   );
 
@@ -201,6 +205,6 @@ describe('a message fails and saves nothing when the model server', () => {
   ])('returns $problem', async ({ operation }) => {
     setOperations([buildRun(5), operation]);
 
-    await expectFailedMessage(user);
+    expect(await getMessageOutcome(user)).toEqual(FAILED_OUTCOME);
   });
 });

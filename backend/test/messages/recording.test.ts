@@ -125,6 +125,14 @@ describe('a transfer', () => {
     ]);
   });
 
+  it('adds no second cash account for a withdrawal from cash', async () => {
+    const cash = await createAccount(user);
+
+    await sendOperations(user, [{ ...transfer, fromAccountId: cash.id }]);
+
+    expect(await listRecords(user, 'accounts')).toHaveLength(2);
+  });
+
   it('credits a foreign account at the stored rate', async () => {
     const account = await createAccount(user, { currency: 'EUR' });
 
@@ -163,6 +171,7 @@ describe('a recurring payment', () => {
     name: 'Netflix',
     type: 'expense',
     amount: '12',
+    category: 'subscriptions',
     interval: 'monthly',
   };
 
@@ -182,11 +191,22 @@ describe('a recurring payment', () => {
   it('skips the occurrence that the same message logged', async () => {
     await sendOperations(user, [
       { ...netflix, nextDate: '2027-03-17' },
-      buildExpense({ amount: '12' }),
+      buildExpense({ amount: '12', category: 'subscriptions' }),
     ]);
 
     expect(await listRecords(user, 'recurringPayments')).toMatchObject([
       { nextDate: '2027-04-17' },
+    ]);
+  });
+
+  it('keeps an occurrence whose amount an unrelated expense has', async () => {
+    await sendOperations(user, [
+      { ...netflix, nextDate: '2027-03-17' },
+      buildExpense({ amount: '12' }),
+    ]);
+
+    expect(await listRecords(user, 'recurringPayments')).toMatchObject([
+      { nextDate: '2027-03-17' },
     ]);
   });
 

@@ -150,6 +150,20 @@ describe('a reply', () => {
     expect(reply.text).toContain('Combien ai-je dépensé');
   });
 
+  it('names the switch that hides the health entry to correct', async () => {
+    const previous = await sendOperations(user, [
+      { operation: 'create_entry', kind: 'health', title: 'Slept' },
+    ]);
+
+    const { reply } = await sendOperations(
+      user,
+      [{ operation: 'ask_for_detail', detail: 'record' }],
+      { previousMessageId: previous.reply.id },
+    );
+
+    expect(reply.text).toContain('Share health with AI');
+  });
+
   it('quotes the purchase whose amount is missing', async () => {
     getInterpreter(user).operations = [
       { operation: 'ask_for_detail', detail: 'amount', subject: 'shoes' },

@@ -90,7 +90,9 @@ describe('POST /messages', () => {
     { fields: { text: ' \0 ' }, status: 400, code: 'invalid_request' },
     { fields: { id: '1' }, status: 400, code: 'invalid_request' },
     { fields: { sentAt: '2027-02-30T10:00:00Z' }, status: 400, code: 'invalid_request' },
+    { fields: { sentAt: '2999-12-31T23:59:59.999Z' }, status: 400, code: 'invalid_request' },
     { fields: { timeZone: 'Mars/Olympus' }, status: 400, code: 'invalid_request' },
+    { fields: { timeZone: 'PST' }, status: 400, code: 'invalid_request' },
   ])('answers $status $code to invalid request %#', async ({ fields, status, code }) => {
     const response = await user.api.post('/messages').send(buildMessageRequest(user, 'Hi', fields));
 

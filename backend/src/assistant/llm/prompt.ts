@@ -4,8 +4,8 @@ import type { InterpreterContext, PreviousTurn } from '../interpreter.js';
 import type { IdAliases } from './id-aliases.js';
 import { INSTRUCTIONS } from './instructions.js';
 
-/** At 3 characters a token, this leaves `MAX_OUTPUT_TOKENS` of a 4,096-token context free. */
-export const MAX_PROMPT_LENGTH = 9000;
+/** In characters. Even in Turkish, this leaves `MAX_OUTPUT_TOKENS` of a 4,096-token context free. */
+export const MAX_PROMPT_LENGTH = 8400;
 export const MAX_OUTPUT_TOKENS = 1024;
 
 function describeItems(label: string, items: unknown[]): string[] {

@@ -3,6 +3,7 @@ import { addDays, type DateRange } from '../../common/dates.js';
 import { normalizeText } from '../../common/text.js';
 import { entries } from '../../database/schema/journal.js';
 import { recurringPayments, transactions } from '../../database/schema/money.js';
+import type { Category } from '../../ledger/category-tree.js';
 import type { Row } from '../../sync/sync-tables.js';
 import { getTopLevelCategory } from './operation-values.js';
 import type { RecordingScope } from './recording-scope.js';
@@ -10,8 +11,23 @@ import type { RecordingScope } from './recording-scope.js';
 /** Banks move a recurring payment by up to a weekend and a holiday. */
 const NEARBY_DAY_COUNT = 3;
 
+type Payment = Pick<Row<'transactions'>, 'amountMinor' | 'currency' | 'categoryId'>;
+
 export function getNearbyDates(date: string): DateRange {
   return { from: addDays(date, -NEARBY_DAY_COUNT), to: addDays(date, NEARBY_DAY_COUNT) };
+}
+
+export function isSamePayment(
+  categories: Map<string, Category>,
+  first: Payment,
+  second: Payment,
+): boolean {
+  return (
+    first.amountMinor === second.amountMinor &&
+    first.currency === second.currency &&
+    getTopLevelCategory(categories, first.categoryId) ===
+      getTopLevelCategory(categories, second.categoryId)
+  );
 }
 
 async function isRepeatedEntry(
@@ -39,10 +55,6 @@ async function isRepeatedTransaction(
   transaction: Row<'transactions'>,
 ): Promise<boolean> {
   const { from, to } = getNearbyDates(transaction.date);
-  const isSamePayment = (other: Row<'transactions' | 'recurringPayments'>): boolean =>
-    other.currency === transaction.currency &&
-    getTopLevelCategory(categories, other.categoryId) ===
-      getTopLevelCategory(categories, transaction.categoryId);
 
   const earlierTransactions = await batch.select(
     'transactions',
@@ -61,7 +73,9 @@ async function isRepeatedTransaction(
       eq(recurringPayments.amountMinor, transaction.amountMinor),
     ),
   );
-  return [...earlierTransactions, ...duePayments].some(isSamePayment);
+  return [...earlierTransactions, ...duePayments].some((other) =>
+    isSamePayment(categories, other, transaction),
+  );
 }
 
 /** Equal records within one message are deliberate ("two coffees, 3 each") and are not marked. */

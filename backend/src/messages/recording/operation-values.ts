@@ -47,8 +47,9 @@ export function parseMoney(amount: string, currency: string): Money {
   return { amountMinor: validateAmountMinor(amountMinor), currency };
 }
 
+/** The bounds leave room for time-zone offsets and next occurrences within those of `dateSchema`. */
 export function validateDate(date: string): string {
-  if (!dateSchema.safeParse(date).success) {
+  if (!dateSchema.safeParse(date).success || date < '1901' || date >= '2990') {
     throw new RejectedOperationError('invalidDate');
   }
   return date;

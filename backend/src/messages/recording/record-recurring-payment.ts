@@ -6,31 +6,29 @@ import { transactions } from '../../database/schema/money.js';
 import { formatDate } from '../../i18n/format.js';
 import { getDayOfMonth, getNextOccurrence } from '../../recurring/schedule.js';
 import type { Row } from '../../sync/sync-tables.js';
-import { getNearbyDates } from './find-duplicates.js';
+import { getNearbyDates, isSamePayment } from './find-duplicates.js';
 import { parseMoney, resolveCategoryId, validateDate } from './operation-values.js';
 import type { RecordingScope } from './recording-scope.js';
 import { resolveAccount } from './resolve-account.js';
 import { updateRecord } from './undoable-writes.js';
 
-type Payment = Pick<Row<'recurringPayments'>, 'type' | 'amountMinor' | 'currency' | 'interval'>;
+type Payment = Pick<
+  Row<'recurringPayments'>,
+  'type' | 'amountMinor' | 'currency' | 'categoryId' | 'interval'
+>;
 type Schedule = Pick<Row<'recurringPayments'>, 'nextDate' | 'anchorDay'>;
 
 async function isAlreadyLogged(
-  { batch }: RecordingScope,
+  { batch, categories }: RecordingScope,
   payment: Payment,
   date: string,
 ): Promise<boolean> {
   const { from, to } = getNearbyDates(date);
   const matches = await batch.select(
     'transactions',
-    and(
-      between(transactions.date, from, to),
-      eq(transactions.type, payment.type),
-      eq(transactions.amountMinor, payment.amountMinor),
-      eq(transactions.currency, payment.currency),
-    ),
+    and(between(transactions.date, from, to), eq(transactions.amountMinor, payment.amountMinor)),
   );
-  return matches.length > 0;
+  return matches.some((match) => isSamePayment(categories, match, payment));
 }
 
 /** Skips past occurrences and one that is already logged, since the job would post them again. */
@@ -59,10 +57,12 @@ export async function recordRecurringPayment(
   const { batch, user, message, categories, result, t } = scope;
   const { name, type, interval } = operation;
   const money = parseMoney(operation.amount, operation.currency ?? user.mainCurrency);
-  const payment = { type, interval, ...money };
   const existing = (await batch.select('recurringPayments')).find(
     (row) => row.active && row.type === type && normalizeText(row.name) === normalizeText(name),
   );
+  const categoryId =
+    existing?.categoryId ?? resolveCategoryId(categories, operation.category, type);
+  const payment = { type, interval, categoryId, ...money };
   const keepsSchedule = existing?.interval === interval && operation.nextDate === undefined;
   const { nextDate, anchorDay } = keepsSchedule
     ? existing
@@ -79,9 +79,7 @@ export async function recordRecurringPayment(
     await updateRecord(scope, 'recurringPayments', existing, values);
     result.notices.push(t('saved.recurringPaymentUpdated'));
   }
-  const categoryId = resolveCategoryId(categories, operation.category, type);
-  const { id } =
-    existing ?? (await batch.insert('recurringPayments', { ...values, name, categoryId }));
+  const { id } = existing ?? (await batch.insert('recurringPayments', { ...values, name }));
   result.recordIds.push(id);
   result.notices.push(
     t('saved.recurringPayment', {

@@ -45,27 +45,39 @@ export async function computeTransferAmounts(
   };
 }
 
+/** With no `toAccountId` the transfer is a withdrawal, whose cash account may not exist yet. */
+function selectAccounts(
+  accounts: Account[],
+  { fromAccountId, toAccountId }: OperationOf<'create_transfer'>,
+  currency: string,
+): { source: Account; existingDestination: Account | undefined } {
+  const existingDestination = accounts.find((account) =>
+    toAccountId
+      ? account.id === toAccountId
+      : account.kind === 'cash' && account.currency === currency,
+  );
+  const source = accounts.find((account) =>
+    fromAccountId ? account.id === fromAccountId : account !== existingDestination,
+  );
+  if (!source || source === existingDestination || (toAccountId && !existingDestination)) {
+    throw new RejectedOperationError('sameAccount');
+  }
+  return { source, existingDestination };
+}
+
 export async function recordTransfer(
   scope: RecordingScope,
   operation: OperationOf<'create_transfer'>,
 ): Promise<void> {
   const { batch, user, message, result, t } = scope;
-  const { fromAccountId, toAccountId } = operation;
   const money = parseMoney(operation.amount, operation.currency ?? user.mainCurrency);
   const date = validateDate(operation.date ?? message.today);
 
-  const accounts = await listActiveAccounts(scope);
-  const source = accounts.find(({ id }) =>
-    fromAccountId ? id === fromAccountId : id !== toAccountId,
+  const { source, existingDestination } = selectAccounts(
+    await listActiveAccounts(scope),
+    operation,
+    money.currency,
   );
-  const existingDestination = accounts.find(({ id, kind, currency }) =>
-    toAccountId
-      ? id === toAccountId
-      : id !== source?.id && kind === 'cash' && currency === money.currency,
-  );
-  if (!source || source === existingDestination || (toAccountId && !existingDestination)) {
-    throw new RejectedOperationError('sameAccount');
-  }
   const amounts = await computeTransferAmounts(
     scope,
     money,

@@ -1,5 +1,7 @@
 import type { Operation } from '../../assistant/operations.js';
 import { normalizeText } from '../../common/text.js';
+import { isAnyOf } from '../../database/database.js';
+import { entries } from '../../database/schema/journal.js';
 import type { MemoryOutcome } from '../../memory/memory.service.js';
 import type { RecordingResult, RecordingScope } from '../recording/recording-scope.js';
 
@@ -18,9 +20,9 @@ const MEMORY_OUTCOME_KEYS = {
 type Tone = 'lowMood' | 'highMood' | 'run' | 'activity' | 'income' | 'saved';
 
 function chooseTone({ createdEntries, createdTransactions }: RecordingResult): Tone {
-  const entries = [...createdEntries.values()];
-  const moodScore = entries.find(({ kind }) => kind === 'mood')?.quantity ?? NEUTRAL_MOOD_SCORE;
-  const activity = entries.find(({ kind }) => kind === 'activity');
+  const entryRows = [...createdEntries.values()];
+  const moodScore = entryRows.find(({ kind }) => kind === 'mood')?.quantity ?? NEUTRAL_MOOD_SCORE;
+  const activity = entryRows.find(({ kind }) => kind === 'activity');
   if (moodScore < NEUTRAL_MOOD_SCORE) {
     return 'lowMood';
   }
@@ -31,7 +33,7 @@ function chooseTone({ createdEntries, createdTransactions }: RecordingResult): T
     return 'highMood';
   }
   const isOnlyIncome =
-    entries.length === 0 && createdTransactions.every(({ type }) => type === 'income');
+    entryRows.length === 0 && createdTransactions.every(({ type }) => type === 'income');
   return isOnlyIncome ? 'income' : 'saved';
 }
 
@@ -60,6 +62,22 @@ export function describeRequestedDetails(
         ? t('ask.amountOfSubject', { subject })
         : t(`ask.${detail}`),
     );
+}
+
+/** An interpreter cannot correct a health entry that the share flag hides from it. */
+export async function explainHiddenRecord(
+  { batch, user, t }: RecordingScope,
+  operations: Operation[],
+  previousRecordIds: string[],
+): Promise<string | null> {
+  const lacksRecord = operations.some(
+    (item) => item.operation === 'ask_for_detail' && item.detail === 'record',
+  );
+  if (!lacksRecord || user.shareHealthWithAI) {
+    return null;
+  }
+  const previousEntries = await batch.select('entries', isAnyOf(entries.id, previousRecordIds));
+  return previousEntries.some(({ kind }) => kind === 'health') ? t('healthNotShared') : null;
 }
 
 /** Beside other content, only an unsupported question still needs its own sentence. */

@@ -13,6 +13,7 @@ import {
   describeIntent,
   describeMemoryOutcomes,
   describeRequestedDetails,
+  explainHiddenRecord,
   getAcknowledgement,
 } from './reply-sentences.js';
 
@@ -39,7 +40,11 @@ export class ReplyService {
   ) {}
 
   /** Runs after the records are written, in their transaction, so that its figures include them. */
-  async composeReply(scope: RecordingScope, operations: Operation[]): Promise<Omit<Reply, 'id'>> {
+  async composeReply(
+    scope: RecordingScope,
+    operations: Operation[],
+    previousRecordIds: string[],
+  ): Promise<Omit<Reply, 'id'>> {
     const { batch, message, result, t } = scope;
     const duplicateRecordIds = await findDuplicateRecordIds(scope);
     const memoryOutcomes = await this.memoryService.applyOperations(
@@ -65,6 +70,7 @@ export class ReplyService {
       ...describeMemoryOutcomes(scope, memoryOutcomes),
       isMemoryRefused ? t('memory.refused') : null,
       ...describeRequestedDetails(scope, operations),
+      await explainHiddenRecord(scope, operations, previousRecordIds),
       ...answers.map((answer) => answer.text),
       isQuotaExceeded ? t('quotaExceeded') : null,
       questions.length > MAX_QUESTION_COUNT && !isQuotaExceeded ? t('tooManyQuestions') : null,
