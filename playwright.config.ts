@@ -1,5 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, APP_PORT, CHROMIUM_PATH, DATABASE_URL } from './e2e/support/environment';
+import {
+  API_PORT,
+  APP_PORT,
+  CHROMIUM_PATH,
+  DATABASE_URL,
+  TIME_ZONE,
+} from './e2e/support/environment';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,11 +23,11 @@ export default defineConfig({
     baseURL: `http://localhost:${APP_PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: TIME_ZONE,
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--use-fake-device-for-media-stream'] },
   },
   webServer: [
     {

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { render, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
@@ -29,8 +30,11 @@ interface RenderOptions {
 const Stack = createStackNavigator();
 const sessionStores: SessionStore[] = [];
 
+// Query results arrive outside any user event, so React is told of the renders that they cause.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
 afterEach(async () => {
-  screen.unmount();
+  cleanup();
   await Promise.all(sessionStores.splice(0).map((sessionStore) => sessionStore.endSession(null)));
 });
 
@@ -87,6 +91,8 @@ export async function renderScreen(Component: ComponentType, options: RenderOpti
     </AppProviders>,
   );
   await screen.findByTestId('test-root');
+  // Lets the first reads, and the writes that they trigger, reach the screen.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 
   return {
     services,

@@ -17,7 +17,12 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     databaseFiles: { open: async () => openSqliteDriver(), delete: jest.fn() },
     secureStore: createMemoryStore(),
     preferenceStore: createMemoryStore(),
-    files: { openUpload: jest.fn(), shareTextFile: jest.fn(), shareImage: jest.fn() },
+    files: {
+      openUpload: jest.fn(),
+      deleteFile: jest.fn(),
+      shareTextFile: jest.fn(),
+      shareImage: jest.fn(),
+    },
     dateTimePicker: { presentation: 'inline', Picker: () => null },
     ...overrides,
   };

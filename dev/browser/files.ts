@@ -10,6 +10,7 @@ function downloadFile(url: string, fileName: string): void {
 /** A download stands in for the share sheet. */
 export const browserFiles: Files = {
   openUpload: async (uri) => (await fetch(uri)).blob(),
+  deleteFile: async (uri) => URL.revokeObjectURL(uri),
   async shareTextFile({ name, mimeType, content }) {
     downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
   },

@@ -14,3 +14,10 @@ databaseUrl.pathname = `/deftera_e2e_${API_PORT}`;
 
 /** A database of the tests' own, on the server that `DATABASE_URL` names. */
 export const DATABASE_URL = databaseUrl.href;
+
+export const TIME_ZONE = 'America/New_York';
+
+/** The date that the app sees. */
+export function getToday() {
+  return new Date().toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { API_URL } from './environment';
+import { API_URL, TIME_ZONE } from './environment';
 
 export async function callApi(
   method: string,
@@ -52,7 +52,7 @@ export class TestUser {
     const settings = {
       locale,
       mainCurrency,
-      timeZone: 'America/New_York',
+      timeZone: TIME_ZONE,
       defaultAccountId: user.defaultAccountId,
       onboardedAt: new Date().toISOString(),
     };
@@ -63,7 +63,7 @@ export class TestUser {
   /** A Pro user with 14 months of records. */
   static async createDemo(locale = 'en') {
     const email = createEmail();
-    await callApi('POST', '/dev/demo', { body: { email, locale } });
+    await callApi('POST', '/dev/demo', { body: { email, locale, timeZone: TIME_ZONE } });
     return TestUser.signIn(email, locale);
   }
 

@@ -4,6 +4,7 @@ import type { Files } from '../files';
 
 export const deviceFiles: Files = {
   openUpload: async (uri) => new File(uri),
+  deleteFile: async (uri) => new File(uri).delete(),
   async shareTextFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });

@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MessageBubble } from '@/components/ui/message-bubble';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/use-local-clock';
+import { useLocale } from '@/hooks/use-locale';
+import type { ChatItem } from '@/lib/chat/chat-items';
+import type { UnsentMessage } from '@/lib/database/schema';
+import { addDays } from '@/lib/dates/calendar';
+import { formatShortDate } from '@/lib/dates/format-date';
+import { AssistantReply } from './assistant-reply';
+import { UnsentBubble } from './unsent-bubble';
+import type { SendAttempt } from './use-message-sender';
+
+interface MessageListProps {
+  items: ChatItem[];
+  attempts: readonly SendAttempt[];
+  eveningCard: ReactElement | null;
+  onLoadOlder: () => void;
+  onRetry: (message: UnsentMessage) => void;
+  onEdit: (text: string) => void;
+}
+
+function DateLabel({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const today = useToday();
+  const relativeLabels = { [today]: t('dates.today'), [addDays(today, -1)]: t('dates.yesterday') };
+
+  return (
+    <Text variant="label" weight="medium" tone="secondary" align="center">
+      {relativeLabels[date] ?? formatShortDate(date, locale, today)}
+    </Text>
+  );
+}
+
+export function MessageList({
+  items,
+  attempts,
+  eveningCard,
+  onLoadOlder,
+  onRetry,
+  onEdit,
+}: MessageListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ChatItem>>(null);
+  const lastItemId = items.at(-1)?.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [lastItemId]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      listRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  function renderItem(item: ChatItem): ReactElement {
+    switch (item.type) {
+      case 'date':
+        return <DateLabel date={item.date} />;
+      case 'user':
+        return <MessageBubble text={item.message.text} />;
+      case 'assistant':
+        return <AssistantReply message={item.message} />;
+      case 'unsent': {
+        const lastAttempt = attempts.findLast(({ messageId }) => messageId === item.id);
+        return (
+          <UnsentBubble
+            message={item.message}
+            lastAttempt={lastAttempt}
+            onRetry={onRetry}
+            onEdit={onEdit}
+          />
+        );
+      }
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListFooterComponent={eveningCard && <View style={styles.item}>{eveningCard}</View>}
+      maintainVisibleContentPosition={{
+        startRenderingFromBottom: true,
+        autoscrollToBottomThreshold: 0.2,
+      }}
+      onStartReached={onLoadOlder}
+      onStartReachedThreshold={1}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

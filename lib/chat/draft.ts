@@ -1,0 +1,3 @@
+import { defineLocalValue } from '@/lib/database/local-values';
+
+export const draftValue = defineLocalValue('chat.draft', '');
