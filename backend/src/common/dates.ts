@@ -21,10 +21,12 @@ export function getLocalInstant(date: string, time: string, timeZone: string): D
   return new Date(local.epochMilliseconds);
 }
 
+/** Intl alone also accepts abbreviations such as "IST", on which the functions here would throw. */
 export function isTimeZone(name: string): boolean {
   try {
     // Temporal rejects abbreviations such as "PST", and Intl rejects offsets such as "+05:30".
     Temporal.Now.zonedDateTimeISO(name);
+    getLocalDate(new Date(0), name);
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
     return false;

@@ -12,6 +12,8 @@ function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }: Environment): Pool {
     connectionString: DATABASE_URL,
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10 * SECOND_MS,
+    // Other zones print old instants with offsets in seconds, which Date cannot parse.
+    options: '-c TimeZone=UTC',
     statement_timeout: 30 * SECOND_MS,
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
   });

@@ -76,8 +76,8 @@ describe('an invalid change', () => {
     expect(await device.push(transfer)).toMatchObject([{ code: 'same_account_transfer' }]);
   });
 
-  it('is rejected for an unknown time zone', async () => {
-    const change = buildUpsert('settings', { timeZone: 'Mars/Olympus' }, user.id);
+  it.each(['Mars/Olympus', 'IST'])('is rejected for the time zone %s', async (timeZone) => {
+    const change = buildUpsert('settings', { timeZone }, user.id);
 
     expect(await device.push(change)).toMatchObject([{ code: 'invalid_field' }]);
   });

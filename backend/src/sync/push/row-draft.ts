@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ChangeRejection, type RejectionCode } from '../change-rejection.js';
 import type { Row, SyncTableName } from '../sync-tables.js';
 import type { WorkingSet } from './working-set.js';
@@ -22,5 +23,5 @@ export function hasChanged<Name extends SyncTableName>(
   { row, current }: RowDraft<Name>,
   ...keys: (keyof Row<Name>)[]
 ): boolean {
-  return keys.some((key) => row[key] !== current?.[key]);
+  return keys.some((key) => !isDeepStrictEqual(row[key], current?.[key]));
 }

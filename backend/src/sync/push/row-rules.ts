@@ -43,7 +43,7 @@ function completeBudget({ row, workingSet }: RowDraft<'budgets'>): void {
 function completeEntry(draft: RowDraft<'entries'>): void {
   const { row, fields, workingSet } = draft;
   const { timeZone } = workingSet.getSettings();
-  if (fields.occurredAt && !fields.date) {
+  if (fields.occurredAt && !fields.date && hasChanged(draft, 'occurredAt')) {
     row.date = getLocalDate(fields.occurredAt, timeZone);
   } else if (fields.date && !fields.occurredAt && hasChanged(draft, 'date')) {
     row.occurredAt = getLocalInstant(fields.date, '12:00', timeZone);
