@@ -12,8 +12,8 @@ import {
 } from './demo-profile.js';
 
 const BUDGETS: readonly { dollars: number; monthsAgo: number; category?: DemoCategoryKey }[] = [
-  { dollars: 2900, monthsAgo: 14 },
-  { dollars: 3100, monthsAgo: 5 },
+  { dollars: 2700, monthsAgo: 14 },
+  { dollars: 2850, monthsAgo: 5 },
   { dollars: 450, monthsAgo: 8, category: 'groceries' },
   { dollars: 300, monthsAgo: 8, category: 'eating_out' },
   { dollars: 160, monthsAgo: 3, category: 'transport' },

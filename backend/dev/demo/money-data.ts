@@ -31,7 +31,7 @@ export interface Trip {
 
 // prettier-ignore
 export const MONTHLY_PAYMENTS: readonly MonthlyPayment[] = [
-  { name: ['Salary', 'Salaire', 'Maaş'], type: 'income', dollars: 3800, dayOfMonth: 1, account: 'bank', category: 'salary' },
+  { name: ['Salary', 'Salaire', 'Maaş'], type: 'income', dollars: 3450, dayOfMonth: 1, account: 'bank', category: 'salary' },
   { name: ['Rent', 'Loyer', 'Kira'], type: 'expense', dollars: 1200, dayOfMonth: 2, account: 'bank', category: 'rent' },
   { name: ['Gym membership', 'Salle de sport', 'Spor salonu'], type: 'expense', dollars: 39, dayOfMonth: 8, account: 'card', category: 'fitness' },
   { name: ['Internet and phone', 'Box et forfait', 'İnternet ve telefon'], type: 'expense', dollars: 65, dayOfMonth: 12, account: 'bank', category: 'internet_phone' },

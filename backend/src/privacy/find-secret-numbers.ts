@@ -22,6 +22,8 @@ const IDENTIFIER_FORMATS = new RegExp(
     String.raw`3[47]\d{2}[ .-]\d{6}[ .-]\d{5}`,
     // US social security number
     String.raw`\d{3}-\d{2}-\d{4}`,
+    // Canadian social insurance number, where it cannot be an amount
+    String.raw`(?<!\d[ .,])0\d{2} \d{3} \d{3}|\d{3}-\d{3}-\d{3}`,
     // French social security number
     String.raw`[12][ .]\d{2}[ .](?:0\d|1[0-2])[ .]\d[\dab][ .]\d{3}[ .]\d{3}(?:[ .]\d{2})?`,
     // UK national insurance number
@@ -34,6 +36,7 @@ const IDENTIFIER_FORMATS = new RegExp(
 
 const DIGIT_GROUPS = /(?<![\p{L}\p{N}]|\d[.,:/])\d+(?:(?: {1,2}| ?- ?|\.(?=\d{4}))\d+)*/gu;
 const ALPHANUMERIC_CODE = /(?<![\p{L}\p{N}])(?=[a-z]{0,8}\d)(?=\d{0,16}[a-z])[a-z\d]{6,34}/gu;
+const PUNCTUATED_NUMBER = /(?<![\d./-])\d+(?:[./-]\d+){3,8}/g;
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}(?: \d{3})+$/;
 const CALENDAR_DATE = /^(?:\d{4}-\d{2}-\d{2}|\d{1,2}-\d{1,2}-\d{4})(?: |$)/;
 
@@ -94,6 +97,14 @@ function isSecretNumber(text: string, span: TextSpan & { value: string }): boole
   );
 }
 
+/** A serial such as "EH482913" after its label, but not an amount such as "1200tl" or "usd150". */
+function isDocumentCode(text: string, span: TextSpan & { value: string }): boolean {
+  return (
+    !/^(?:\d+[a-z]+|(?:[a-z]{3}|tl)\d{1,5}|\d+[eh]\d{2})$/.test(span.value) &&
+    (hasNumberLabel(text, span) || DOCUMENT_INTRODUCTION.test(getTextBefore(text, span)))
+  );
+}
+
 /** Leaves out an amount that directly follows a card number: "4111 1111 1111 1111 45,90 €". */
 function trimTrailingAmount(text: string, span: TextSpan & { value: string }): TextSpan {
   const amountLength = isQuantity(text, span) ? / \d{1,3}$/.exec(span.value)?.[0].length : 0;
@@ -107,8 +118,7 @@ export function findSecretNumbers(text: string): TextSpan[] {
     ...findSpans(text, DIGIT_GROUPS)
       .filter((span) => isSecretNumber(text, span))
       .map((span) => trimTrailingAmount(text, span)),
-    ...findSpans(text, ALPHANUMERIC_CODE).filter(
-      (span) => !/^\d+[a-z]+$/.test(span.value) && hasNumberLabel(text, span),
-    ),
+    ...findSpans(text, ALPHANUMERIC_CODE).filter((span) => isDocumentCode(text, span)),
+    ...findSpans(text, PUNCTUATED_NUMBER).filter((span) => hasNumberLabel(text, span)),
   ];
 }

@@ -18,6 +18,8 @@ describe('maskSecrets', () => {
     ['numéro de sécu 2 69 05 49 588 157 80 à donner', '2 69 05 49 588 157 80'],
     ['TC kimlik numaram 10000000146', '10000000146'],
     ['passport C03005988 expires in June', 'C03005988'],
+    ["mon passeport c'est le EH482913", 'EH482913'],
+    ['registre national 51.03.12-123.45', '51.03.12-123.45'],
     ['4821 ile biten kartım', '4821'],
     ['the PIN for my debit card is 4821', '4821'],
     ["mon code de carte bleue, c'est 4821", '4821'],

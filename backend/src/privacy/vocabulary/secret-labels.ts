@@ -25,7 +25,7 @@ const ENGLISH: SecretLabels = {
     (passport|licen[cs]e|id|identity|identification|insurance|security|tax|nhs|ni|medicare|policy|member) (numbers?|no|num|nr),
     (card|visa|mastercard|amex|account|acct) (that )?(ending|ends|starting|starts|begins),
     last (four|4)( digits)?, ssn, social security, national insurance, (tax|national|state|government) id,
-    itin, iban, sort code, cvv2?, cvc, pin, passcode,
+    itin, nino, utr, tfn, aadhaa?r, pps, bsb, my (sin|ni), iban, sort code, cvv2?, cvc, pin, passcode,
     (security|access|alarm|door|gate|safe|lock|unlock|card|phone|verification|secret|garage) (code|combination)`,
   documentLabels: `card, visa, mastercard, amex, account, acct, checking, savings, passport, licen[cs]e, id,
     social, sin, routing`,
@@ -45,7 +45,8 @@ const ENGLISH: SecretLabels = {
 const FRENCH: SecretLabels = {
   numberLabels: `(numero|num|no|n°) (de |d'|du )(ma |mon |la )?(carte|cb|compte|secu|securite sociale|passeport|permis|identite|cni|visa|livret),
     (carte|cb|compte|passeport|permis|identite|cni|sejour|vitale|bancaire) (numero|num|no|n°),
-    (carte|cb|compte) (qui )?(se )?(finit|finissant|termine|terminant|commence|commencant), numero fiscal, nir, rib,
+    (carte|cb|compte) (qui )?(se )?(finit|finissant|termine|terminant|commence|commencant), numero fiscal, nir, rib, nip, mon nas, avs, niss, cin, ramq, registre national,
+    assurance (sociale|maladie),
     cryptogramme, digicode, code (secret|confidentiel|pin|cb|carte|bancaire|d'acces|wifi),
     code (de |du |de l'|d')(ma |mon |la )?(carte|cb|alarme|porte|coffre|telephone|portable|immeuble|entree|securite),
     mon code`,
@@ -62,7 +63,7 @@ const FRENCH: SecretLabels = {
 
 const TURKISH: SecretLabels = {
   numberLabels: `(kart|hesap|hesab|kimlik|pasaport|ehliyet|vergi|sgk|sigorta|musteri|seri|tc)* (numara*|no|nom|nosu|noyu),
-    tckn, tc(')?m, tc kimli*, iban*, pinim*, (guvenlik|kapi|alarm|kasa|dogrulama) kod*, sifre*, son (dort|4) hane*`,
+    tckn, vkn, tc(')?m, tc kimli*, iban*, pinim*, (guvenlik|kapi|alarm|kasa|dogrulama) kod*, sifre*, son (dort|4) hane*`,
   documentLabels: `kart(im|imin|i|in|imla)?, hesap, hesab*, kimli[kg]*, pasaport*, ehliyet*, tc`,
   trailingLabels: `(numarali|nolu|no'lu|ile biten|ile baslayan) (_ )?(kart|hesa[pb]|pasaport|kimli[kg]|ehliyet)*,
     (benim )?(sifrem|parolam)(dir)?`,

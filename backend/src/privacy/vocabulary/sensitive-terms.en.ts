@@ -1,5 +1,14 @@
 import type { SensitiveTerms } from './sensitive-terms.js';
 
+/** No list holds every brand, so whatever a person "takes" counts as a drug unless it is one of these. */
+const ORDINARY_OBJECTS =
+  `(a|an|the|my|his|her|our|it|them|him|me|us|up|off|out|on|in|to|over|part|care|turns|time|notes|stock|
+  (long|short|cold|hot|quick|evening|morning|daily|regular|public|more|less|lots|some|one|two|three|every|each|about|[0-9]+)|
+  (coffee|tea|milk|sugar|lunch|breakfast|dinner|break|nap|walk|shower|bath|photo|picture|class|lesson|course|stair|day|week|holiday|vacation|
+  bus|train|bike|car|truck|van|metro|subway|uber|lyft|taxi|cab|transit|route|line|dog|kid|son|daughter|mom|mum|dad|wife|husband|
+  laptop|camera|book|trash|bin|exam|test|driving|yoga|pilates|ballet|piano|guitar|spanish|french|english|vitamin|creatine|protein|
+  (mon|tues|wednes|thurs|fri|satur|sun)day)(s|es)?)`.replaceAll(/\s/g, '');
+
 export const ENGLISH_SENSITIVE_TERMS: SensitiveTerms = {
   health: `
     diagnos*, disease*, disorder*, syndrom*, illness*, ill, sick, sickness, unwell, chronic*, symptom*, infect*,
@@ -31,7 +40,9 @@ export const ENGLISH_SENSITIVE_TERMS: SensitiveTerms = {
     *phobi(a|as|c), psychiatr*, psycholog(ist|ists), psychother*, psych ward, shrink, therap*, counsell?(ing|or), cbt,
     emdr, support group, physio*, chiropract*, neurolog*, endocrin*, rheumat*, dermatolog*, urolog*, nephrolog*,
     pulmonolog*, gastroent*, gyn(a)?ecolog*, ob ?gyn, (my|a|the) specialist, treatments?, treated for, tested positive,
-    [a-z]*[a-z][a-z][a-z](itis|osis|aemia|emia|ectomy|ostomy|otomy|plasty|algia|plegia|plegic|plasia|opathy|oscopy|rrhea)`,
+    [a-z]*[a-z][a-z][a-z](itis|osis|aemia|emia|ectomy|ostomy|otomy|plasty|algia|plegia|plegic|plasia|opathy|oscopy|rrhea),
+    (has|battling|fighting) (?!(twin|quit|children|breakfast|lunch|dinner|coffee|practice|school|work|class|training|[a-z]*(ed|s|ball|ing))$)[a-z]*[a-z][a-z][a-z][a-z][a-z]$,
+    because of (my|his|her) (knees?|back|hips?|heart|lungs|joints|skin|eyes|stomach|nerves), doctor'?s orders, (doctor|gp) (says|told|wants|put), (the|my|a) clinic (every|for|on), check my (sugars?|levels), (my|his|her) sugars?( levels?)? (is|are|down|under|in)`,
   medication: `
     medicat*, meds, (my|his|her|their|take|takes|taking|the) medicines?, pills?, (my|his|her|take|takes) (_ )?tablets,
     prescri*, dos(e|es|age), [0-9]+ ?(mg|mcg|iu), inject*, (my|his|her|weekly|monthly|b12) (shots?|jabs?), inhaler*,
@@ -45,7 +56,9 @@ export const ENGLISH_SENSITIVE_TERMS: SensitiveTerms = {
     xarelto, coumadin, aspirin*, ibuprofen*, advil, tylenol, naproxen, paracetamol, tramadol, codein*, morphin*, oxyco*,
     vicodin, percocet, predniso*, cortiso[n]*, humira, methotrexat*, tamoxifen*, accutane, albuterol, ventolin*,
     salbutamol, symbicort, zyrtec, claritin, viagra, cialis, finasterid*, melatonin*, spironolacton*,
-    [a-z]*[a-z][a-z][a-z](pril|sartan|statin|olol|azepam|azolam|oxetin|alopram|afaxin|iapin|zapin|peridon|dipin|prazol|cillin|mycin|cyclin|floxacin|triptan|triptylin|glutid|gliptin|umab|imab|tinib|ovir|semid|thiazid)e?`,
+    [a-z]*[a-z][a-z][a-z](pril|sartan|statin|olol|azepam|azolam|oxetin|alopram|afaxin|iapin|zapin|peridon|dipin|prazol|cillin|mycin|cyclin|floxacin|triptan|triptylin|glutid|gliptin|umab|imab|tinib|ovir|semid|thiazid)e?,
+    (take|takes|taking) (my |his |her )?(?!${ORDINARY_OBJECTS}(?![a-z]))_(?! (_ )?(to|out|off|with me|for (a|an|long|walks)|class*|lessons?|courses?)(?![a-z])),
+    (i'm|am|is|he's|she's|been|put me) on [a-z]*[a-z][a-z][a-z](ine|ol|ex|il|an|ix|ox|ax|ide|one|ium|ra|tin|in), (eye|ear) drops, ointment, refill my, patch(es)? (every|for)`,
   pregnancy: `
     pregnan*, preggo, (is|am|are|i'm|im|she's|we're) expecting, expecting (a|her|our|their|twins), having a baby,
     (have|having|for) (a|another) baby, baby (is )?due, (is|i'm|am) due in, due date, trimester, prenatal, antenatal,

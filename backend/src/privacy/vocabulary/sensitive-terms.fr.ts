@@ -1,5 +1,15 @@
 import type { SensitiveTerms } from './sensitive-terms.js';
 
+/** No list holds every brand, so whatever a person "takes" counts as a drug unless it is one of these. */
+const ORDINARY_OBJECTS =
+  `(cafe|the|petit|ptit|dej|dejeuner|diner|souper|repas|gouter|chocolat|lait|sucre|jus|eau|pain|croissant|fruit|tisane|
+  douche|bain|pause|temps|velo|voiture|auto|char|moto|scooter|trottinette|bus|train|metro|tram|rer|cours|lecon|photo|note|nouvelle|
+  vacance|conge|retraite|journee|soiree|matinee|vendredi|mercredi|billet|place|sac|livre|appareil|chien|fils|fille|enfant|
+  soin|plaisir|recul|muscle|poids|masse|abonnement|vitamine|creatine|proteine|apero|legume|poisson|viande|essence|premier|premiere)[sx]?`.replaceAll(
+    /\s/g,
+    '',
+  );
+
 export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
   health: `
     malad(e|es|ie|ies), patholog*, souffr(e|es|ent|ais|ait|ant|ir) d*, atteinte?s? (de|du|des|d), chronique(ment)?s?,
@@ -24,7 +34,9 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     medicament*, medocs?, cachets?, comprimes?, gelules?, pilules?, ordonnances?, piqures?, posologie, inhalateur*, anxiolytique*,
     somnifere*, neuroleptique*, antalgique*, antidouleur*, calmants?, corticoide*, betabloqu*, tritherapie, (la|sous) prep,
     doliprane, dafalgan, lexomil, temesta, seresta, stilnox, imovane, seroplex, deroxat, laroxyl, tercian, depakine, kardegic,
-    previscan, tahor, glucophage, inexium, aerius, seretide, roaccutane, lysanxia, teralithe, oestrogene*`,
+    previscan, tahor, glucophage, inexium, aerius, seretide, roaccutane, lysanxia, teralithe, oestrogene*,
+    (prends?|prendre|avale) (_ )?(mon |ma |mes |son |sa |ses |du |des |de la |de l')(?!${ORDINARY_OBJECTS}(?![a-z]))_,
+    (suis|est|mise?) sous (?!(la|le|les|l|un|une|pression|contrat)(?![a-z]))_, sintrom, collyre*, (mes|ses) gouttes, pommade*`,
   pregnancy: `
     enceintes?, grossesse*, attend(s|ons|ent)? (un|une|des|son|notre|leur|mon) (_ )?(bebe|enfant|jumeaux|fille|garcon),
     (avoir|faire) un (_ )?(bebe|enfant), accouch*, fausses? couches?, ivg, avort*, fiv, pma, sterilet, sterilite, echographi*,
@@ -39,7 +51,9 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     fume (du shit|des joints|un joint|de l'herbe|de la beuh), narcotiques anonymes`,
   credentials: `
     mots? de passe, mdp, code (secret|pin|confidentiel|cb|d'acces|wifi), code de (ma |la |sa )?(carte|cb), digicode, cryptogramme,
-    rib, numero (de |d')(ma |mon )?(carte|compte|secu|securite sociale|passeport|permis|identite), numero fiscal`,
+    rib, numero (de |d')(ma |mon )?(carte|compte|secu|securite sociale|passeport|permis|identite), numero fiscal,
+    nip, (mon|son) nas, assurance sociale, numero avs,
+    registre national`,
   religion: `
     religieu(x|se|ses), croyante?s?, pratiquante?s?, (ma|sa|la|leur|notre) foi, dieu, chretien*, christianisme, catho, cathos,
     catholique*, temoins? de jehovah, eglises?, messe, (aux|les) messes, paroiss*, culte, (au|le) temple, (le|mon|notre|un) (cure|pretre|pasteur),

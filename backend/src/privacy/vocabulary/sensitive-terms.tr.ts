@@ -19,7 +19,8 @@ export const TURKISH_SENSITIVE_TERMS: SensitiveTerms = {
   medication: `
     ilac*, hap, hap(i|im|imi|ini|lar|lari|larim|larimi|larini), recete*, igne(mi|m|sini|si|lerimi)?( (ol|yap|vur))*, doz, doz(u|um|unu)*,
     antidepresan*, antibiyotik*, agri kesici*, sakinlestirici*, kan sulandirici*, kortizon*, fisfis*, lustral*, cipralex*, selectra*, paxera*,
-    efexor*, euthyrox*, levotiron*, glifor*, coraspin*, beloc*, parol, majezik*, arveles*, lityum*, ostrojen*, nexium*`,
+    efexor*, euthyrox*, levotiron*, glifor*, coraspin*, beloc*, parol, majezik*, arveles*, lityum*, ostrojen*, nexium*,
+    (?!(ayran|benzin|telefon|limon|bidon|somon|vitamin|protein|kreatin|futbol|zeytin|domates|zaman|roman|icin|satin|normal|mangal|ogleyin|sabahleyin|yazin|kisin|saat|spor|traktor|motor|instagram|netflix|[a-z]*[dt]an)(?![a-z]))[a-z]*[a-z][a-z][a-z](ol|in|il|ex|eks|an|on|id|ox|oks|ix|ax|al|at|or)('?[iu]m[iu])? (kullan|aliyo|alir|iciyo|icer|yut)*, coumadin*, (goz|kulak) damla*, merhem*`,
   pregnancy: `
     hamile*, gebe*, (bebek|cocuk|ikiz) bekli*, tup bebe[kg]*, (cocuk|bebek) (sahibi ol|yapma)*, dusuk yap*, kurtaj*, dogum (yap|kontrol|izn)*,
     kisirli[kg]*, lohusa*, emzir*, ultrason*, sezaryen*`,

@@ -1,21 +1,33 @@
 import type { MemoryGroup } from '../../../common/enums.js';
 import { describesPerson, findRole, getAttributes } from './read-person.js';
-import { hasTerm, removeTerms } from './terms.js';
+import { findTerms, hasTerm } from './terms.js';
 
 /** True for something that happened once: "ran 5 km", but not "started running". */
 export function isPastEvent(clause: string): boolean {
-  if (hasTerm(clause, 'lastingChanges')) {
-    return hasTerm(removeTerms(clause, 'lastingChanges'), 'pastEvents');
-  }
+  // Turkish nouns such as "niyetim" and "kedim" end like a past tense.
+  const exemptions = (['lastingChanges', 'goalStatements', 'roles'] as const).flatMap((listName) =>
+    findTerms(clause, listName),
+  );
+  const hasPastVerb = findTerms(clause, 'pastEvents').some(
+    ({ end }) => !exemptions.some((exemption) => exemption.start < end && end <= exemption.end),
+  );
   return (
-    hasTerm(clause, 'pastEvents') ||
-    (hasTerm(clause, 'pastDays') && !hasTerm(clause, 'goalStatements', 'birthday'))
+    hasPastVerb ||
+    (hasTerm(clause, 'pastDays') &&
+      !hasTerm(clause, 'lastingChanges', 'goalStatements', 'birthday'))
   );
 }
 
 /** True for a plan for the next few days. "Every Saturday" names a weekday too, but recurs. */
 export function isShortTerm(clause: string): boolean {
   return hasTerm(clause, 'nearFuture') && !hasTerm(clause, 'frequencies', 'birthday');
+}
+
+const PRICE =
+  /\p{Sc}|(?<!\p{L})(?:euros?|dollars?|bucks|balles|tl|lira)\b|\d[.,]\d\d|(?<!\d)(?!19|20)\d{3}/iu;
+
+export function mentionsPrice(text: string): boolean {
+  return PRICE.test(text);
 }
 
 /** "Netflix 12 every month" sets up a recurring payment and says nothing about the user. */
@@ -25,7 +37,7 @@ function isBarePayment(clause: string): boolean {
   );
 }
 
-function classifyClause(clause: string, isSentenceFirstPerson: boolean): MemoryGroup | null {
+function classifyClause(clause: string, sentence: string): MemoryGroup | null {
   const isFirstPerson = hasTerm(clause, 'firstPerson');
   const isRoleSubject = findRole(clause)?.start === 0 && !isFirstPerson;
   if (hasTerm(clause, 'goalStatements') && !isRoleSubject) {
@@ -37,19 +49,19 @@ function classifyClause(clause: string, isSentenceFirstPerson: boolean): MemoryG
   if (hasTerm(clause, 'intentions') && !isRoleSubject) {
     return 'goal';
   }
-  const isRecurring = hasTerm(clause, 'frequencies');
+  const isSentenceFirstPerson = hasTerm(sentence, 'firstPerson');
+  const isRecurring =
+    hasTerm(clause, 'frequencies') || (isFirstPerson && hasTerm(clause, 'weakFrequencies'));
   const isOwnRoutine = isRecurring && isFirstPerson && getAttributes(clause).length === 0;
-  if (!isOwnRoutine && describesPerson(clause)) {
+  if (!isOwnRoutine && describesPerson(clause) && (isRecurring || !mentionsPrice(sentence))) {
     return 'person';
   }
   const isHabit = isRecurring && (isSentenceFirstPerson || !isBarePayment(clause));
   return isHabit || hasTerm(clause, 'preferences') ? 'habit' : null;
 }
 
-/** Returns the group of the first clause that states a lasting fact. */
-export function classifyStatement(clauses: string[]): MemoryGroup | null {
-  const sentence = clauses.join(' ');
-  const isFirstPerson = hasTerm(sentence, 'firstPerson');
-  const groups = [sentence, ...clauses].map((clause) => classifyClause(clause, isFirstPerson));
+/** Returns the group of the first of `clauses` that states a lasting fact. They are part of `sentence`. */
+export function classifyStatement(clauses: string[], sentence: string): MemoryGroup | null {
+  const groups = [clauses.join(' '), ...clauses].map((clause) => classifyClause(clause, sentence));
   return groups.find((group) => group !== null) ?? null;
 }

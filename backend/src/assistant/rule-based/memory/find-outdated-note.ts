@@ -1,10 +1,23 @@
-import type { MemoryGroup } from '../../../common/enums.js';
+import type { Locale, MemoryGroup } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
-import { getAttributes, readPerson, type PersonReference } from './read-person.js';
+import {
+  getAttributes,
+  isIntroductionOnly,
+  readPerson,
+  type PersonReference,
+} from './read-person.js';
 import { hasTerm, startsWithTerm } from './terms.js';
 import { countShared, getTermStems, getTopic, getWords } from './topic.js';
 
+export type MemoryContext = Pick<InterpreterContext, 'locale' | 'memoryNotes'>;
 export type Note = InterpreterContext['memoryNotes'][number];
+
+/** The share of topic words at which two statements with no change marker are about one thing. */
+const MIN_TOPIC_SIMILARITY = 0.65;
+
+function haveSameDetailKind(...texts: string[]): boolean {
+  return texts.every((text) => hasTerm(text, 'weekdays')) || texts.every((text) => /\d/.test(text));
+}
 
 export function signalsChange(text: string): boolean {
   return (
@@ -31,12 +44,19 @@ function countSharedTerms(
 }
 
 /** Scores how likely `sentence` restates the habit or goal of `note`. Zero means unrelated. */
-function scoreRestatement(sentence: string, note: Note, group: MemoryGroup | null): number {
-  const topic = getTopic(sentence);
-  const noteTopic = getTopic(note.text);
+function scoreRestatement(
+  { sentence, group }: { sentence: string; group: MemoryGroup | null },
+  note: Note,
+  locale: Locale,
+): number {
+  const topic = getTopic(sentence, locale);
+  const noteTopic = getTopic(note.text, locale);
   const sharedCount = countShared(topic, noteTopic);
   if (!signalsChange(sentence)) {
-    const isSameTopic = sharedCount === Math.max(topic.size, noteTopic.size);
+    const isSameTopic =
+      sharedCount >= MIN_TOPIC_SIMILARITY * Math.max(topic.size, noteTopic.size) ||
+      (sharedCount === Math.min(topic.size, noteTopic.size) &&
+        haveSameDetailKind(sentence, note.text));
     const isRestatement = note.group === group && !hasTerm(sentence, 'additionMarkers');
     return isRestatement && isSameTopic ? sharedCount : 0;
   }
@@ -55,12 +75,17 @@ function scoreRestatement(sentence: string, note: Note, group: MemoryGroup | nul
 export function findOutdatedRoutine(
   sentence: string,
   group: MemoryGroup | null,
-  notes: Note[],
+  { locale, memoryNotes }: MemoryContext,
 ): Note | undefined {
-  const candidates = notes.filter((note) =>
+  const candidates = memoryNotes.filter((note) =>
     group ? note.group === group : note.group !== 'person',
   );
-  return findBestNote(candidates, (note) => scoreRestatement(sentence, note, group));
+  return findBestNote(candidates, (note) => scoreRestatement({ sentence, group }, note, locale));
+}
+
+export function namesPersonOf(text: string, note: Note): boolean {
+  const { name } = readPerson(note.text);
+  return note.group === 'person' && name !== null && getWords(text).includes(name);
 }
 
 function isSamePerson(person: PersonReference, text: string, note: Note): boolean {
@@ -68,7 +93,7 @@ function isSamePerson(person: PersonReference, text: string, note: Note): boolea
   if (person.name && getWords(note.text).includes(person.name)) {
     return true;
   }
-  if (notePerson.name && getWords(text).includes(notePerson.name)) {
+  if (namesPersonOf(text, note)) {
     return true;
   }
   const isSameRole = person.roleKey !== null && person.roleKey === notePerson.roleKey;
@@ -90,11 +115,11 @@ export function replacesRoleHolder(text: string, note: Note): boolean {
   );
 }
 
-function scorePersonUpdate(text: string, note: Note): number {
+function scorePersonUpdate(sentence: string, text: string, note: Note): number {
   if (replacesRoleHolder(text, note)) {
     return 2;
   }
-  if (!startsWithTerm(text, 'thirdPerson') && !isSamePerson(readPerson(text), text, note)) {
+  if (!startsWithTerm(text, 'thirdPerson') && !isSamePerson(readPerson(text), sentence, note)) {
     return 0;
   }
   const attributes = getAttributes(text);
@@ -103,11 +128,20 @@ function scorePersonUpdate(text: string, note: Note): number {
     return 3;
   }
   const isSameTrait = countShared(getTermStems(text, 'traits'), getTermStems(note.text, 'traits'));
-  const isUnclassified = attributes.length + noteAttributes.length === 0;
-  return signalsChange(text) && (isSameTrait > 0 || isUnclassified) ? 1 : 0;
+  // No list holds every profession, so the description without an attribute may be a job too.
+  const isJobChange =
+    [...attributes, ...noteAttributes].join() === 'job' &&
+    !isIntroductionOnly(note.text) &&
+    !hasTerm(text, 'traits') &&
+    !hasTerm(note.text, 'traits');
+  return signalsChange(sentence) && (isSameTrait > 0 || isJobChange) ? 1 : 0;
 }
 
-export function findOutdatedPersonNote(text: string, notes: Note[]): Note | undefined {
+export function findOutdatedPersonNote(
+  sentence: string,
+  text: string,
+  notes: Note[],
+): Note | undefined {
   const candidates = notes.filter((note) => note.group === 'person');
-  return findBestNote(candidates, (note) => scorePersonUpdate(text, note));
+  return findBestNote(candidates, (note) => scorePersonUpdate(sentence, text, note));
 }

@@ -1,3 +1,4 @@
+import type { Locale } from '../../../common/enums.js';
 import { normalizeText } from '../../../common/text.js';
 import { replacesRoleHolder, type Note } from './find-outdated-note.js';
 import { joinClauses, splitClauses } from './note-text.js';
@@ -33,21 +34,26 @@ function replaceDetails(noteText: string, text: string): string {
 }
 
 /** "I go on Thursdays now" does not name the activity, so it only updates the note's details. */
-export function mergeRoutine(text: string, note: Note): string {
+export function mergeRoutine(text: string, note: Note, locale: Locale): string {
   const mergedText = replaceDetails(note.text, text);
-  return getTopic(text).size === 0 && mergedText !== note.text ? mergedText : text;
+  return getTopic(text, locale).size === 0 && mergedText !== note.text ? mergedText : text;
 }
 
 /** "Olivia moved" becomes "My friend Olivia moved" when the note knows who Olivia is. */
 function restoreSubject(text: string, noteText: string): string {
-  const { subject: noteSubject } = readPerson(noteText);
+  const { subject: noteSubject, name } = readPerson(noteText);
+  const [firstWord = ''] = /^\p{L}+/u.exec(text) ?? [];
+  if (normalizeText(firstWord) === name) {
+    return noteSubject + text.slice(firstWord.length);
+  }
   const [pronoun] = findTerms(text, 'thirdPerson');
   const subject = pronoun?.start === 0 ? text.slice(0, pronoun.end) : readPerson(text).subject;
+  if (subject === '') {
+    return `${noteSubject} ${text}`;
+  }
   const isMoreSpecific =
     pronoun?.start === 0 || normalizeText(noteSubject).includes(normalizeText(subject));
-  return subject !== '' && noteSubject !== '' && isMoreSpecific
-    ? noteSubject + text.slice(subject.length)
-    : text;
+  return noteSubject !== '' && isMoreSpecific ? noteSubject + text.slice(subject.length) : text;
 }
 
 /** Replaces the clauses of `note` that `text` outdates and keeps the others. */

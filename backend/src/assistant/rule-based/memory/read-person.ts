@@ -1,6 +1,13 @@
 import { buildTermPattern } from '../../../common/term-pattern.js';
 import { normalizeText } from '../../../common/text.js';
-import { findTerms, getTermLists, hasTerm, startsWithTerm, type TermMatch } from './terms.js';
+import {
+  findTerms,
+  getTermLists,
+  hasTerm,
+  removeTerms,
+  startsWithTerm,
+  type TermMatch,
+} from './terms.js';
 import { PERSON_ATTRIBUTES, type PersonAttribute } from './vocabulary/memory-vocabulary.js';
 
 /** Whom a sentence is about. */
@@ -44,7 +51,9 @@ export function findRole(text: string): (TermMatch & { role: string }) | null {
 }
 
 export function getAttributes(text: string): PersonAttribute[] {
-  const predicate = text.slice(findRole(text)?.start === 0 ? findRole(text)?.end : 0);
+  // In "my teacher lives in Lyon" the profession identifies the person and is not the fact.
+  const role = findRole(text);
+  const predicate = role?.start === 0 ? text.slice(role.end) : text;
   return PERSON_ATTRIBUTES.filter(
     (attribute) =>
       hasTerm(text, attribute) || (attribute === 'job' && hasTerm(predicate, 'professions')),
@@ -85,7 +94,7 @@ function readNameAfterRole(textAfterRole: string): string | null {
     ...findTerms(textAfterRole, 'namingVerbs'),
     ...findTerms(textAfterRole, 'copulas'),
   ][0];
-  const adjacentName = readName(textAfterRole.replace(/^,? /, ''), true);
+  const adjacentName = /^,? (\p{Lu}[\p{L}-]+)(?![\p{L}-]|['’][dty]?[ae])/u.exec(textAfterRole)?.[1];
   return adjacentName ?? (link ? readName(textAfterRole.slice(link.end + 1), true) : null);
 }
 
@@ -107,6 +116,30 @@ export function readPerson(text: string): PersonReference {
   };
 }
 
+/** True for "Ann is my sister", which says who Ann is and nothing else. */
+export function isIntroductionOnly(text: string): boolean {
+  const role = findRole(text);
+  const remainder = role ? `${text.slice(0, role.start)} ${text.slice(role.end)}` : text;
+  return countWords(removeTerms(remainder, 'copulas', 'namingVerbs', 'stopWords')) <= 1;
+}
+
+/** Recognises a role that no list has by the name beside it: "Farah is our childminder". */
+function hasNamedRole(text: string): boolean {
+  const [possessive] = findTerms(text, 'possessives');
+  if (!possessive) {
+    return /^\p{L}+[aeıiuü]m(?:[ıiuü]z)? \p{Lu}\p{Ll}+(?: \S+)+$/u.test(text);
+  }
+  if (possessive.start === 0) {
+    return /^\p{L}+(?: [\p{Ll}-]+){1,2} \p{Lu}\p{Ll}+,? \p{Ll}/u.test(text);
+  }
+  const subject = removeTerms(text.slice(0, possessive.start), 'copulas');
+  return (
+    hasTerm(text.slice(0, possessive.end), 'copulas') &&
+    countWords(subject) <= 2 &&
+    readName(subject, true) !== null
+  );
+}
+
 /** True for "Sam is my brother", "my boss is called Dana", "Olivia lives in Boston". */
 export function describesPerson(text: string): boolean {
   const role = findRole(text);
@@ -119,7 +152,7 @@ export function describesPerson(text: string): boolean {
   }
   if (!role) {
     const isAboutName = readName(text, false) !== null || hasTerm(text, 'birthday');
-    return isAboutName && hasPredicate && !hasTerm(text, 'firstPerson');
+    return (hasNamedRole(text) || (isAboutName && hasPredicate)) && !hasTerm(text, 'firstPerson');
   }
   const textBeforeRole = text.slice(0, role.start).trim();
   const wordCountBefore = countWords(textBeforeRole);

@@ -36,6 +36,8 @@ export interface MemoryVocabulary extends Record<PersonAttribute, string> {
   months: string;
 
   frequencies: string;
+  /** Mark a habit only in a first-person sentence about no particular day. */
+  weakFrequencies: string;
   preferences: string;
   goalStatements: string;
   /** Wishes, which are goals unless they are about the next few days. */
@@ -48,6 +50,8 @@ export interface MemoryVocabulary extends Record<PersonAttribute, string> {
   changeMarkers: string;
   /** Change markers that say that something else is being replaced. */
   substitutionMarkers: string;
+  /** Phrases that change a habit or a goal without stating one: "I cycle to work now". */
+  routineChanges: string;
   additionMarkers: string;
   stopMarkers: string;
   /** Phrases that repeat the outdated detail: "instead of Monday". */
