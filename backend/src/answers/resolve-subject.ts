@@ -3,6 +3,7 @@ import { normalizeText } from '../common/text.js';
 import { loadCategories, type Category } from '../ledger/category-tree.js';
 import type { AnswerContext } from './answer.js';
 import { listNamedRows } from './answers.repository.js';
+import { createSource } from './sources/create-source.js';
 import type { NamedRow, Subject } from './subject.js';
 
 /** Returns the subject, or the reply that explains why `query` has none. */
@@ -19,11 +20,15 @@ export async function resolveSubject(
   const subject: Subject = { type: query.subject, measure, activityKey, entryKind, searchText };
 
   if (query.category) {
-    subject.category = await findCategory(context, query.category);
-    if (!subject.category) {
+    const references = [query.category, ...(query.additionalCategories ?? [])];
+    const [category, ...additionalCategories] = await findCategories(context, references);
+    if (!category || additionalCategories.length < references.length - 1) {
       return { refusal: t('refusals.unknownCategory') };
     }
-    subject.type = subject.category.type;
+    subject.type = category.type;
+    subject.category = category;
+    subject.additionalCategories =
+      additionalCategories.length > 0 ? additionalCategories : undefined;
   }
   if (query.accountId) {
     subject.account = (await listNamedRows(context, 'account')).find(
@@ -45,6 +50,18 @@ export async function resolveSubject(
   return { subject };
 }
 
+/** Keeps the search text when some record holds it, and otherwise the category that it belongs to. */
+export async function applySearchFallback(
+  context: AnswerContext,
+  query: Query,
+  subject: Subject,
+): Promise<Subject> {
+  const searchSubject = { ...subject, category: undefined };
+  const source = await createSource(context, searchSubject, query);
+  const records = await source.listRecords(undefined, { limit: 1 });
+  return records.length > 0 ? searchSubject : { ...subject, searchText: undefined };
+}
+
 function findShareRefusal(context: AnswerContext, query: Query): string | null {
   const readsHealth =
     query.entryKind === 'health' || query.measure === 'steps' || query.measure === 'sleep';
@@ -55,13 +72,14 @@ function findShareRefusal(context: AnswerContext, query: Query): string | null {
   return readsPlaces && !context.shareLocationWithAI ? context.t('refusals.location') : null;
 }
 
-async function findCategory(
-  context: AnswerContext,
-  reference: string,
-): Promise<Category | undefined> {
-  const categories = await loadCategories(context.database, context.userId);
-  return [...categories.values()].find(
-    (category) => category.id === reference || ('key' in category && category.key === reference),
+async function findCategories(context: AnswerContext, references: string[]): Promise<Category[]> {
+  const categories = [...(await loadCategories(context.database, context.userId)).values()];
+  return references.flatMap(
+    (reference) =>
+      categories.find(
+        (category) =>
+          category.id === reference || ('key' in category && category.key === reference),
+      ) ?? [],
   );
 }
 

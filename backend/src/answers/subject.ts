@@ -12,6 +12,7 @@ export interface Subject {
   type: Query['subject'];
   measure?: Query['measure'];
   category?: Category;
+  additionalCategories?: Category[];
   account?: NamedRow;
   person?: NamedRow;
   place?: NamedRow;

@@ -19,6 +19,7 @@ export const querySchema = z.object({
     'smallest',
     'first_time',
     'last_time',
+    'latest',
     'top',
     'list',
     'net',
@@ -46,6 +47,8 @@ export const querySchema = z.object({
   period: periodSchema.optional(),
   comparisonPeriod: periodSchema.optional(),
   category: categoryReferenceSchema.optional(),
+  /** More categories that count together with `category`. */
+  additionalCategories: z.array(categoryReferenceSchema).max(4).optional(),
   accountId: contextIdSchema.optional(),
   goalId: contextIdSchema.optional(),
   person: nameSchema.optional(),
@@ -54,6 +57,8 @@ export const querySchema = z.object({
   entryKind: z.enum(ENTRY_KINDS).optional(),
   /** Words to find in a transaction's note or an entry's title, such as a merchant. */
   searchText: nameSchema.optional(),
+  /** Applies `searchText` in place of `category`, or drops it when no record holds those words. */
+  hasSearchFallback: z.boolean().optional(),
 });
 
 export type Query = z.infer<typeof querySchema>;

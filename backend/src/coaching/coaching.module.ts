@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MemoryModule } from '../memory/memory.module.js';
 import { CoachingService } from './coaching.service.js';
 
-@Module({ providers: [CoachingService], exports: [CoachingService] })
+@Module({ imports: [MemoryModule], providers: [CoachingService], exports: [CoachingService] })
 export class CoachingModule {}

@@ -1,16 +1,107 @@
-import { Injectable, NotImplementedException } from '@nestjs/common';
-import type { Answer, AnswerOptions } from '../answers/answer.js';
+import { Injectable } from '@nestjs/common';
+import { createAnswerContext, type Answer, type AnswerOptions } from '../answers/answer.js';
+import { draftAnswer } from '../answers/draft-answer.js';
+import { joinSentences } from '../answers/wording/sentences.js';
 import type { OperationOf } from '../assistant/operations.js';
+import type { Query } from '../assistant/query.js';
+import { getCalendarRange } from '../common/dates.js';
 import type { Database } from '../database/database.js';
+import { getTranslator } from '../i18n/translator.js';
+import { MemoryService } from '../memory/memory.service.js';
+import type { Adviser, CoachingContext } from './coaching-context.js';
+import {
+  adviseOnActivity,
+  adviseOnFriends,
+  adviseOnMood,
+  adviseOnSleep,
+  adviseOnStreak,
+  createGoalAdviser,
+  createMemoryAdviser,
+} from './life-advice.js';
+import {
+  adviseOnBudget,
+  adviseOnFlexibleSpending,
+  adviseOnFrequentPurchases,
+  adviseOnSavingRate,
+} from './money-advice.js';
+
+type Topic = OperationOf<'give_coaching'>['topic'];
+
+/** `query` gives the opening figure and the card. The word limit drops the last advisers first. */
+const TOPICS: Record<Topic, { query: Query; advisers: Adviser[] }> = {
+  saving: {
+    query: { metric: 'total', subject: 'expense' },
+    advisers: [
+      adviseOnFlexibleSpending,
+      adviseOnBudget,
+      createGoalAdviser('money'),
+      createMemoryAdviser('goal'),
+      adviseOnSavingRate,
+      adviseOnFrequentPurchases,
+    ],
+  },
+  overview: {
+    query: { metric: 'total', subject: 'expense' },
+    advisers: [
+      adviseOnBudget,
+      createGoalAdviser('any'),
+      adviseOnActivity,
+      createMemoryAdviser('goal'),
+      adviseOnFriends,
+      adviseOnStreak,
+    ],
+  },
+  activity: {
+    query: { metric: 'count', subject: 'entry', entryKind: 'activity' },
+    advisers: [adviseOnActivity, createGoalAdviser('journal'), createMemoryAdviser('habit')],
+  },
+  social: {
+    query: { metric: 'count', subject: 'entry', entryKind: 'social' },
+    advisers: [adviseOnFriends],
+  },
+  wellbeing: {
+    query: { metric: 'average', subject: 'entry', measure: 'mood' },
+    advisers: [
+      adviseOnMood,
+      adviseOnSleep,
+      adviseOnActivity,
+      adviseOnFriends,
+      createMemoryAdviser('habit'),
+    ],
+  },
+};
 
 @Injectable()
 export class CoachingService {
-  giveCoaching(
-    _database: Database,
-    _userId: string,
-    _topic: OperationOf<'give_coaching'>['topic'],
-    _options: AnswerOptions,
+  constructor(private readonly memoryService: MemoryService) {}
+
+  async giveCoaching(
+    database: Database,
+    userId: string,
+    topic: Topic,
+    options: AnswerOptions,
   ): Promise<Pick<Answer, 'text' | 'card'>> {
-    throw new NotImplementedException();
+    const memoryNotes = await this.memoryService.listNotes(database, userId);
+    const context: CoachingContext = {
+      ...createAnswerContext(database, userId, options),
+      translateAdvice: getTranslator(options.locale, 'coaching'),
+      memoryNotes: memoryNotes.toReversed(),
+    };
+    const { query, advisers } = TOPICS[topic];
+    const summary = await draftAnswer(
+      context,
+      { ...query, period: getCalendarRange(options.today, 'month') },
+      { type: query.subject, entryKind: query.entryKind, measure: query.measure },
+    );
+    const card = summary.card?.sources ? summary.card : null;
+
+    // The summary's further sentences hold the breakdown and the trend.
+    const sentences = card
+      ? summary.sentences.slice(0, options.tier === 'pro' ? undefined : 1)
+      : [];
+    for (const advise of advisers) {
+      sentences.push(...(await advise(context)));
+    }
+    return { text: joinSentences(sentences, options.tier), card };
   }
 }

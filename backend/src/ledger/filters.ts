@@ -36,6 +36,8 @@ export interface TransactionFilter {
   period?: DateRange;
   /** Includes its built-in and custom subcategories. */
   categoryId?: string;
+  /** More categories that count together with `categoryId`. */
+  additionalCategoryIds?: string[];
   accountId?: string;
   /** Words that the note contains. */
   searchText?: string;
@@ -74,12 +76,14 @@ function matchActivity({ activityKey, activityTitles }: EntryFilter): SQL | unde
 }
 
 export function matchTransactions(userId: string, filter: TransactionFilter): SQL | undefined {
-  const { period, categoryId, accountId, searchText, entry } = filter;
+  const { period, categoryId, additionalCategoryIds = [], accountId, searchText, entry } = filter;
   return and(
     eq(transactions.userId, userId),
     eq(transactions.type, filter.type),
     period && between(transactions.date, period.from, period.to),
-    categoryId ? matchCategoryTree(userId, categoryId) : undefined,
+    categoryId
+      ? or(...[categoryId, ...additionalCategoryIds].map((id) => matchCategoryTree(userId, id)))
+      : undefined,
     accountId ? eq(transactions.accountId, accountId) : undefined,
     searchText ? matchWords(transactions.note, [searchText]) : undefined,
     entry &&

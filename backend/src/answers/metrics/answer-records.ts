@@ -55,18 +55,46 @@ export async function answerExtreme(
   };
 }
 
+/** A record may be dated in the future, and that is not the last time that something happened. */
+async function findPastRecord(
+  { context, query, source }: Question,
+  order: 'newest' | 'oldest',
+): Promise<SourceRecord | undefined> {
+  const period = query.period ?? { from: '0001-01-01', to: context.today };
+  const [record] = await source.listRecords(period, { limit: 1, order });
+  return record;
+}
+
+/** Answers with the amount or quantity of the newest record. */
+export async function answerLatest(question: Question): Promise<AnswerDraft> {
+  const { context, subject } = question;
+  const record = await findPastRecord(question, 'newest');
+  if (!record?.figure) {
+    return answerTime(question, 'last');
+  }
+  const date = describeDate(context, record.date);
+  const sentence = context.t('record.latest', {
+    ...describeSubject(context, subject),
+    quantity: record.detail,
+    date,
+  });
+  return {
+    sentences: [finishSentence(sentence, context.locale)],
+    card: createQuestionCard(question, {
+      figure: record.figure,
+      caption: date,
+      sources: createSources(subject, [record]),
+    }),
+  };
+}
+
 export async function answerTime(
   question: Question,
   position: 'first' | 'last',
 ): Promise<AnswerDraft> {
-  const { context, query, subject, source } = question;
+  const { context, subject } = question;
   const { t, locale, today } = context;
-  // A record may be dated in the future, and that is not the last time that something happened.
-  const period = query.period ?? { from: '0001-01-01', to: today };
-  const [record] = await source.listRecords(period, {
-    limit: 1,
-    order: position === 'last' ? 'newest' : 'oldest',
-  });
+  const record = await findPastRecord(question, position === 'last' ? 'newest' : 'oldest');
   if (!record) {
     return answerNoRecords(question);
   }

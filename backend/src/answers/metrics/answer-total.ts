@@ -11,7 +11,7 @@ import { describeBudget } from './answer-budget.js';
 import { answerList } from './answer-records.js';
 import { describeGroups } from './answer-top.js';
 import { createBar, createTimeBars } from './charts.js';
-import { createQuestionCard, loadSources, type Question } from './question.js';
+import { answerNoRecords, createQuestionCard, loadSources, type Question } from './question.js';
 import { rankGroups } from './ranking.js';
 
 const BREAKDOWN_GROUP_COUNT = 5;
@@ -29,6 +29,10 @@ export async function answerTotal(question: Question): Promise<AnswerDraft> {
   const { days, total, value } = await measurePeriod(question, query.period);
   if (source.unit === 'mood' && total.valueCount === 0) {
     return answerList(question);
+  }
+  // A zero would claim that the search text was understood.
+  if (subject.searchText && total.recordCount === 0) {
+    return answerNoRecords(question);
   }
   const sentences = [describeValue(question, value), ...describeCoverage(question, total)];
   let bars = createTimeBars(context, days, source.unit);
@@ -124,7 +128,7 @@ function describeValue(question: Question, value: number): string {
 
 function describeCoverage(
   { context, subject, source }: Question,
-  { recordCount, valueCount }: Total,
+  { sum, recordCount, valueCount }: Total,
 ): string[] {
   const { t } = context;
   if (recordCount === 0) {
@@ -133,7 +137,10 @@ function describeCoverage(
   const sentences = [];
   if (source.unit === 'money' && subject.type !== 'entry' && valueCount > 1) {
     sentences.push(
-      t('total.sourceCount', { quantity: describeQuantity(context, valueCount, subject.type) }),
+      t(subject.person ? 'total.sourceAverage' : 'total.sourceCount', {
+        quantity: describeQuantity(context, valueCount, subject.type),
+        average: describeQuantity(context, sum / valueCount, 'money'),
+      }),
     );
   }
   if (valueCount < recordCount) {

@@ -46,7 +46,10 @@ async function createIdentityLookup(
       return (id) => {
         const category = categories.get(id);
         return (
-          category && { name: getCategoryName(category, context.locale), filters: { category } }
+          category && {
+            name: getCategoryName(category, context.locale),
+            filters: { category, additionalCategories: undefined },
+          }
         );
       };
     }
@@ -66,7 +69,10 @@ export async function rankGroups(
   groupBy: Grouping,
   limit: number,
 ): Promise<RankedGroup[]> {
-  const grouping = groupBy === 'category' && subject.category ? 'subcategory' : groupBy;
+  const categories = [subject.category, ...(subject.additionalCategories ?? [])];
+  const splitsParents =
+    categories.length === 1 ? subject.category : categories.some((category) => category?.parentId);
+  const grouping = groupBy === 'category' && splitsParents ? 'subcategory' : groupBy;
   const findIdentity = await createIdentityLookup(context, grouping);
   const direction = query.isAscending ? 1 : -1;
   return (await source.getGroups(query.period, grouping))

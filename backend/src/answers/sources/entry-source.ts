@@ -10,9 +10,9 @@ import {
 import type { EntryFilter } from '../../ledger/filters.js';
 import type { AnswerContext } from '../answer.js';
 import type { Subject } from '../subject.js';
-import { describeQuantity, type Unit } from '../wording/quantities.js';
+import { createFigure, describeQuantity, type Unit } from '../wording/quantities.js';
 import { capitalizeText } from '../wording/sentences.js';
-import type { RecordSource } from './record-source.js';
+import type { RecordSource, SourceRecord } from './record-source.js';
 
 const QUANTITIES: Partial<Record<Unit, EntryQuantity>> = {
   km: 'distanceKm',
@@ -52,10 +52,15 @@ function getEntryTitle(context: AnswerContext, entry: EntryRecord): string {
 function describeEntryQuantity(
   context: AnswerContext,
   { quantity, unit }: EntryRecord,
-): string | null {
-  return quantity === null || unit === null
-    ? null
-    : describeQuantity(context, quantity, unit === 'min' ? 'minutes' : unit);
+): Pick<SourceRecord, 'detail' | 'figure'> {
+  if (quantity === null || unit === null) {
+    return { detail: null, figure: null };
+  }
+  const displayUnit = unit === 'min' ? 'minutes' : unit;
+  return {
+    detail: describeQuantity(context, quantity, displayUnit),
+    figure: createFigure(context, quantity, displayUnit),
+  };
 }
 
 export function createEntrySource(
@@ -91,7 +96,7 @@ export function createEntrySource(
         id: entry.id,
         date: entry.date,
         title: getEntryTitle(context, entry),
-        detail: describeEntryQuantity(context, entry),
+        ...describeEntryQuantity(context, entry),
       }));
     },
     async findExtreme(period, extreme) {

@@ -1,7 +1,7 @@
 import { getDailyHealth, HEALTH_MEASURES, type HealthMeasure } from '../../ledger/daily-health.js';
 import { listEntries } from '../../ledger/entry-totals.js';
 import type { AnswerContext } from '../answer.js';
-import { describeQuantity } from '../wording/quantities.js';
+import { createFigure, describeQuantity } from '../wording/quantities.js';
 import { mergeGroups, type RecordSource } from './record-source.js';
 
 /** Each record is one day, whether a device or the user reported it. */
@@ -38,6 +38,7 @@ export function createHealthSource(context: AnswerContext, measure: HealthMeasur
           date,
           title: null,
           detail: describeQuantity(context, value, unit),
+          figure: createFigure(context, value, unit),
         }));
     },
     async findExtreme(period, extreme) {

@@ -1,5 +1,6 @@
 import type { Query } from '../../assistant/query.js';
 import type { DateRange } from '../../common/dates.js';
+import type { AnswerFigure } from '../answer-card.dto.js';
 import type { Unit } from '../wording/quantities.js';
 
 export type Grouping = NonNullable<Query['groupBy']> | 'subcategory';
@@ -24,6 +25,7 @@ export interface SourceRecord {
   title: string | null;
   /** The record's own amount or quantity, formatted. */
   detail: string | null;
+  figure: AnswerFigure | null;
 }
 
 export interface ListOptions {
@@ -40,7 +42,7 @@ export interface RecordSource {
   findExtreme(
     period: DateRange | undefined,
     extreme: 'largest' | 'smallest',
-  ): Promise<(Omit<SourceRecord, 'detail'> & { value: number }) | null>;
+  ): Promise<(Pick<SourceRecord, 'id' | 'date' | 'title'> & { value: number }) | null>;
 }
 
 export function sumGroups(groups: Total[]): Total {

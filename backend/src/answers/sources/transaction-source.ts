@@ -25,6 +25,7 @@ export async function createTransactionSource(
   const filter: TransactionFilter = {
     type,
     categoryId: subject.category?.id,
+    additionalCategoryIds: subject.additionalCategories?.map(({ id }) => id),
     accountId: subject.account?.id,
     searchText: subject.searchText,
     entry: hasEntryFilter
@@ -62,6 +63,7 @@ export async function createTransactionSource(
         date: record.date,
         title: getTitle(record),
         detail: describeMoney(context, record.amountMinor, record.currency),
+        figure: { type: 'money', amountMinor: record.amountMinor, currency: record.currency },
       }));
     },
     async findExtreme(period, extreme) {

@@ -1,3 +1,4 @@
+import { formatList } from '../../i18n/format.js';
 import { getActivityName } from '../../i18n/names.js';
 import { getCategoryName, type Category } from '../../ledger/category-tree.js';
 import type { AnswerContext } from '../answer.js';
@@ -20,9 +21,16 @@ export function describeCategory({ locale }: AnswerContext, category: Category):
 
 function listFilters(context: AnswerContext, subject: Subject): [FilterName, string][] {
   const { locale, t } = context;
-  const { category, activityKey, entryKind } = subject;
+  const { category, additionalCategories = [], activityKey, entryKind } = subject;
   const filters: [FilterName, string | undefined][] = [
-    ['category', category && describeCategory(context, category)],
+    [
+      'category',
+      category &&
+        formatList(
+          [category, ...additionalCategories].map((item) => describeCategory(context, item)),
+          locale,
+        ),
+    ],
     ['activity', activityKey && getActivityName(activityKey, locale).toLocaleLowerCase(locale)],
     ['kind', entryKind && !activityKey ? t(`kinds.${entryKind}`) : undefined],
     ['search', subject.searchText],

@@ -1,0 +1,98 @@
+import type { Locale } from '../../../common/enums.js';
+import { tokenize, type Token } from '../lexicon/tokenize.js';
+import { splitPhrases } from '../lexicon/vocabulary.js';
+import type { QuestionVocabulary } from './cues.js';
+import { ENGLISH_QUESTION_VOCABULARY } from './vocabulary/en.js';
+import { FRENCH_QUESTION_VOCABULARY } from './vocabulary/fr.js';
+import { TURKISH_QUESTION_VOCABULARY } from './vocabulary/tr.js';
+import type { Word } from './word.js';
+
+/** The words that a run of tokens stands for. */
+export interface Match {
+  tokenCount: number;
+  meanings: Omit<Word, 'text'>[];
+}
+
+interface Phrase {
+  parts: { spelling: string; isPrefix: boolean }[];
+  meanings: Match['meanings'];
+}
+
+const PHRASES: Record<Locale, Phrase[]> = {
+  en: compilePhrases(ENGLISH_QUESTION_VOCABULARY),
+  fr: compilePhrases(FRENCH_QUESTION_VOCABULARY),
+  tr: compilePhrases(TURKISH_QUESTION_VOCABULARY),
+};
+
+/** People leave apostrophes out, so "what's" and "whats" have one spelling. */
+export function getSpelling(token: Token): string {
+  return token.normalized.replaceAll("'", '');
+}
+
+function parsePhrase(phrase: string): Phrase['parts'] {
+  const tokens = tokenize(phrase);
+  return tokens.flatMap((token, index) =>
+    token.text === '*'
+      ? []
+      : [{ spelling: getSpelling(token), isPrefix: tokens[index + 1]?.text === '*' }],
+  );
+}
+
+/** Sorts the phrases by token count, then by letter count, so that the first match is the most specific. */
+function compilePhrases({ cues, categories, activities }: QuestionVocabulary): Phrase[] {
+  const groups = [
+    ...cues.map(([types, phrases]) => ({ phrases, meanings: types.map((type) => ({ type })) })),
+    ...categories.map(([keys, phrases]) => ({
+      phrases,
+      meanings: keys.map((reference) => ({ type: 'category' as const, reference })),
+    })),
+    ...activities.map(([activityKey, phrases]) => ({
+      phrases,
+      meanings: [{ type: 'activity' as const, activityKey }],
+    })),
+  ];
+  const countLetters = ({ parts }: Phrase): number =>
+    parts.reduce((count, { spelling }) => count + spelling.length, 0);
+  return groups
+    .flatMap(({ phrases, meanings }) =>
+      splitPhrases(phrases).map((phrase) => ({ parts: parsePhrase(phrase), meanings })),
+    )
+    .toSorted((a, b) => b.parts.length - a.parts.length || countLetters(b) - countLetters(a));
+}
+
+export function matchQuestionPhrase(
+  spellings: readonly string[],
+  index: number,
+  language: Locale,
+): Match | null {
+  const phrase = PHRASES[language].find(({ parts }) =>
+    parts.every(({ spelling, isPrefix }, offset) => {
+      const actual = spellings[index + offset];
+      return isPrefix ? actual?.startsWith(spelling) : actual === spelling;
+    }),
+  );
+  return phrase ? { tokenCount: phrase.parts.length, meanings: phrase.meanings } : null;
+}
+
+/** Returns the one-word phrase that is a single dropped, doubled or swapped letter away from `spelling`. */
+export function matchMisspelling(spelling: string, language: Locale): Match | null {
+  const phrase = PHRASES[language].find(
+    ({ parts: [part, ...others] }) =>
+      part && others.length === 0 && isMisspelling(spelling, part.spelling),
+  );
+  return phrase ? { tokenCount: 1, meanings: phrase.meanings } : null;
+}
+
+// A substituted letter too often makes another real word, so it does not count.
+function isMisspelling(actual: string, expected: string): boolean {
+  const index = actual.split('').findIndex((letter, position) => letter !== expected[position]);
+  if (index < 1 || expected.length < 4) {
+    return false;
+  }
+  const prefix = actual.slice(0, index);
+  const rest = actual.slice(index);
+  const isSwap = `${prefix}${rest.charAt(1)}${rest.charAt(0)}${rest.slice(2)}` === expected;
+  const isDoubled = prefix.endsWith(rest.charAt(0)) && prefix + rest.slice(1) === expected;
+  const isDropped = expected.length > 5 && prefix + expected.slice(index + 1) === actual;
+  return isSwap || isDoubled || isDropped;
+}

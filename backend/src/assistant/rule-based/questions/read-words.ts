@@ -1,0 +1,139 @@
+import { LOCALES, type Locale } from '../../../common/enums.js';
+import type { InterpreterContext } from '../../interpreter.js';
+import { lookUpTerms } from '../lexicon/look-up-terms.js';
+import { joinText, type Term } from '../lexicon/term.js';
+import type { Token } from '../lexicon/tokenize.js';
+import { readNumbers } from '../readers/read-numbers.js';
+import { classifyContentTerm, classifyOtherTerm } from './classify-term.js';
+import { listKnownNames, matchKnownName } from './match-names.js';
+import { getSpelling, matchMisspelling, matchQuestionPhrase, type Match } from './match-phrases.js';
+import type { Word } from './word.js';
+
+const MIN_FOREIGN_WORD_LENGTH = 4;
+const ELIDED_PREFIX = /^(?:qu|[cdjlmst])(?=[aeiouh])/;
+const NUMERIC_DATE = /^\d{4}-\d\d-\d\d$|^\d\d?\/\d\d?(?:\/\d{2,4})?$|^\d\d?\.\d\d?\.\d{4}$/;
+const QUARTER_CODE = /^[qt]([1-4])$/;
+
+/** Returns the language whose question vocabulary knows the most letters. The locale wins a tie. */
+export function detectLanguage(tokens: readonly Token[], locale: Locale): Locale {
+  const spellings = tokens.map(getSpelling);
+  const countKnownLetters = (language: Locale): number =>
+    spellings.filter((_, index) => matchQuestionPhrase(spellings, index, language)).join('').length;
+  return LOCALES.reduce(
+    (best, next) =>
+      next !== best && countKnownLetters(next) > countKnownLetters(best) ? next : best,
+    locale,
+  );
+}
+
+/** Gives each token a role. The longest reading wins, and on a tie a name, then a question phrase. */
+export function readWords(
+  text: string,
+  tokens: readonly Token[],
+  language: Locale,
+  context: InterpreterContext,
+): Word[] {
+  const spellings = tokens.map(getSpelling);
+  const names = listKnownNames(context);
+  const terms = readNumbers(lookUpTerms(text, language).terms, language);
+  const words: Word[] = [];
+  let nextIndex = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < nextIndex) {
+      continue;
+    }
+    const term = terms.find(({ start }) => start === token.start);
+    const tokenCount = term
+      ? tokens.filter(({ start }) => start >= term.start && start < term.end).length
+      : 0;
+    const isPadded = isPaddedPhrase(spellings.slice(0, index + tokenCount), index, language);
+    const content = term && !isPadded ? classifyContentTerm(term) : null;
+    const [longestMatch] = [
+      matchKnownName(tokens, index, names, language),
+      matchQuestionPhrase(spellings, index, language),
+      content && { tokenCount, meanings: [content] },
+    ]
+      .filter((match) => match !== null)
+      .toSorted((a, b) => b.tokenCount - a.tokenCount);
+    const isNumberWord = term?.kind === 'number' && token.kind === 'word';
+    const match =
+      longestMatch ??
+      (isNumberWord
+        ? { tokenCount, meanings: [{ type: 'number' as const, value: term.number }] }
+        : { tokenCount: 1, meanings: readSingleToken(token, language) });
+    nextIndex = index + match.tokenCount;
+    const matchedText = joinText(tokens.slice(index, nextIndex));
+    words.push(...match.meanings.map((meaning) => ({ ...meaning, text: matchedText })));
+  }
+  return markOrdinals(words);
+}
+
+/** The lexicon lists some phrases with their article ("les courses"), which would outweigh the question phrase inside. */
+function isPaddedPhrase(spellings: string[], start: number, language: Locale): boolean {
+  const match = matchQuestionPhrase(spellings, start, language);
+  const type = match?.meanings[0]?.type;
+  if (!match || (type !== 'filler' && type !== 'on' && type !== 'to')) {
+    return false;
+  }
+  const next = start + match.tokenCount;
+  return (
+    matchQuestionPhrase(spellings, next, language)?.tokenCount === spellings.length - next ||
+    isPaddedPhrase(spellings, next, language)
+  );
+}
+
+function readSingleToken(token: Token, language: Locale): Match['meanings'] {
+  const [digits = ''] = token.normalized.split("'");
+  if (token.kind === 'number') {
+    return [
+      NUMERIC_DATE.test(digits)
+        ? { type: 'numeric_date', reference: digits }
+        : { type: 'number', value: Number(digits) },
+    ];
+  }
+  if (token.kind === 'symbol') {
+    return [{ type: 'filler' }];
+  }
+  const quarter = QUARTER_CODE.exec(digits)?.[1];
+  if (quarter) {
+    return [{ type: 'number', value: Number(quarter), isOrdinal: true }, { type: 'quarter' }];
+  }
+  const spelling = getSpelling(token);
+  const [term] = lookUpTerms(token.text, language).terms;
+  return (
+    classifyTerm(term) ??
+    matchForeignWord(spelling) ??
+    (language === 'fr' ? matchElidedWord(spelling) : null) ??
+    (term?.isKnown ? null : matchMisspelling(spelling, language)?.meanings) ?? [
+      { type: 'unknown', term },
+    ]
+  );
+}
+
+function classifyTerm(term: Term | undefined): Match['meanings'] | null {
+  const meaning = term && (classifyContentTerm(term) ?? classifyOtherTerm(term));
+  return meaning ? [meaning] : null;
+}
+
+function matchForeignWord(spelling: string): Match['meanings'] | undefined {
+  const languages = spelling.length < MIN_FOREIGN_WORD_LENGTH ? [] : LOCALES;
+  return languages.map((language) => matchQuestionPhrase([spelling], 0, language)).find(Boolean)
+    ?.meanings;
+}
+
+/** Reads "dhier" as "d'hier". */
+function matchElidedWord(spelling: string): Match['meanings'] | null {
+  const rest = spelling.replace(ELIDED_PREFIX, '');
+  return rest === spelling
+    ? null
+    : (matchQuestionPhrase([rest], 0, 'fr')?.meanings ??
+        classifyTerm(lookUpTerms(rest, 'fr').terms[0]));
+}
+
+function markOrdinals(words: Word[]): Word[] {
+  return words
+    .map((word, index) =>
+      words[index + 1]?.type === 'ordinal' ? { ...word, isOrdinal: true } : word,
+    )
+    .filter(({ type }) => type !== 'ordinal');
+}
