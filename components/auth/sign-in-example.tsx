@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
+import { MessageBubble } from '@/components/ui/message-bubble';
 import { ProgressRing } from '@/components/ui/progress-ring';
+import { RecordChip } from '@/components/ui/record-chip';
 import { Text } from '@/components/ui/text';
-import { radii, sizes, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { sizes, spacing } from '@/constants/theme';
 
 const RECORDS = [
   { icon: 'directions-run', hue: 'teal', title: 'example.distance', kind: 'example.activity' },
@@ -18,24 +18,13 @@ const RECORDS = [
 /** An illustration of one message and the records that it becomes. */
 export function SignInExample(): ReactElement {
   const { t } = useTranslation('auth');
-  const styles = useStyles();
 
   return (
     <View aria-hidden style={styles.example}>
-      <View style={styles.bubble}>
-        <Text tone="onPrimary">{t('example.message')}</Text>
-      </View>
+      <MessageBubble text={t('example.message')} />
       <View style={styles.records}>
         {RECORDS.map(({ icon, hue, title, kind }) => (
-          <Card key={icon} padded={false} style={styles.record}>
-            <IconTile icon={icon} hue={hue} />
-            <View>
-              <Text weight="semibold">{t(title)}</Text>
-              <Text variant="label" tone="secondary">
-                {t(kind)}
-              </Text>
-            </View>
-          </Card>
+          <RecordChip key={icon} icon={icon} hue={hue} headline={t(title)} kindLabel={t(kind)} />
         ))}
       </View>
       <Card padded={false} style={styles.goal}>
@@ -57,25 +46,9 @@ export function SignInExample(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   example: { gap: spacing.md },
-  bubble: {
-    alignSelf: 'flex-end',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderRadius: radii.bubble,
-    borderBottomRightRadius: 6,
-    backgroundColor: colors.bubble,
-  },
-  records: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  record: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.xxs,
-    paddingRight: spacing.sm,
-  },
+  records: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   goal: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
@@ -86,4 +59,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.lg,
   },
   goalTexts: { flexShrink: 1 },
-}));
+});

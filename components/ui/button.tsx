@@ -16,7 +16,6 @@ const VARIANT_COLORS = {
   text: { background: 'transparent', content: 'accent' },
   danger: { background: 'dangerFill', content: 'onPrimary' },
   destructiveText: { background: 'transparent', content: 'danger' },
-  dangerText: { background: 'transparent', content: 'danger' },
   onGradient: { background: 'onGradient', content: 'primary' },
   onGradientTonal: { background: 'onGradientFill', content: 'onGradient' },
 } as const satisfies Record<string, { background: keyof Colors; content: keyof Colors }>;
