@@ -22,7 +22,10 @@ export function sumConvertedBalances(balances: readonly AccountBalance[]): numbe
   return balances.reduce((total, { convertedMinor }) => total + (convertedMinor ?? 0), 0);
 }
 
-export async function getBalances(database: Database, mainCurrency: string): Promise<Balances> {
+/** Each balance is in its account's own currency. */
+export function listAccountBalances(
+  database: Database,
+): Promise<Omit<AccountBalance, 'convertedMinor'>[]> {
   // Each sum reads one range of a covering index.
   const sumColumn = (column: SQLiteColumn, condition: SQL | undefined): SQL =>
     sql`${database
@@ -39,13 +42,17 @@ export async function getBalances(database: Database, mainCurrency: string): Pro
     eq(transactions.toAccountId, accounts.id),
   );
 
-  const rows = await database
+  return database
     .select({
       ...getTableColumns(accounts),
       balanceMinor: sql<number>`${accounts.openingBalanceMinor} + ${sumType('income')} - ${sumType('expense')} - ${sumType('transfer')} + ${incomingTransfers}`,
     })
     .from(accounts)
     .orderBy(asc(accounts.name));
+}
+
+export async function getBalances(database: Database, mainCurrency: string): Promise<Balances> {
+  const rows = await listAccountBalances(database);
   const rates = await RateTable.load(database, [
     mainCurrency,
     ...rows.map(({ currency }) => currency),
