@@ -151,6 +151,16 @@ describe('amounts that are no transactions', () => {
       [createRow('Everyday', '9.99', { height: 56 }), createHeader('Today'), bakeryRow],
     ],
     ['a running balance below', [[...bakeryRow, createAmount('9.99', { ...CAPTION, top: 56 })]]],
+    [
+      'a running balance in a loosely spaced row',
+      [
+        [
+          ...bakeryRow,
+          createText('Card', { ...CAPTION, top: 90 }),
+          createAmount('9.99', { ...CAPTION, top: 90 }),
+        ],
+      ],
+    ],
     ['a balance column', [[...createRow('Bakery', '-4.30', { right: 900 }), createAmount('9.99')]]],
     ['a declined payment', [[...createRow('Gym', '-9.99'), createCaption('Declined')], bakeryRow]],
   ])('skips %s', (_name, blocks) => {

@@ -1,12 +1,19 @@
 import { normalizeMerchant } from '../../common/text.js';
-import { getHeight, getWidth, isOnSameLine } from '../box.js';
+import { getWidth, isOnSameLine } from '../box.js';
 import { type DateExpression, findDate, parseStandaloneDate } from '../dates/date-text.js';
 import { foldDateWord, MONTHS } from '../dates/date-vocabulary.js';
 import { findMaximum } from '../statistics.js';
 import { DECLINED_WORDS } from './bank-vocabulary.js';
 import type { Block } from './blocks.js';
 import { isSummaryLabel } from './headers.js';
-import { type AmountSegment, isAmountSegment, joinText, type Segment } from './segment.js';
+import {
+  type AmountSegment,
+  isAmountSegment,
+  isFainter,
+  isSmaller,
+  joinText,
+  type Segment,
+} from './segment.js';
 
 export interface RowFields {
   amount: AmountSegment;
@@ -22,18 +29,8 @@ export interface RowFields {
   hasRivalAmount: boolean;
 }
 
-const MIN_HEIGHT_RATIO = 0.9;
-const MIN_CONTRAST_RATIO = 0.85;
 /** Nothing but a date has five digits in the date column, so "24107" is 24/07. */
 const MISREAD_SLASH = /^(\d{2})[17](\d{2})\b/;
-
-function isSmaller(segment: Segment, other: Segment): boolean {
-  return getHeight(segment.box) < MIN_HEIGHT_RATIO * getHeight(other.box);
-}
-
-function isFainter(segment: Segment, other: Segment): boolean {
-  return segment.contrast < MIN_CONTRAST_RATIO * other.contrast;
-}
 
 function hasWords({ text }: Segment): boolean {
   return /\p{L}.*\p{L}/u.test(text) && parseStandaloneDate(text) === null;

@@ -1,4 +1,7 @@
-import type { Box } from '../box.js';
+import { type Box, getHeight } from '../box.js';
+
+const MIN_HEIGHT_RATIO = 0.9;
+const MIN_CONTRAST_RATIO = 0.85;
 
 export type TextColor = 'green' | 'red' | 'neutral';
 
@@ -37,4 +40,12 @@ export function isAmountSegment(segment: Segment): segment is AmountSegment {
 
 export function joinText(segments: Segment[]): string {
   return segments.map(({ text }) => text).join(' ');
+}
+
+export function isSmaller(segment: Segment, other: Segment): boolean {
+  return getHeight(segment.box) < MIN_HEIGHT_RATIO * getHeight(other.box);
+}
+
+export function isFainter(segment: Segment, other: Segment): boolean {
+  return segment.contrast < MIN_CONTRAST_RATIO * other.contrast;
 }

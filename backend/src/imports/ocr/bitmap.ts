@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { ApiError } from '../../common/api-error.js';
 
-export const MAX_IMAGE_PIXELS = 25_000_000;
+const MAX_IMAGE_PIXELS = 25_000_000;
 
 const SUPPORTED_FORMATS = new Set(['png', 'jpeg', 'webp']);
 
