@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, inArray, or } from 'drizzle-orm';
+import { MIN_RULE_HIT_COUNT } from '../categories/category-rules.js';
 import { type Database, InjectDatabase } from '../database/database.js';
 import { accounts, categoryRules, transactions } from '../database/schema/money.js';
 import { loadCategories } from '../ledger/category-tree.js';
 import type { AccountMovement } from './find-duplicates.js';
 import type { LearnedRule } from './suggest-category.js';
-
-const MIN_RULE_HIT_COUNT = 2;
 
 type Account = typeof accounts.$inferSelect;
 

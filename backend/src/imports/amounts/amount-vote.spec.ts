@@ -43,6 +43,10 @@ describe('voteOnAmount', () => {
     expect(voteOnTexts('$1275', '1275', '12.75')?.amountMinor).toBe(1275);
   });
 
+  it('keeps the decimal separator of an outvoted reading', () => {
+    expect(voteOnTexts('$44530', '44530', '445,50')?.amountMinor).toBe(44_530);
+  });
+
   it('is uncertain about a whole number on a page of decimals', () => {
     expect(voteOnTexts('$117', '117', '117')?.isUncertain).toBe(true);
   });

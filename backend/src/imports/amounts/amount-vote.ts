@@ -65,7 +65,10 @@ export function voteOnAmount(
   }
   const supporters = listSupporters(winner.digits);
   // A decimal separator is often lost and hardly ever invented.
-  const readFractionLength = Math.max(...supporters.map((reading) => reading.fractionLength));
+  const comparableReadings = readings.filter(
+    (reading) => supporters.includes(reading) || reading.digits.length === winner.digits.length,
+  );
+  const readFractionLength = Math.max(...comparableReadings.map((each) => each.fractionLength));
   const fractionLength = readFractionLength || (hasDecimalGlyphs ? format.minorDigits : 0);
   const amountMinor = Math.round(
     Number(winner.digits) * 10 ** (format.minorDigits - fractionLength),
