@@ -41,7 +41,12 @@ export function lookUpTerms(text: string, locale: Locale): Lookup {
     if (index < nextIndex) {
       continue;
     }
-    const match = selectCandidate(candidatesByToken[index] ?? [], language, votes);
+    const match = selectCandidate(
+      candidatesByToken[index] ?? [],
+      isFirstName(token.normalized),
+      language,
+      votes,
+    );
     nextIndex = index + (match?.tokenCount ?? 1);
     terms.push(
       match
@@ -53,7 +58,11 @@ export function lookUpTerms(text: string, locale: Locale): Lookup {
 }
 
 function listUnpunctuatedVariants(phrase: string): string[] {
-  return phrase.includes("'") ? [phrase.replaceAll("'", ''), phrase.replaceAll("'", ' ')] : [];
+  // "M a" would swallow the unit of "1200 m à la piscine".
+  const separators = /^[ml]'/.test(phrase) ? [''] : ['', ' '];
+  return phrase.includes("'")
+    ? separators.map((separator) => phrase.replaceAll("'", separator))
+    : [];
 }
 
 /** The last noun of a compound trades its suffix for a possessive: "su faturası", "su faturam". */
@@ -105,10 +114,18 @@ function countVotes(
 
 function selectCandidate(
   candidates: Candidate[],
+  isName: boolean,
   language: Locale,
   votes: Record<Locale, number>,
 ): Candidate | undefined {
+  const isOwnWord = candidates.some(
+    (candidate) => candidate.language === language && !candidate.isInflected,
+  );
   const isPlausible = (candidate: Candidate): boolean => {
+    const isForeign = candidate.language !== undefined && candidate.language !== language;
+    if (isForeign && (isName || (isOwnWord && candidate.markers.includes('function_word')))) {
+      return false;
+    }
     if (!candidate.isInflected || candidate.language === language) {
       return true;
     }

@@ -4,6 +4,7 @@ type SyntaxMarker =
   | 'determiner'
   | 'indefinite' // "a", "un", "bir": the number one only before a unit or a currency
   | 'and'
+  | 'or'
   | 'sequence' // "then", "so": always starts a clause
   | 'contrast'
   | 'with'
@@ -58,6 +59,7 @@ type MoneyMarker =
   | 'deposit'
   | 'transfer'
   | 'savings'
+  | 'repayment' // of a credit card
   | 'total'
   | 'each'
   | 'share'

@@ -58,7 +58,9 @@ function listTurkishStems(word: string): StemCandidate[] {
   for (let length = word.length - 1; length >= MIN_TURKISH_STEM_LENGTH; length -= 1) {
     candidates.push(...listStemsBeforeSuffix(word.slice(0, length), word.slice(length)));
   }
-  return candidates;
+  // A verb reading is the likelier one: "yedim" is "I ate", not "my seven".
+  const isVerb = ({ stem }: StemCandidate): boolean => stem.endsWith(VERB_STEM_SUFFIX);
+  return [...candidates.filter(isVerb), ...candidates.filter((candidate) => !isVerb(candidate))];
 }
 
 function listStemsBeforeSuffix(base: string, suffix: string): StemCandidate[] {

@@ -46,7 +46,7 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       not, no, never, didn't, did not, don't, do not, doesn't, haven't, hasn't, hadn't, wasn't,
       weren't, isn't, couldn't, can't, cannot, nothing, zero, neither, nor, skipped, skipping,
       missed, cancelled, canceled, forgot to, bailed on, no longer, failed to, too tired to,
-      too lazy to, too tired for, avoided, ain't, resisted, refused to, without`,
+      too lazy to, too tired for, avoided, ain't, resisted, refused to`,
   },
   {
     markers: ['plan'],
@@ -151,8 +151,8 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
   },
   {
     phrases: `
-      or, as, than, which, who, what, where, why, how, there, here, up, down, out, away, off,
-      very, really, pretty, quite, super, too, kinda, kind of, sort of, a bit, a little, so much,
+      as, than, which, who, what, where, why, how, there, here, up, down, out, away, off, very,
+      really, pretty, quite, super, too, kinda, kind of, sort of, a bit, a little, so much,
       so very, still, already, again, even, ever, yet, now, right now, right away, more, most,
       much, many, all, whole, else, other, own, same, such, be, being, am, have, has, having, do,
       does, doing, get, gets, getting, you, him, myself, ourselves, himself, herself, can, new,
@@ -161,6 +161,7 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       on the way, on the way home, on my way home, on the way back, stuff, things, thing,
       something, everything, lots of, bit, probably, definitely, apparently, somehow, mostly,
       once, ended up, had to, got to, managed to, decided to, ten out of ten, all day,
-      all morning, all afternoon, all evening, all night, all week`,
+      all morning, all afternoon, all evening, all night, all week, without`,
   },
+  { markers: ['or'], phrases: 'or' },
 ];

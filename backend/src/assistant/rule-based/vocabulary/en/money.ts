@@ -232,7 +232,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
       repaid me, tax refund, rebate, chargeback, store credit, deposit back, credited back,
       expenses back, cashback, cash back, sent me back, gave me back`,
   },
-  { category: 'refund', markers: ['generic'], phrases: 'returned, return, sent back, took back' },
+  { category: 'refund', markers: ['generic'], phrases: 'return' },
   {
     category: 'investment',
     phrases: `
@@ -255,5 +255,15 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       income, lottery win, winnings, prize, prize money, scholarship, unemployment,
       child benefit, rental income, tenant, garage sale, yard sale, stimulus, settlement, payout`,
+  },
+  { markers: ['measure'], phrases: 'pound' },
+  { category: 'refund', markers: ['generic', 'past'], phrases: 'returned, sent back, took back' },
+  { markers: ['repayment'], phrases: 'paid off' },
+  {
+    accountKind: 'card',
+    markers: ['repayment'],
+    phrases: `
+      credit card bill, credit card payment, card payment, card balance, credit card balance,
+      card bill, visa bill, amex bill, paid my credit card, paid the credit card`,
   },
 ];

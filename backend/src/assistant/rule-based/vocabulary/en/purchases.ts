@@ -491,4 +491,5 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
   },
   { category: 'clothing', markers: ['merchant'], phrases: 'the gap' },
   { category: 'flights', markers: ['merchant'], phrases: 'united' },
+  { category: 'groceries', markers: ['merchant'], phrases: 'aldi' },
 ];

@@ -51,7 +51,8 @@ export const ENGLISH_QUANTITIES: WordGroup[] = [
   {
     weekday: 6,
     phrases: `
-      over the weekend, last weekend, this past weekend, at the weekend, on the weekend`,
+      over the weekend, last weekend, this past weekend, at the weekend, on the weekend,
+      this weekend`,
   },
   { dayOffset: 0, phrases: 'today, 2day, earlier today, just now, tdy' },
   { dayOffset: 0, time: '08:00', phrases: 'this morning, this am' },
@@ -72,9 +73,9 @@ export const ENGLISH_QUANTITIES: WordGroup[] = [
   {
     markers: ['future'],
     phrases: `
-      tomorrow, tmrw, tmr, tomorow, day after tomorrow, this weekend, later today,
-      later this week, later tonight, in the spring, in the summer, this summer, this spring,
-      after christmas, in the new year, eventually`,
+      tomorrow, tmrw, tmr, tomorow, day after tomorrow, later today, later this week,
+      later tonight, in the spring, in the summer, this summer, this spring, after christmas,
+      in the new year, eventually`,
   },
   { time: '08:00', phrases: 'morning, in the morning' },
   { time: '12:00', phrases: 'noon, midday, at noon, lunchtime' },

@@ -53,8 +53,8 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
   {
     markers: ['negation'],
     phrases: `
-      pas, jamais, rien, aucun, aucune, ni, zéro, sans, annulé, annulée, raté, loupé, zappé,
-      séché, oublié de, oublié d', flemme de, flemme d', la flemme, refusé de, évité, résisté,
+      pas, jamais, rien, aucun, aucune, ni, zéro, annulé, annulée, raté, loupé, zappé, séché,
+      oublié de, oublié d', flemme de, flemme d', la flemme, refusé de, évité, résisté,
       renoncé à`,
   },
   {
@@ -152,7 +152,7 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
   },
   {
     phrases: `
-      ou, qui, qu', où, dont, comme, ne, n', y, se, s', te, t', tu, vous, c', ai, as, ont, avait,
+      qui, qu', où, dont, comme, ne, n', y, se, s', te, t', tu, vous, c', ai, as, ont, avait,
       avoir, être, été, eu, très, trop, bien sûr, assez, un peu, peu, vraiment, tellement, hyper,
       grave, vachement, plus, moins, tout, toute, tous, toutes, même, encore, déjà, maintenant,
       là, ici, pendant, durant, direct, directement, tôt, tard, vite, ensemble, seul, seule,
@@ -161,6 +161,7 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
       trucs, chose, choses, en ligne, à la maison, chez moi, en rentrant, au retour, du tout,
       beaucoup, coin, sale, main, fin, fine, or, but, sous, contre, du jour, toute la journée,
       toute la matinée, toute la nuit, tout l'après-midi, sens, sent, part, chair, pour aller,
-      propre, dur, bout, fond, hâte, lent, sort, tour, mine`,
+      propre, dur, bout, fond, hâte, lent, sort, tour, mine, sans`,
   },
+  { markers: ['or'], phrases: 'ou' },
 ];

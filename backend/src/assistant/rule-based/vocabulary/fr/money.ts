@@ -135,7 +135,8 @@ export const FRENCH_MONEY: WordGroup[] = [
   },
   {
     markers: ['balance'],
-    phrases: 'reste, restant, solde, budget, plafond, à découvert de, dette',
+    phrases: `
+      reste, restant, budget, plafond, à découvert de, dette, mon solde, le solde, solde de`,
   },
   {
     markers: ['price_mention'],
@@ -186,9 +187,9 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     category: 'salary',
     phrases: `
-      salaire, paie, paye, prime, treizième mois, 13e mois, 13ème mois, heures sup, heures supp,
+      salaire, paie, prime, treizième mois, 13e mois, 13ème mois, heures sup, heures supp,
       retraite, intéressement, acompte sur salaire, gratification, indemnité, prime de noël,
-      solde de tout compte`,
+      solde de tout compte, ma paye, la paye, paye reçue, paye tombée, paye du mois, paye de`,
   },
   {
     category: 'freelance',
@@ -203,7 +204,7 @@ export const FRENCH_MONEY: WordGroup[] = [
       remboursement, remboursé, rembourse, remb, trop-perçu, m'a rendu, m'ont rendu,
       caution rendue, caution récupérée, récupéré ma caution, crédit d'impôt, dédommagement`,
   },
-  { category: 'refund', markers: ['generic'], phrases: 'retourné, renvoyé, retour' },
+  { category: 'refund', markers: ['generic'], phrases: 'retour' },
   { category: 'investment', phrases: 'intérêts, dividende, plus-value, coupons, rendement' },
   { category: 'investment', markers: ['generic'], phrases: 'actions, crypto, pea, placement' },
   { category: 'gift_income', phrases: "étrennes, héritage, argent d'anniversaire" },
@@ -212,5 +213,13 @@ export const FRENCH_MONEY: WordGroup[] = [
     phrases: `
       revenu, caf, apl, allocation, alloc, allocs, chômage, pôle emploi, france travail, bourse,
       gain, locataire, vide-grenier, prime d'activité, rsa`,
+  },
+  { markers: ['measure'], phrases: 'livre, lire' },
+  { category: 'refund', markers: ['generic', 'past'], phrases: 'retourné, renvoyé' },
+  { category: 'refund', markers: ['dominant', 'past'], phrases: 'remboursé' },
+  {
+    accountKind: 'card',
+    markers: ['repayment'],
+    phrases: 'remboursé ma carte, remboursé la carte, solde de la carte, encours carte',
   },
 ];

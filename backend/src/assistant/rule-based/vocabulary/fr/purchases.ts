@@ -467,4 +467,5 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     phrases: 'cordonnier, couturière, avocat, comptable',
   },
   { category: 'fuel', markers: ['merchant'], phrases: 'chez total, station total' },
+  { category: 'groceries', markers: ['merchant'], phrases: 'aldi' },
 ];

@@ -1,13 +1,13 @@
 import type { WordGroup } from '../../lexicon/vocabulary.js';
 
 export const SYMBOLS_AND_UNITS: WordGroup[] = [
-  { currency: 'USD', phrases: '$, us$, $us, usd' },
+  { currency: 'USD', phrases: '$, usd' },
   { currency: 'EUR', phrases: '€, eur, euro' },
   { currency: 'GBP', phrases: '£, gbp' },
   { currency: 'TRY', phrases: '₺, tl, lira, türk lirası, turkish lira' },
   { currency: 'JPY', phrases: '¥, jpy, yen' },
   { currency: 'CAD', phrases: 'c$, ca$, cad, $ca, cdn' },
-  { currency: 'AUD', phrases: 'a$, au$, aud' },
+  { currency: 'AUD', phrases: 'au$, aud' },
   { currency: 'CHF', phrases: 'chf' },
   { currency: 'INR', phrases: '₹, inr' },
   { currency: 'KRW', phrases: '₩, krw' },

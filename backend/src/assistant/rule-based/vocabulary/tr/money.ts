@@ -145,4 +145,5 @@ export const TURKISH_MONEY: WordGroup[] = [
     category: 'other_income',
     phrases: 'gelir, burs, kira geliri, kiracı, işsizlik maaşı, ödül, kyk',
   },
+  { markers: ['repayment'], phrases: 'kart borcu, kredi kartı borcu, ekstre' },
 ];

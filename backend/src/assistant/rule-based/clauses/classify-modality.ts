@@ -1,0 +1,193 @@
+import { containsMarker, hasMarker } from '../lexicon/term.js';
+import {
+  containsReading,
+  findGovernor,
+  hasCategory,
+  isContentWord,
+  isPerson,
+  type Span,
+} from '../readers/span.js';
+import { isIncomeKey } from '../records/category-keys.js';
+import { type Clause, isAmount } from './clause.js';
+
+/** Whether a clause reports something that the user did or paid. */
+export type Modality =
+  | 'actual'
+  | 'negated'
+  | 'planned'
+  | 'habitual'
+  /** A price that nobody is said to have paid. */
+  | 'mentioned'
+  | 'paid_by_other';
+
+/** Returns null when the clause has no verb or adverb that decides, as in "coffee 4". */
+export function classifyModality(clause: Clause): Modality | null {
+  const { spans, language } = clause;
+  if (containsMarker(spans, 'self_paid')) {
+    return 'actual';
+  }
+  // The main verb comes first in English and French, and last in Turkish.
+  const verbal = readVerbalModality(
+    language === 'tr' ? spans.toReversed() : spans,
+    language === 'tr',
+  );
+  if (verbal === 'negated' || verbal === 'planned') {
+    return verbal;
+  }
+  if (containsMarker(spans, 'other_paid') || isPaidByOther(clause)) {
+    return 'paid_by_other';
+  }
+  if (verbal !== null) {
+    return verbal;
+  }
+  const isPast = containsMarker(spans, 'past');
+  if (containsReading(spans, 'future') && !isPast) {
+    return 'planned';
+  }
+  if (containsReading(spans, 'period') && spans.some(isContentWord) && !isPast) {
+    return 'habitual';
+  }
+  if (statesPrice(spans)) {
+    return 'mentioned';
+  }
+  return isPast ? 'actual' : null;
+}
+
+function readVerbalModality(spans: readonly Span[], isVerbFinal: boolean): Modality | null {
+  const hasAmount = spans.some(isAmount);
+  // After these, a negation or a plan belongs to a subordinate clause: "got shoes I didn't need".
+  let isPastMainVerb = false;
+  let isPastAmount = false;
+  for (const span of spans) {
+    if (hasMarker(span, 'negation') && !isPastMainVerb && !(isPastAmount && !isVerbFinal)) {
+      return 'negated';
+    }
+    if (hasMarker(span, 'plan') && span.month === undefined && !isPastMainVerb) {
+      return 'planned';
+    }
+    if (
+      hasMarker(span, 'price_mention') &&
+      (hasAmount || !isPastMainVerb) &&
+      !hasMarker(span, 'spend')
+    ) {
+      return 'mentioned';
+    }
+    if (
+      hasMarker(span, 'habit') &&
+      !hasMarker(span, 'former_price') &&
+      !containsMarker(spans, 'past')
+    ) {
+      return 'habitual';
+    }
+    if (isCompletedAction(span)) {
+      return 'actual';
+    }
+    isPastMainVerb ||=
+      hasMarker(span, 'past') &&
+      hasMarker(span, 'obtain', 'perform') &&
+      !span.normalized.startsWith('went');
+    isPastAmount ||= isAmount(span);
+  }
+  return null;
+}
+
+function isCompletedAction(span: Span): boolean {
+  const isAction =
+    span.activityKey !== undefined ||
+    hasMarker(
+      span,
+      'spend',
+      'cost',
+      'charge',
+      'give',
+      'receive',
+      'sell',
+      'withdraw',
+      'eat',
+      'meet',
+      'sleep',
+    );
+  return isAction && hasMarker(span, 'past');
+}
+
+/** "My sister paid", "Abim masraf yapmış". A client or a shop that pays, pays the user. */
+function isPaidByOther({ spans, language }: Clause): boolean {
+  const verbIndex = spans.findIndex(
+    (span) =>
+      hasMarker(span, 'spend', 'obtain', 'give', 'receive', 'sell') && hasMarker(span, 'past'),
+  );
+  const verb = spans[verbIndex];
+  if (
+    verb === undefined ||
+    hasMarker(verb, 'self') ||
+    containsMarker(spans, 'self_object', 'back')
+  ) {
+    return false;
+  }
+  const before = spans.slice(0, verbIndex);
+  const hasOtherSubject = before.some((_, index) => isOtherSubject(before, index));
+  if (language === 'tr') {
+    const isForOther =
+      before.some((span) => isPerson(span) && hasMarker(span, 'dative')) ||
+      containsMarker(before, 'possessor');
+    const paysUser =
+      (hasMarker(verb, 'give') && !isForOther && !before.some(isPricedThing)) ||
+      spans.some((span) => isIncomeKey(span.category) && !hasMarker(span, 'sell'));
+    return (
+      hasMarker(verb, 'third_person') && !paysUser && (hasOtherSubject || hasMarker(verb, 'spend'))
+    );
+  }
+  const paysUser =
+    verb.category === 'refund' ||
+    /\b(?:me|us|m')/.test(verb.normalized) ||
+    (hasMarker(verb, 'give') &&
+      spans.slice(verbIndex).every((span) => !isPerson(span) && !hasCategory(span)));
+  return hasOtherSubject && !paysUser && !containsMarker(before, 'self');
+}
+
+function isPricedThing(span: Span): boolean {
+  return (
+    hasCategory(span) &&
+    hasMarker(span, 'dative') &&
+    !isIncomeKey(span.category) &&
+    span.category !== 'gifts'
+  );
+}
+
+function isOtherSubject(spans: readonly Span[], index: number): boolean {
+  const span = spans[index];
+  const governor = findGovernor(spans, index);
+  const isGoverned =
+    hasMarker(governor, 'with', 'for', 'of', 'to', 'at', 'from') ||
+    hasMarker(spans[index + 1], 'for');
+  const hasCase = hasMarker(
+    span,
+    'dative',
+    'ablative',
+    'locative',
+    'comitative',
+    'accusative',
+    'possessor',
+  );
+  const isLastNoun =
+    span?.language === 'tr' ||
+    span?.personName !== undefined ||
+    !spans.slice(index + 1).some((other) => isContentWord(other) && !isPerson(other));
+  return (
+    hasMarker(span, 'other_subject') ||
+    (isPerson(span) && !span?.isCompanion && !isGoverned && !hasCase && isLastNoun)
+  );
+}
+
+/** "Rent is 1950", "le gazole est à 1,79". */
+function statesPrice(spans: readonly Span[]): boolean {
+  const copulaIndex = spans.findIndex(
+    (span) => hasMarker(span, 'copula') && hasMarker(span, 'present'),
+  );
+  return (
+    copulaIndex > 0 &&
+    spans.slice(0, copulaIndex).some(hasCategory) &&
+    spans.slice(copulaIndex, copulaIndex + 4).some(isAmount) &&
+    !containsMarker(spans, 'total', 'share', 'past')
+  );
+}

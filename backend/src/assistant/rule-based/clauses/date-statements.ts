@@ -1,0 +1,63 @@
+import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { hasReading, listReadings, type Span } from '../readers/span.js';
+import { isAmount, isVerb } from './clause.js';
+import { listSpans, type Statement } from './group-statements.js';
+
+export interface DatedStatement extends Statement {
+  date: string;
+  time?: string;
+}
+
+/** A date holds until the next one, as in a story: "Yesterday I hiked. Gas was 35". */
+export function dateStatements(statements: readonly Statement[], today: string): DatedStatement[] {
+  let currentDate = today;
+  return statements.map((statement, index) => {
+    const spans = listSpans(statement);
+    const dateSpan = findDateSpan(statement);
+    const [ownDate] = listReadings(dateSpan ? [dateSpan] : [], 'date');
+    // Last night's sleep counts for the day on which it ended.
+    if (hasMarker(dateSpan, 'night') && containsMarker(spans, 'sleep')) {
+      currentDate = today;
+      return { ...statement, date: today };
+    }
+    const sharedDate =
+      currentDate === today ? findSharedDate(statement, statements[index + 1]) : undefined;
+    const date = ownDate?.date ?? sharedDate ?? (describesPresent(spans) ? today : currentDate);
+    if (ownDate && statement.head.modality !== 'negated') {
+      currentDate = ownDate.date;
+    }
+    return { ...statement, date, time: findTime(spans) };
+  });
+}
+
+/** The clause with the price says when it was paid: "ordered it on Monday, paid 40 today". */
+function findDateSpan({ clauses }: Statement): Span | undefined {
+  const isDate = (span: Span): boolean => hasReading(span, 'date');
+  const datedClauses = clauses.filter(({ spans }) => spans.some(isDate));
+  const clause = datedClauses.find(({ spans }) => spans.some(isAmount)) ?? datedClauses[0];
+  return clause?.spans.findLast(isDate);
+}
+
+/** A date that closes a coordination covers both parts: "paid 40 for gas and 9 for parking yesterday". */
+function findSharedDate(statement: Statement, next: Statement | undefined): string | undefined {
+  const last = next?.head.spans.at(-1);
+  const sharesVerb =
+    next?.head.boundary === 'and' &&
+    !next.head.spans.some(isVerb) &&
+    statement.head.spans.some(isVerb);
+  return sharesVerb && last?.reading?.type === 'date' ? last.reading.date : undefined;
+}
+
+function describesPresent(spans: readonly Span[]): boolean {
+  const isState = spans.some(
+    (span) => span.mood !== undefined || hasMarker(span, 'feel', 'symptom', 'ache'),
+  );
+  const isPresent = spans.some(
+    (span) => hasMarker(span, 'present') || /^(?:feeling|now|still)$/.test(span.normalized),
+  );
+  return isState && isPresent && !containsMarker(spans, 'past');
+}
+
+function findTime(spans: readonly Span[]): string | undefined {
+  return listReadings(spans, 'time')[0]?.time ?? spans.find((span) => span.time)?.time;
+}

@@ -1,0 +1,158 @@
+import { hasMarker } from '../lexicon/term.js';
+import { getThousandsScale, resolveSeparator } from './read-money.js';
+import {
+  getNumber,
+  hasCategory,
+  hasReading,
+  isAttached,
+  isContentWord,
+  isIntegerBetween,
+  type ReaderContext,
+  type ReaderMatch,
+  type Span,
+} from './span.js';
+
+const TWO_DECIMALS = /[.,][0-9]{2}$/;
+/** Turkish nouns stay singular after a number, so only its size tells a count from a price. */
+const MAX_TURKISH_COUNT = 15;
+const MAX_COUNT = 99;
+
+/** Decides whether a number with no currency and no unit is a price, a count or an identifier. */
+export function readBareNumber(
+  spans: readonly Span[],
+  index: number,
+  context: ReaderContext,
+): ReaderMatch | null {
+  const span = spans[index];
+  const number = getNumber(span);
+  if (span === undefined || number === undefined) {
+    return null;
+  }
+  const scale = getThousandsScale(spans, index);
+  const cents = readSpokenCents(spans, index);
+  const isExplicit = TWO_DECIMALS.test(span.stem);
+  if (scale === 1 && cents === null) {
+    if (isMeasured(spans, index) || (!isExplicit && countsNoun(spans, index, number, context))) {
+      return { reading: { type: 'count', value: number }, spanCount: 1 };
+    }
+    if (!isExplicit && isIdentifier(spans, index, number)) {
+      return { reading: { type: 'irrelevant' }, spanCount: 1 };
+    }
+  }
+  const { value, isAmbiguous } = resolveSeparator(span, number, undefined, context);
+  return {
+    reading: { type: 'amount', value: value * scale + (cents ?? 0) / 100, isExplicit, isAmbiguous },
+    spanCount: scale > 1 || cents !== null ? 2 : 1,
+  };
+}
+
+/** "Twelve fifty" is 12.50. */
+function readSpokenCents(spans: readonly Span[], index: number): number | null {
+  const [span, next] = [spans[index], spans[index + 1]];
+  const cents = getNumber(next);
+  const isSpoken = span?.language === 'en' && next?.language === 'en' && !next.reading;
+  return isSpoken && isIntegerBetween(cents, 10, 99) ? cents : null;
+}
+
+function isMeasured(spans: readonly Span[], index: number): boolean {
+  const [previous, next] = [spans[index - 1], spans[index + 1]];
+  const isFactor =
+    previous?.normalized === 'x' &&
+    isAttached(spans[index]) &&
+    getNumber(spans[index - 2]) === undefined;
+  return (
+    isFactor ||
+    hasMarker(next, 'measure', 'times', 'party_size') ||
+    (next?.calendarUnit !== undefined && !hasMarker(next, 'per'))
+  );
+}
+
+function isIdentifier(spans: readonly Span[], index: number, number: number): boolean {
+  const [previous, span, next, afterNext] = [-1, 0, 1, 2].map((offset) => spans[index + offset]);
+  const hasLetterSuffix = isAttached(next) && next?.kind === 'word' && !hasMarker(next, 'dative');
+  const isOrdinal = isAttached(next) && next?.text === '.' && afterNext?.kind === 'word';
+  const isScore = [index - 1, index + 1].some(
+    (dashIndex) =>
+      spans[dashIndex]?.text === '-' &&
+      isAttached(spans[dashIndex]) &&
+      getNumber(spans[dashIndex - 1]) !== undefined &&
+      spans[dashIndex + 1]?.kind === 'number',
+  );
+  const isYear =
+    isIntegerBetween(number, 1900, 2100) &&
+    hasMarker(previous, 'at', 'since') &&
+    !hasMarker(previous, 'clock');
+  return (
+    hasMarker(previous, 'label') ||
+    (hasMarker(previous, 'determiner') &&
+      !hasMarker(previous, 'indefinite', 'of') &&
+      isContentWord(next) &&
+      number < 20) ||
+    hasMarker(span, 'locative', 'possessor') ||
+    /^0[0-9]|•/.test(`${span?.stem}${previous?.text}${next?.text}`) ||
+    number === 0 ||
+    hasLetterSuffix ||
+    isOrdinal ||
+    isScore ||
+    isYear
+  );
+}
+
+function countsNoun(
+  spans: readonly Span[],
+  index: number,
+  number: number,
+  { language }: ReaderContext,
+): boolean {
+  const [previous, next, afterNext] = [spans[index - 1], spans[index + 1], spans[index + 2]];
+  if (next === undefined || !isNoun(next) || !Number.isInteger(number)) {
+    return false;
+  }
+  if (language === 'tr') {
+    return number <= MAX_TURKISH_COUNT;
+  }
+  // A terse list alternates names and prices: "coffee 4 snacks 6".
+  const isInList =
+    hasCategory(previous) &&
+    (getNumber(afterNext) !== undefined || hasReading(afterNext, 'amount'));
+  if (isInList || (number > MAX_COUNT && hasCategory(next))) {
+    return false;
+  }
+  const isPlural = [next, afterNext].some(
+    (noun) => isNoun(noun) && /[^s]s$|x$/.test(noun?.normalized ?? ''),
+  );
+  const isSinglePurchase =
+    hasMarker(next, 'merchant') ||
+    (next.stem === next.normalized && hasCategory(next) && !hasMarker(afterNext, 'plural'));
+  if (isSinglePurchase) {
+    return number <= 3;
+  }
+  return isPlural || !(hasCategory(previous) || hasMarker(previous, 'spend', 'cost', 'copula'));
+}
+
+function isNoun(span: Span | undefined): boolean {
+  const isAdjective =
+    span?.markers.size === 1 &&
+    hasMarker(span, 'function_word') &&
+    /^(?:new|big|small|petit|grand|gros|nouv|yeni)/.test(span.stem);
+  return (
+    isAdjective ||
+    (isContentWord(span) &&
+      span?.accountKind === undefined &&
+      span?.time === undefined &&
+      !hasMarker(
+        span,
+        'past',
+        'present',
+        'total',
+        'each',
+        'share',
+        'tip',
+        'back',
+        'discount',
+        'balance',
+        'split',
+        'cost',
+      ))
+  );
+}

@@ -1,0 +1,220 @@
+import type { Locale } from '../../../common/enums.js';
+import type { Marker } from '../lexicon/markers.js';
+import { isFirstName } from '../lexicon/names.js';
+import { listStems, type StemCandidate } from '../lexicon/stems.js';
+import { hasMarker, isCapitalized, joinText } from '../lexicon/term.js';
+import type { UserLabels } from './read-user-labels.js';
+import { findGovernor, isPerson, type Span } from './span.js';
+
+const MAX_NAME_LENGTH = 40;
+const NAME_CASES: Marker[] = [
+  'comitative',
+  'dative',
+  'accusative',
+  'ablative',
+  'locative',
+  'possessor',
+];
+
+/** Marks people's names, and which people and relatives were with the user. */
+export function readPeople(spans: readonly Span[], labels: UserLabels, language: Locale): Span[] {
+  const named: Span[] = [];
+  for (const [index, span] of spans.entries()) {
+    const previous = named.at(-1);
+    if (previous?.personName && continuesName(previous, span)) {
+      named[named.length - 1] = extendName(previous, span, labels);
+    } else {
+      named.push(readName(spans, index, named, labels, language) ?? span);
+    }
+  }
+  return markCompanions(named);
+}
+
+function readName(
+  spans: readonly Span[],
+  index: number,
+  named: readonly Span[],
+  labels: UserLabels,
+  language: Locale,
+): Span | null {
+  const span = spans[index];
+  if (
+    span?.kind !== 'word' ||
+    span.text.length > MAX_NAME_LENGTH ||
+    span.accountId ||
+    hasMarker(span, 'relative')
+  ) {
+    return null;
+  }
+  const forms = listNameForms(span, language);
+  const listedForm = forms.find(({ stem }) => labels.personNames.has(stem) || isFirstName(stem));
+  const form = listedForm ??
+    forms.find(({ markers }) => markers.includes('comitative')) ?? { stem: span.stem, markers: [] };
+  const hasCue =
+    followsCue(named) || precedesCue(spans, index) || form.markers.includes('comitative');
+  const isName = listedForm
+    ? isListedName(span, listedForm, hasCue, index)
+    : !span.isKnown && hasCue && isUnlistedName(spans, index, form);
+  return isName ? createNameSpan(span, form, labels, language) : null;
+}
+
+function listNameForms({ normalized, stem }: Span, language: Locale): StemCandidate[] {
+  const hasApostrophe = normalized.includes("'");
+  const turkishForms = listStems(normalized, 'tr').filter(
+    (form) =>
+      (hasApostrophe || form.stem.length > 2) &&
+      (hasApostrophe || language === 'tr' || form.markers.includes('comitative')) &&
+      form.markers.some((marker) => NAME_CASES.includes(marker)),
+  );
+  const possessiveForms = normalized.endsWith("'s")
+    ? [{ stem, markers: ['possessor' as const] }]
+    : [];
+  // The shortest suffix chain is last: "Ayşeyle" is "Ayşe" and "-yle", not "Ayşey" and "-le".
+  return [{ stem: normalized, markers: [] }, ...possessiveForms, ...turkishForms];
+}
+
+/** A name that is also a word ("Will", "Jean", "Can") needs a cue, and a capital if it is a thing. */
+function isListedName(span: Span, form: StemCandidate, hasCue: boolean, index: number): boolean {
+  if (!span.isKnown) {
+    return form.stem === span.stem || hasCue || isCapitalized(span) || form.stem.length > 3;
+  }
+  if (hasMarker(span, 'merchant', 'past')) {
+    return hasCue && isCapitalized(span) && !hasMarker(span, 'merchant');
+  }
+  if (isCapitalized(span)) {
+    return hasCue || (index > 0 && span.month === undefined);
+  }
+  return hasCue && span.category === undefined;
+}
+
+function isUnlistedName(spans: readonly Span[], index: number, form: StemCandidate): boolean {
+  const span = spans[index];
+  if (span === undefined || span.placeLabel || span.userCategory || span.normalized.length < 2) {
+    return false;
+  }
+  if (isCapitalized(span)) {
+    const isSentenceStart = index === 0 && !span.normalized.includes("'");
+    return (
+      !isSentenceStart ||
+      form.markers.length === 0 ||
+      spans.some((other) => hasMarker(other, 'meet'))
+    );
+  }
+  // In lower case, only an occasion tells "lunch with zubin" from "toast with marmite".
+  const occasion = hasMarker(spans[index - 1], 'with') ? spans[index - 2] : undefined;
+  const isOccasion =
+    hasMarker(occasion, 'meal', 'meet', 'encounter', 'venue') || occasion?.category === 'bar';
+  return isOccasion && !span.normalized.endsWith('s');
+}
+
+/** "With", "met", or a conjunction after another person. */
+function followsCue(named: readonly Span[]): boolean {
+  const [beforePrevious, previous] = [named.at(-2), named.at(-1)];
+  if (previous?.language !== 'tr' && hasMarker(previous, 'with', 'encounter', 'meet')) {
+    return true;
+  }
+  if (hasMarker(previous, 'relative')) {
+    return !hasMarker(previous, ...NAME_CASES);
+  }
+  const isListEnd = hasMarker(previous, 'and') && previous?.language !== 'tr';
+  return isPerson(beforePrevious) && isListEnd;
+}
+
+/** "Ayşe ile", or a name that opens a list: "Zeynep ve Burak'la", "Deniz, Ece ve". */
+function precedesCue(spans: readonly Span[], index: number): boolean {
+  const [next, afterNext] = [spans[index + 1], spans[index + 2]];
+  if (next?.language === 'tr' && hasMarker(next, 'with')) {
+    return true;
+  }
+  if (afterNext === undefined || !isListSeparator(next)) {
+    return false;
+  }
+  const isNextName =
+    isFirstName(afterNext.stem) || (isCapitalized(afterNext) && !afterNext.isKnown);
+  const isTurkishList = hasMarker(afterNext, 'comitative') || spans[index + 3]?.language === 'tr';
+  return (
+    isNextName &&
+    (isTurkishList || hasMarker(spans[index - 1], 'with') || isPerson(spans[index - 2]))
+  );
+}
+
+export function isListSeparator(span: Span | undefined): boolean {
+  return span?.text === ',' || span?.text === '+' || hasMarker(span, 'and');
+}
+
+function createNameSpan(
+  span: Span,
+  form: StemCandidate,
+  labels: UserLabels,
+  language: Locale,
+): Span {
+  const spelling = span.text.normalize('NFC').slice(0, form.stem.length);
+  const initial =
+    language === 'tr'
+      ? spelling.charAt(0).toLocaleUpperCase('tr')
+      : spelling.charAt(0).toUpperCase();
+  const { kind, text, normalized, start, end, gap } = span;
+  return {
+    ...{ kind, text, normalized, start, end, gap },
+    stem: form.stem,
+    isKnown: true,
+    markers: new Set(form.markers),
+    personName: labels.personNames.get(form.stem) ?? initial + spelling.slice(1),
+  };
+}
+
+/** "Jean-Baptiste", "Sam Carter". */
+function continuesName(previous: Span, span: Span): boolean {
+  const isSurname =
+    span.gap === ' ' && isCapitalized(previous) && isCapitalized(span) && !span.isKnown;
+  return (
+    span.kind === 'word' &&
+    previous.markers.size === 0 &&
+    previous.text.length + span.text.length < MAX_NAME_LENGTH &&
+    (span.gap === '-' ||
+      (isSurname && !isFirstName(span.stem) && !hasMarker(span, 'locative', 'dative', 'ablative')))
+  );
+}
+
+function extendName(previous: Span, span: Span, labels: UserLabels): Span {
+  const stem = previous.stem + span.gap + span.stem;
+  const part = span.text.slice(0, span.stem.length);
+  const spelling = `${previous.personName}${span.gap}${part.charAt(0).toUpperCase()}${part.slice(1)}`;
+  return {
+    ...previous,
+    text: joinText([previous, span]),
+    end: span.end,
+    stem,
+    markers: span.isKnown ? new Set() : span.markers,
+    personName: labels.personNames.get(stem) ?? spelling,
+  };
+}
+
+/** English and French put "with" before a list of people. Turkish marks its last member. */
+function markCompanions(spans: readonly Span[]): Span[] {
+  const result = spans.map((span) => ({ ...span }));
+  for (const [index, span] of result.entries()) {
+    const governor = findGovernor(result, index);
+    const isAfterWith = hasMarker(governor, 'with') && governor?.language !== 'tr';
+    const isListed =
+      isListSeparator(governor) &&
+      result.slice(Math.max(0, index - 3), index).some((other) => other.isCompanion);
+    const isApposition = governor?.isCompanion === true && hasMarker(governor, 'relative');
+    const isSubject =
+      hasMarker(result[index + 1], 'past') &&
+      result[index + 1]?.language !== 'tr' &&
+      governor?.text === ',';
+    span.isCompanion = isPerson(span) && (isAfterWith || isApposition || (isListed && !isSubject));
+  }
+  for (const [index, span] of [...result.entries()].reverse()) {
+    const [next, afterNext] = [result[index + 1], result[index + 2]];
+    const isBeforeWith =
+      hasMarker(span, 'comitative') || (next?.language === 'tr' && hasMarker(next, 'with'));
+    const isListed =
+      isListSeparator(next) && afterNext?.isCompanion === true && !hasMarker(span, ...NAME_CASES);
+    const isWithSelf =
+      hasMarker(next, 'and') && /^(?:i|moi|ben)$/.test(afterNext?.normalized ?? '');
+    span.isCompanion ||= isPerson(span) && (isBeforeWith || isListed || isWithSelf);
+  }
+  return result;
+}

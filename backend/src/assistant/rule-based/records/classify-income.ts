@@ -1,0 +1,124 @@
+import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
+import { type Clause, isSpecificPurchase } from '../clauses/clause.js';
+import { listSpans, type Statement } from '../clauses/group-statements.js';
+import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { findGovernor, hasCategory, isPerson, type Span } from '../readers/span.js';
+import { isInCategory, isIncomeKey } from './category-keys.js';
+import type { SelectedAmount } from './select-amount.js';
+
+/** Returns the income category when the user received `amount`, and null when the user paid it. */
+export function classifyIncome(
+  statement: Statement,
+  amount: SelectedAmount,
+): BuiltInCategoryKey | null {
+  const spans = listSpans(statement);
+  const sources = statement.clauses.flatMap(listIncomeSources);
+  const namedSource =
+    sources.find((span) => hasMarker(span, 'dominant')) ??
+    sources.find((span) => !hasMarker(span, 'generic'));
+  if (isPaidByUser(amount.clause)) {
+    return null;
+  }
+  const isReturn = sources.some((span) => span.category === 'refund' && hasMarker(span, 'past'));
+  if (namedSource?.category ?? isReturn) {
+    return namedSource?.category ?? 'refund';
+  }
+  if (!isReceived(amount, spans)) {
+    return null;
+  }
+  if (containsMarker(spans, 'back')) {
+    return 'refund';
+  }
+  return sources.findLast(hasCategory)?.category ?? inferSource(spans);
+}
+
+/** A client who comes to lunch is no source of income. */
+function listIncomeSources({ spans }: Clause): Span[] {
+  return spans.filter(
+    (span, index) =>
+      isIncomeKey(span.category) &&
+      !hasMarker(findGovernor(spans, index), 'with', 'circumstance') &&
+      !hasMarker(span, 'comitative') &&
+      !(hasMarker(spans[index + 1], 'meal') && span.category === 'freelance'),
+  );
+}
+
+function isPaidByUser({ spans, language }: Clause): boolean {
+  const verbIndex = spans.findIndex(
+    (span) =>
+      hasMarker(span, 'past') &&
+      (hasMarker(span, 'spend', 'give', 'charge') || span.stem === 'rembourse'),
+  );
+  const verb = spans[verbIndex];
+  if (verb === undefined || containsMarker(spans, 'self_object', 'receive')) {
+    return false;
+  }
+  if (language === 'tr') {
+    return hasMarker(verb, 'self', 'charge');
+  }
+  const before = spans.slice(0, verbIndex);
+  if (verb.category === 'refund') {
+    return hasMarker(before.at(-1), 'self');
+  }
+  const hasSourceSubject = before.some((span) => isIncomeKey(span.category) || isPerson(span));
+  const followsVerb =
+    verb.language === 'fr' &&
+    hasMarker(verb, 'give') &&
+    !containsMarker(before, 'self') &&
+    spans.some((span) => isIncomeKey(span.category));
+  return containsMarker(before, 'self') || !(hasSourceSubject || followsVerb);
+}
+
+function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly Span[]): boolean {
+  const { spans, language } = clause;
+  const previous = findGovernor(spans, spans.indexOf(span));
+  const isBill = statementSpans.some((other) =>
+    isInCategory(other, 'bills', 'fees', 'tax_payment'),
+  );
+  const namesPurchase = statementSpans.some(
+    (other) => hasCategory(other) && !isIncomeKey(other.category),
+  );
+  const isGivenToUser =
+    language === 'tr'
+      ? spans.some(
+          (other) =>
+            hasMarker(other, 'give', 'spend', 'deposit') && hasMarker(other, 'third_person'),
+        ) && !containsMarker(spans, 'provider', 'charge')
+      : containsMarker(spans, 'give', 'spend') &&
+        (containsMarker(spans, 'self_object') ||
+          (isPerson(spans.find((other) => !hasMarker(other, 'determiner'))) &&
+            containsMarker(spans, 'give')));
+  const isFromPerson = spans.some(
+    (other, index) =>
+      isPerson(other) &&
+      (hasMarker(other, 'ablative') || hasMarker(findGovernor(spans, index), 'from')),
+  );
+  const takesAmount = hasMarker(previous, 'arrive', 'receive') || previous?.normalized === 'got';
+  return (
+    previous?.text === '+' ||
+    (isGivenToUser && !(isBill && !spans.some(isPerson))) ||
+    (containsMarker(statementSpans, 'receive') &&
+      (!isBill || (takesAmount && !spans.some(isSpecificPurchase)))) ||
+    (containsMarker(spans, 'arrive') && (!namesPurchase || (takesAmount && language === 'en'))) ||
+    (containsMarker(spans, 'obtain') &&
+      containsMarker(spans, 'back') &&
+      hasMarker(spans[spans.indexOf(span) + 1], 'back')) ||
+    (isFromPerson &&
+      !spans.some((other) => isSpecificPurchase(other) && other.category !== 'gifts'))
+  );
+}
+
+function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
+  if (spans.some((span) => span.category === 'gifts')) {
+    return 'gift_income';
+  }
+  if (spans.some((span) => span.category === 'bills')) {
+    // French and Turkish use one word for a bill and for the user's invoice.
+    return 'freelance';
+  }
+  if (spans.some(isPerson)) {
+    // Money from someone for a purchase repays it.
+    return spans.some(isSpecificPurchase) ? 'refund' : 'gift_income';
+  }
+  return 'other_income';
+}

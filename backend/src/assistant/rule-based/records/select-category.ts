@@ -1,0 +1,118 @@
+import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
+import type { Locale } from '../../../common/enums.js';
+import { type Clause, isAmount } from '../clauses/clause.js';
+import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { findGovernor, isContentWord, type Span } from '../readers/span.js';
+import { isInCategory, isIncomeKey } from './category-keys.js';
+
+export interface CategoryChoice {
+  category: BuiltInCategoryKey;
+  span: Span;
+  clause: Clause;
+}
+
+interface ScoredChoice extends CategoryChoice {
+  score: number;
+}
+
+const SCORES = {
+  dominant: 50,
+  item: 40,
+  venue: 36,
+  activity: 30,
+  genericMerchant: 20,
+  generic: 10,
+};
+const CIRCUMSTANCE_PENALTY = 25;
+const PRICED_CLAUSE_BONUS = 3;
+
+/** Chooses the expense category that the words of `clauses` support best. */
+export function selectExpenseCategory(clauses: readonly Clause[]): CategoryChoice | undefined {
+  const choices = clauses.flatMap(listChoices).sort((left, right) => right.score - left.score);
+  const [best] = choices;
+  if (best === undefined || !isInCategory(best.span, 'eating_out', 'groceries')) {
+    return best;
+  }
+  // Where food is bought decides between groceries and eating out.
+  const seller = choices.find(
+    ({ span, score }) =>
+      hasMarker(span, 'merchant', 'venue') &&
+      isInCategory(span, 'eating_out', 'groceries') &&
+      score > SCORES.generic + PRICED_CLAUSE_BONUS,
+  );
+  if (seller && isInCategory(seller.span, 'groceries') !== isInCategory(best.span, 'groceries')) {
+    return { ...best, category: seller.category };
+  }
+  const spans = clauses.flatMap((clause) => clause.spans);
+  const isEatenOut =
+    !seller &&
+    best.category === 'groceries' &&
+    hasMarker(best.span, 'food') &&
+    (spans.some((span) => span.isCompanion) || containsMarker(spans, 'eat'));
+  return isEatenOut ? { ...best, category: 'eating_out' } : best;
+}
+
+function listChoices(clause: Clause): ScoredChoice[] {
+  const { spans, language } = clause;
+  const amountIndex = spans.findIndex(isAmount);
+  return spans.flatMap((span, index) => {
+    const category = span.category ?? inferActivityCategory(span, spans);
+    if (category === undefined || isIncomeKey(category)) {
+      return [];
+    }
+    // English and French name the purchase first. Turkish names it next to its price.
+    const distance = language === 'tr' && amountIndex >= 0 ? Math.abs(amountIndex - index) : index;
+    const score =
+      getBaseScore(span) -
+      (isCircumstance(spans, index) ? CIRCUMSTANCE_PENALTY : 0) -
+      (isModifier(spans, index, language) ? 2 : 0) +
+      (amountIndex >= 0 ? PRICED_CLAUSE_BONUS : 0) -
+      distance / 100;
+    return [{ category, span, clause, score }];
+  });
+}
+
+/** Paying beside an activity pays for a lesson, for equipment or for the session. */
+function inferActivityCategory(span: Span, spans: readonly Span[]): BuiltInCategoryKey | undefined {
+  if (span.activityKey === undefined || hasMarker(span, 'past')) {
+    return undefined;
+  }
+  const isSport = ['run', 'walk', 'cycle', 'meditate'].includes(span.activityKey);
+  if (spans.some((other) => other.category === 'education')) {
+    return isSport ? 'fitness' : 'education';
+  }
+  if (hasMarker(span, 'pastime')) {
+    return 'shopping';
+  }
+  return isSport ? 'fitness' : 'entertainment';
+}
+
+function getBaseScore(span: Span): number {
+  if (hasMarker(span, 'generic')) {
+    return hasMarker(span, 'merchant') ? SCORES.genericMerchant : SCORES.generic;
+  }
+  if (hasMarker(span, 'dominant')) {
+    return SCORES.dominant;
+  }
+  if (span.activityKey !== undefined) {
+    return span.category ? SCORES.activity : SCORES.genericMerchant - 1;
+  }
+  return hasMarker(span, 'venue') && !hasMarker(span, 'merchant') ? SCORES.venue : SCORES.item;
+}
+
+/** "After the gym", "to the restaurant", "spor sonrası". */
+function isCircumstance(spans: readonly Span[], index: number): boolean {
+  const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
+  return (
+    (governor?.language !== 'tr' && hasMarker(governor, 'circumstance')) ||
+    (next?.language === 'tr' && hasMarker(next, 'circumstance'))
+  );
+}
+
+/** The head of a compound is its last noun, except in French: "coffee table", "table de ping-pong". */
+function isModifier(spans: readonly Span[], index: number, language: Locale): boolean {
+  const next = spans[index + 1];
+  const isBeforeNoun =
+    isContentWord(next) && next?.category !== undefined && !hasMarker(next, 'generic', 'merchant');
+  return language !== 'fr' && isBeforeNoun && !hasMarker(spans[index], 'comitative', 'merchant');
+}
