@@ -33,7 +33,8 @@ export function mentionsPrice(text: string): boolean {
 /** "Netflix 12 every month" sets up a recurring payment and says nothing about the user. */
 function isBarePayment(clause: string): boolean {
   return (
-    /\d/.test(clause) && !hasTerm(clause, 'firstPerson', 'weekdays', 'timesOfDay', 'lightVerbs')
+    /\d(?!x| times| fois)/.test(clause) &&
+    !hasTerm(clause, 'firstPerson', 'weekdays', 'timesOfDay', 'lightVerbs')
   );
 }
 
@@ -52,7 +53,8 @@ function classifyClause(clause: string, sentence: string): MemoryGroup | null {
   const isSentenceFirstPerson = hasTerm(sentence, 'firstPerson');
   const isRecurring =
     hasTerm(clause, 'frequencies') || (isFirstPerson && hasTerm(clause, 'weakFrequencies'));
-  const isOwnRoutine = isRecurring && isFirstPerson && getAttributes(clause).length === 0;
+  const isOwnRoutine =
+    isRecurring && (!findRole(clause) || (isFirstPerson && getAttributes(clause).length === 0));
   if (!isOwnRoutine && describesPerson(clause) && (isRecurring || !mentionsPrice(sentence))) {
     return 'person';
   }
@@ -62,6 +64,6 @@ function classifyClause(clause: string, sentence: string): MemoryGroup | null {
 
 /** Returns the group of the first of `clauses` that states a lasting fact. They are part of `sentence`. */
 export function classifyStatement(clauses: string[], sentence: string): MemoryGroup | null {
-  const groups = [clauses.join(' '), ...clauses].map((clause) => classifyClause(clause, sentence));
+  const groups = [clauses.join(', '), ...clauses].map((clause) => classifyClause(clause, sentence));
   return groups.find((group) => group !== null) ?? null;
 }

@@ -144,9 +144,9 @@ export function interpretMemory(sentenceText: string, context: MemoryContext): O
     return interpretForgetting(forgottenSubject, context);
   }
 
-  const clauses = splitClauses(removeTerms(requestedFact ?? content, 'outdatedPhrases')).filter(
-    ({ text }) => requestedFact !== null || statesEnding(text) || !isPastEvent(text),
-  );
+  const clauses = splitClauses(
+    removeTerms(requestedFact ?? content, 'outdatedPhrases', 'reasons'),
+  ).filter(({ text }) => requestedFact !== null || statesEnding(text) || !isPastEvent(text));
   const currentClauses = clauses.filter((clause) => !statesEnding(clause.text));
   const text = removeOpeners(joinClauses(currentClauses));
   if (text === '') {

@@ -26,7 +26,7 @@ const EXCLUSIVE_ROLE_PATTERNS = getTermLists('exclusiveRoles')
   .map((term) => new RegExp(`^${buildTermPattern(term)}$`, 'u'));
 
 const MAX_WORDS_BEFORE_ROLE = 3;
-const TURKISH_POSSESSED_ROLE = /m(?:iz|uz|ler)?(?:in|un|dir|dur)?$/;
+const TURKISH_POSSESSED_ROLE = /.{2}[aeiu]m(?:iz|uz|ler)?(?:in|un|dir|dur)?$/;
 
 function countWords(text: string): number {
   return text.split(' ').filter((word) => word !== '').length;
@@ -56,7 +56,8 @@ export function getAttributes(text: string): PersonAttribute[] {
   const predicate = role?.start === 0 ? text.slice(role.end) : text;
   return PERSON_ATTRIBUTES.filter(
     (attribute) =>
-      hasTerm(text, attribute) || (attribute === 'job' && hasTerm(predicate, 'professions')),
+      hasTerm(text, attribute) ||
+      (attribute === 'job' && hasTerm(predicate, 'professions', 'likelyProfessions')),
   );
 }
 
@@ -127,7 +128,8 @@ export function isIntroductionOnly(text: string): boolean {
 function hasNamedRole(text: string): boolean {
   const [possessive] = findTerms(text, 'possessives');
   if (!possessive) {
-    return /^\p{L}+[aeıiuü]m(?:[ıiuü]z)? \p{Lu}\p{Ll}+(?: \S+)+$/u.test(text);
+    const hasRoleAndName = /^\p{L}+[aeıiuü]m(?:[ıiuü]z)? \p{Lu}\p{Ll}+ (?!ile )/u.test(text);
+    return hasRoleAndName && !startsWithTerm(text, 'timesOfDay');
   }
   if (possessive.start === 0) {
     return /^\p{L}+(?: [\p{Ll}-]+){1,2} \p{Lu}\p{Ll}+,? \p{Ll}/u.test(text);
@@ -143,20 +145,27 @@ function hasNamedRole(text: string): boolean {
 /** True for "Sam is my brother", "my boss is called Dana", "Olivia lives in Boston". */
 export function describesPerson(text: string): boolean {
   const role = findRole(text);
-  const hasPredicate = getAttributes(text).length > 0 || hasTerm(text, 'traits', 'namingVerbs');
+  const hasPredicate =
+    hasTerm(text, 'traits', 'namingVerbs', ...PERSON_ATTRIBUTES) ||
+    (hasTerm(text, 'copulas') && hasTerm(text, 'professions'));
   if (hasTerm(text, 'introductions') && hasTerm(text, 'roles', 'exclusiveRoles')) {
     return true;
   }
-  if (startsWithTerm(text, 'firstPerson')) {
+  if (hasTerm(text, 'birthday')) {
+    return hasTerm(text, 'months') || /\d[./-]\d/.test(text);
+  }
+  if (startsWithTerm(text, 'firstPerson') && role?.start !== 0) {
     return false;
   }
   if (!role) {
-    const isAboutName = readName(text, false) !== null || hasTerm(text, 'birthday');
+    const isAboutName = readName(text, false) !== null;
     return (hasNamedRole(text) || (isAboutName && hasPredicate)) && !hasTerm(text, 'firstPerson');
   }
   const textBeforeRole = text.slice(0, role.start).trim();
   const wordCountBefore = countWords(textBeforeRole);
-  const followsCopula = findTerms(textBeforeRole, 'copulas').at(-1)?.end === textBeforeRole.length;
+  const followsCopula =
+    findTerms(textBeforeRole, 'copulas').at(-1)?.end === textBeforeRole.length ||
+    /^\p{L}+(?:['’]s|,)$/u.test(textBeforeRole);
   const isPossessed = TURKISH_POSSESSED_ROLE.test(role.role) || hasTerm(text, 'possessives');
   if (hasPredicate || followsCopula) {
     return true;
@@ -165,6 +174,6 @@ export function describesPerson(text: string): boolean {
     ? wordCountBefore <= MAX_WORDS_BEFORE_ROLE + 1
     : wordCountBefore === 0;
   const endsInAmount = /\d[\d.,]* ?(?:\p{Sc}|\p{L}{0,7})$/u.test(text);
-  const hasMoreThanRole = role.end - role.start < text.length;
+  const hasMoreThanRole = role.end - role.start < text.length && !/['’]s \p{Ll}+$/u.test(text);
   return isPossessed && isSubject && hasMoreThanRole && !endsInAmount;
 }

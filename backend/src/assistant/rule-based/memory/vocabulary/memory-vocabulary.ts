@@ -56,6 +56,8 @@ export interface MemoryVocabulary extends Record<PersonAttribute, string> {
   stopMarkers: string;
   /** Phrases that repeat the outdated detail: "instead of Monday". */
   outdatedPhrases: string;
+  /** A reason is left out of a note, since it is where an unlisted illness would be named. */
+  reasons: string;
 
   /** Roles that several people can hold. */
   roles: string;
@@ -68,4 +70,6 @@ export interface MemoryVocabulary extends Record<PersonAttribute, string> {
   /** Predicates that describe a person and can hold several values. */
   traits: string;
   professions: string;
+  /** Word shapes that suggest a profession, which count only for a known person. */
+  likelyProfessions: string;
 }
