@@ -14,6 +14,7 @@ const UNMAPPED_TYPES: WordType[] = [
   'quarter',
   'half',
   'before_last',
+  'end',
   'saving',
 ];
 const STATUS_METRICS = new Set<Query['metric']>([

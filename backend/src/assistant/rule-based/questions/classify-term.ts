@@ -6,12 +6,12 @@ import type { Word, WordType } from './word.js';
 const UNIT_TYPES = { km: 'distance', min: 'duration', steps: 'steps' } as const;
 
 const MARKER_TYPES: [WordType, Marker[]][] = [
-  ['unsupported', ['negation', 'plan', 'future', 'next']],
+  ['unsupported', ['negation', 'plan', 'future', 'next', 'circumstance']],
   ['spend', ['spend', 'cost', 'charge']],
   ['see', ['meet', 'encounter']],
   ['sleep', ['sleep']],
   ['eat', ['eat']],
-  ['receive', ['receive', 'obtain']],
+
   ['with', ['with']],
   ['filler', ['function_word', 'filler', 'perform']],
 ];

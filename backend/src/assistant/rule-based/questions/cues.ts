@@ -80,6 +80,7 @@ type PeriodCue =
   | 'ordinal'
   | 'ago'
   | 'start'
+  | 'end'
   | 'since'
   | 'until'
   | 'before'

@@ -2,45 +2,16 @@ import { getCalendarRange } from '../../../common/dates.js';
 import type { Locale } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation } from '../../operations.js';
-import { lookUpTerms } from '../lexicon/look-up-terms.js';
-import { containsMarker } from '../lexicon/term.js';
 import { tokenize } from '../lexicon/tokenize.js';
 import { buildQuery } from './build-query.js';
+import { isUnsupportedQuestion, readsAsQuestion } from './detect-question.js';
 import { readCoachingTopic } from './read-coaching-topic.js';
 import { reducePeriods } from './read-periods.js';
 import { readUnknownWords } from './read-unknown-words.js';
 import { detectLanguage, readWords } from './read-words.js';
-import { containsType, isType, type Word, type WordType } from './word.js';
+import { containsType, isType, type Word } from './word.js';
 
 const MAX_TOKEN_COUNT = 50;
-const INTERROGATIVES: WordType[] = ['what', 'when', 'who', 'where'];
-/** Nouns that make a verbless phrase a request: "coffee spending this month". */
-const FIGURE_NOUNS: WordType[] = [
-  'total',
-  'average',
-  'largest',
-  'smallest',
-  'most',
-  'balance',
-  'breakdown',
-  'can_spend',
-  'compare',
-];
-const RECORD_NOUNS: WordType[] = [
-  'spending',
-  'earnings',
-  'budget',
-  'goal',
-  'streak',
-  'distance',
-  'miles',
-  'duration',
-  'hours',
-  'steps',
-  'times',
-  'remaining',
-  'net',
-];
 
 /** Returns null when `sentenceText` is not a question. */
 export function interpretQuestion(
@@ -75,7 +46,7 @@ export function interpretQuestion(
     containsType(words, 'advice') && !containsType(words, 'how_much')
       ? null
       : buildQuery(words, context);
-  if (query && (hasQuestionMark || readsAsQuestion(words, language, context))) {
+  if (query && (hasQuestionMark || readsAsQuestion(sentenceText, words, language, context))) {
     return [{ operation: 'run_query', query }];
   }
   return isUnsupportedQuestion(sentenceText, words, hasQuestionMark, language)
@@ -107,99 +78,4 @@ function readPeriodWords(allWords: Word[], language: Locale, today: string): Wor
       ? { ...word, type: 'period', range: getCalendarRange(today, word.type) }
       : word,
   );
-}
-
-/** Decides for a sentence that maps to a query but has no question mark. */
-function readsAsQuestion(
-  words: Word[],
-  language: Locale,
-  { previousTurn }: InterpreterContext,
-): boolean {
-  if (containsType(words, 'opener', 'how_much', 'how_many')) {
-    return true;
-  }
-  if (isType(words[0], 'follow_up', ...INTERROGATIVES)) {
-    return !isSubordinateClause(words, language);
-  }
-  const hasLateInterrogative =
-    language === 'tr'
-      ? containsType(words, ...INTERROGATIVES)
-      : isType(words.at(-1), ...INTERROGATIVES);
-  if (hasLateInterrogative || containsType(words, ...FIGURE_NOUNS)) {
-    return true;
-  }
-  if (containsType(words, 'last', 'past')) {
-    return language === 'tr' || isType(words[0], 'last', 'past');
-  }
-  const reportsEvent = containsType(
-    words,
-    'first',
-    'earn',
-    'receive',
-    'see',
-    'eat',
-    'list',
-    'sleep',
-    'mood',
-    'mood_name',
-    'person',
-  );
-  if (containsType(words, ...RECORD_NOUNS)) {
-    return !containsType(words, 'first', 'receive', 'one');
-  }
-  const spansDays = words.some(({ range }) => range && range.from !== range.to);
-  const isFollowUp =
-    previousTurn?.query !== null && previousTurn !== null && isType(words[0], 'and');
-  const hasVerb = containsType(words, 'spend') || containsType(words, 'list', 'activity');
-  return isFollowUp
-    ? !hasVerb
-    : spansDays &&
-        !reportsEvent &&
-        !hasVerb &&
-        words.length === 2 &&
-        containsType(words, 'category');
-}
-
-function isUnsupportedQuestion(
-  text: string,
-  words: Word[],
-  hasQuestionMark: boolean,
-  language: Locale,
-): boolean {
-  if (isType(words[0], 'how_much', 'how_many')) {
-    return true;
-  }
-  const asksForFigure = containsType(words, 'how_much', 'how_many');
-  const hasAmount = containsType(words, 'number');
-  if (!hasQuestionMark) {
-    const isOpened = isType(words[0], 'opener') && isType(words[1], ...INTERROGATIVES);
-    return (
-      !hasAmount &&
-      (isOpened ||
-        (asksForFigure &&
-          language !== 'en' &&
-          containsType(words, 'spend', 'spending', 'earn', 'times')))
-    );
-  }
-  if (asksForFigure) {
-    return true;
-  }
-  // "Can you delete that?" and "lunch 12?" are for the other interpreters.
-  const isCommand = containsMarker(
-    lookUpTerms(text, language).terms,
-    'greeting',
-    'thanks',
-    'help',
-    'correction',
-    'deletion',
-  );
-  return !isCommand && (!hasAmount || isType(words[0], 'opener', ...INTERROGATIVES));
-}
-
-/** "When I got home I ran" and "c'est lui qui a payé" ask nothing. */
-function isSubordinateClause(words: Word[], language: Locale): boolean {
-  if (containsType(words, 'who')) {
-    return !containsType(words, 'see', 'most', 'with');
-  }
-  return language === 'en' && isType(words[0], 'when') && !containsType(words, 'last', 'first');
 }

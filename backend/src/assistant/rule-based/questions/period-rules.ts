@@ -13,6 +13,7 @@ import {
   getLatestMonths,
   getTrailingRange,
   getYear,
+  shiftDate,
   shiftYears,
 } from './period-ranges.js';
 import { containsType, type Word, type WordType } from './word.js';
@@ -45,6 +46,7 @@ const PERIOD_TYPES = {
   year: 'year_period',
 } as const;
 const MAX_UNIT_COUNT = 1000;
+const MAX_YEAR_DISTANCE = 15;
 
 function createWord(range: DateRange, fields: Partial<Word> = {}): Word {
   return { type: 'period', text: '', range, ...fields };
@@ -102,10 +104,13 @@ function createRelativeRule(unit: CalendarUnit): PeriodRule {
   };
 }
 
-function resolveYear(words: Word[]): Word | null {
+function resolveYear(words: Word[], { today }: PeriodContext): Word | null {
   const [year = 0] = listValues(words);
-  return Number.isInteger(year) && year >= 1990 && year < 2100
-    ? createWord({ from: `${year}-01-01`, to: `${year}-12-31` }, { type: 'year_period' })
+  return Number.isInteger(year) && Math.abs(year - getYear(today)) <= MAX_YEAR_DISTANCE
+    ? createWord(
+        { from: `${year}-01-01`, to: `${year}-12-31` },
+        { type: 'year_period', text: String(year) },
+      )
     : null;
 }
 
@@ -147,7 +152,7 @@ const APPLY_YEAR: PeriodRule = {
 };
 
 /** "The first week of May", "the second half of the year", "ayın ilk 10 günü". */
-function resolvePart(words: Word[], { today }: PeriodContext): Word {
+function resolvePart(words: Word[], { today }: PeriodContext): Word | null {
   const { from, to } =
     findPeriodWord(words)?.range ??
     getCalendarRange(today, containsType(words, 'year') ? 'year' : 'month');
@@ -159,23 +164,32 @@ function resolvePart(words: Word[], { today }: PeriodContext): Word {
       : addDays(from, 15);
     return createWord(isFirst ? { from, to: addDays(middle, -1) } : { from: middle, to });
   }
-  const count = Math.min(words.find(({ type }) => type === 'number')?.value ?? 1, 31) || 1;
-  const dayCount = Math.ceil(count) * (containsType(words, 'week') ? 7 : 1);
+  const { value = 1, isOrdinal } = words.find(({ type }) => type === 'number') ?? {};
+  if (!Number.isInteger(value) || value < 1 || value > 366) {
+    return null;
+  }
+  const unit = findUnit(words);
+  if (isOrdinal) {
+    return createWord({
+      from: shiftDate(from, unit, value - 1),
+      to: addDays(shiftDate(from, unit, value), -1),
+    });
+  }
   return createWord(
-    isFirst ? { from, to: addDays(from, dayCount - 1) } : { from: addDays(to, 1 - dayCount), to },
+    isFirst
+      ? { from, to: addDays(shiftDate(from, unit, value), -1) }
+      : { from: shiftDate(addDays(to, 1), unit, -value), to },
   );
 }
 
 function listPartPatterns(): WordType[][][] {
   const whole: WordType[] = ['month_period', 'year_period', 'month', 'year'];
   const parts: WordType[][][] = [
-    [['first'], ['number'], ['day', 'week']],
-    [['number'], ['first'], ['day', 'week']],
+    [['first'], ['number'], ['day', 'week', 'month']],
+    [['number'], ['first'], ['day', 'week', 'month']],
     [['first', 'number', ...LAST], ['half']],
-    [
-      ['first', ...LAST],
-      ['week', 'day'],
-    ],
+    [['first', 'number', ...LAST], ['week']],
+    [['first', ...LAST], ['day']],
   ];
   // Without this order, "premier semestre 2025" would take the current year.
   return parts.flatMap((part) => [
@@ -231,9 +245,16 @@ function resolveWeekday(words: Word[], { today }: PeriodContext): Word | null {
   return createWord({ from, to: addDays(from, Number(isWeekend)) });
 }
 
-function resolveStart(words: Word[], { today }: PeriodContext): Word {
-  const { from } = findPeriodWord(words)?.range ?? getCalendarRange(today, findUnit(words));
-  return createWord({ from, to: from });
+/** Absorbs the noun of "cuma günü" and "la journée d'hier". */
+function resolveNamedDay(words: Word[]): Word | null {
+  const period = findPeriodWord(words);
+  return period && period.range.from === period.range.to ? period : null;
+}
+
+function resolveBound(words: Word[], { today }: PeriodContext): Word {
+  const { from, to } = findPeriodWord(words)?.range ?? getCalendarRange(today, findUnit(words));
+  const date = containsType(words, 'start') ? from : to;
+  return createWord({ from: date, to: date }, { isBound: true });
 }
 
 /** The rules apply in this order, so a later one can build on the periods of an earlier one. */
@@ -310,5 +331,6 @@ export const PERIOD_RULES: PeriodRule[] = [
     patterns: [[['day_offset']]],
     resolve: ([word], { today }) => createWord(getEarlierUnit(today, 'day', -(word?.value ?? 0))),
   },
-  { patterns: listBothOrders(['start'], [...UNIT, ...ANY_PERIOD]), resolve: resolveStart },
+  { patterns: listBothOrders(['period'], ['day']), resolve: resolveNamedDay },
+  { patterns: listBothOrders(['start', 'end'], [...UNIT, ...ANY_PERIOD]), resolve: resolveBound },
 ];

@@ -174,6 +174,6 @@ function asksForAmount(words: Word[], filters: Filters): boolean {
   return (
     containsType(words, 'money') ||
     isType(next, 'spend', 'earn') ||
-    (containsType(words, 'how_much') && isPaid)
+    (containsType(words, 'how_much') && (isPaid || isType(next, 'spending')))
   );
 }

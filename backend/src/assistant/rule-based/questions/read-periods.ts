@@ -69,6 +69,9 @@ export function combinePeriods(words: Word[], today: string): Periods | null {
   const isComparison = containsType(words, 'compare');
   const firstRange = getPastRange(first, today);
   if (!second) {
+    if (first.isBound && !containsType(words, 'since', 'until', 'before', 'after')) {
+      return null;
+    }
     return isComparison
       ? compareWithDefault(firstRange, today)
       : { period: applyBound(words, firstRange, today) };
@@ -82,7 +85,12 @@ export function combinePeriods(words: Word[], today: string): Periods | null {
     start = shiftYears(start, -1);
   }
   const isAdjacent = addDays(start.to, 1) === second.range.from;
-  const isSpan = containsType(words, 'between', 'to', 'until', 'since') || isAdjacent;
+  // Turkish joins the bounds by case suffixes alone: "ocaktan hazirana".
+  const hasNoJoiner =
+    words.some((word, index) => word.range && words[index + 1]?.range) &&
+    start.to < second.range.from;
+  const isSpan =
+    containsType(words, 'between', 'to', 'until', 'since') || isAdjacent || hasNoJoiner;
   if (isSpan && start.from <= second.range.to) {
     return { period: { from: start.from, to: second.range.to } };
   }

@@ -2,7 +2,7 @@ import type { Locale } from '../../../common/enums.js';
 import { normalizeText } from '../../../common/text.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { hasMarker } from '../lexicon/term.js';
-import { containsType, isType, type Word } from './word.js';
+import { containsType, filterByType, isType, type Word } from './word.js';
 
 const MAX_NAME_WORD_COUNT = 3;
 const CAPITALIZED = /^\p{Lu}\p{Ll}/u;
@@ -13,6 +13,10 @@ export function readUnknownWords(
   language: Locale,
   context: InterpreterContext,
 ): Word[] {
+  const [unknownWord, otherUnknownWord] = filterByType(words, 'unknown');
+  if (unknownWord && !otherUnknownWord && isTopicVerb(unknownWord, words, language)) {
+    return words.filter((word) => word !== unknownWord);
+  }
   const [start, end] = findProperName(words, context) ?? [
     words.findIndex(({ type }) => type === 'unknown'),
     words.findLastIndex(({ type }) => type === 'unknown') + 1,
@@ -50,6 +54,19 @@ export function readUnknownWords(
     return others.toSpliced(start, 0, { type: 'item', text });
   }
   return isName ? others.toSpliced(start, 0, { type: 'place', text, reference: text }) : words;
+}
+
+/** In "how much have I guzzled on coffee?", the category leaves the verb only one meaning. */
+function isTopicVerb({ text, term }: Word, words: Word[], language: Locale): boolean {
+  const isPastVerb =
+    hasMarker(term, 'past') || (language === 'fr' && /\p{Ll}{3}ée?s?$/u.test(text));
+  const hasVerb = containsType(words, 'spend', 'earn', 'spending');
+  return (
+    isPastVerb &&
+    !hasVerb &&
+    containsType(words, 'how_much', 'times') &&
+    containsType(words, 'category', 'activity')
+  );
 }
 
 /** Finds a name such as "Café Luna", whose words would otherwise be read one by one. */

@@ -7,11 +7,12 @@ import { readNumbers } from '../readers/read-numbers.js';
 import { classifyContentTerm, classifyOtherTerm } from './classify-term.js';
 import { listKnownNames, matchKnownName } from './match-names.js';
 import { getSpelling, matchMisspelling, matchQuestionPhrase, type Match } from './match-phrases.js';
-import type { Word } from './word.js';
+import type { Word, WordType } from './word.js';
 
 const MIN_FOREIGN_WORD_LENGTH = 4;
 const ELIDED_PREFIX = /^(?:qu|[cdjlmst])(?=[aeiouh])/;
 const NUMERIC_DATE = /^\d{4}-\d\d-\d\d$|^\d\d?\/\d\d?(?:\/\d{2,4})?$|^\d\d?\.\d\d?\.\d{4}$/;
+const PADDING_TYPES: WordType[] = ['filler', 'on', 'to', 'one', 'spend', 'earn', 'receive'];
 const QUARTER_CODE = /^[qt]([1-4])$/;
 
 /** Returns the language whose question vocabulary knows the most letters. The locale wins a tie. */
@@ -46,12 +47,13 @@ export function readWords(
     const tokenCount = term
       ? tokens.filter(({ start }) => start >= term.start && start < term.end).length
       : 0;
-    const isPadded = isPaddedPhrase(spellings.slice(0, index + tokenCount), index, language);
-    const content = term && !isPadded ? classifyContentTerm(term) : null;
+    const content = term && classifyContentTerm(term);
+    const isContentUsed =
+      content && !isPaddedPhrase(spellings, index, index + tokenCount, language);
     const [longestMatch] = [
       matchKnownName(tokens, index, names, language),
       matchQuestionPhrase(spellings, index, language),
-      content && { tokenCount, meanings: [content] },
+      isContentUsed ? { tokenCount, meanings: [content] } : null,
     ]
       .filter((match) => match !== null)
       .toSorted((a, b) => b.tokenCount - a.tokenCount);
@@ -68,18 +70,27 @@ export function readWords(
   return markOrdinals(words);
 }
 
-/** The lexicon lists some phrases with their article ("les courses"), which would outweigh the question phrase inside. */
-function isPaddedPhrase(spellings: string[], start: number, language: Locale): boolean {
-  const match = matchQuestionPhrase(spellings, start, language);
-  const type = match?.meanings[0]?.type;
-  if (!match || (type !== 'filler' && type !== 'on' && type !== 'to')) {
+/** The lexicon lists some phrases with an article or a verb ("les courses"), which would hide the question phrases inside. */
+function isPaddedPhrase(
+  spellings: string[],
+  start: number,
+  end: number,
+  language: Locale,
+): boolean {
+  const first = matchQuestionPhrase(spellings, start, language);
+  if (!first?.meanings.every(({ type }) => PADDING_TYPES.includes(type))) {
     return false;
   }
-  const next = start + match.tokenCount;
-  return (
-    matchQuestionPhrase(spellings, next, language)?.tokenCount === spellings.length - next ||
-    isPaddedPhrase(spellings, next, language)
-  );
+  let index = start + first.tokenCount;
+  const hasRest = index < end;
+  while (index < end) {
+    const match = matchQuestionPhrase(spellings, index, language);
+    if (!match) {
+      return false;
+    }
+    index += match.tokenCount;
+  }
+  return hasRest;
 }
 
 function readSingleToken(token: Token, language: Locale): Match['meanings'] {

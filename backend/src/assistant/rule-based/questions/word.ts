@@ -38,6 +38,8 @@ export interface Word {
   range?: DateRange;
   /** Whether the question left out the year of `range`. */
   isYearInferred?: boolean;
+  /** Whether `range` is the first or last day of a period, which only bounds a span. */
+  isBound?: boolean;
 }
 
 export function isType(word: Word | undefined, ...types: WordType[]): boolean {
