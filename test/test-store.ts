@@ -61,3 +61,21 @@ export function addEntry(store: RecordStore, fields: Partial<NewRow<'entries'>> 
     }),
   );
 }
+
+export function addRecurringPayment(
+  store: RecordStore,
+  fields: Partial<NewRow<'recurringPayments'>> & { accountId: string },
+) {
+  return store.write((writer) =>
+    writer.insert('recurringPayments', {
+      name: 'Rent',
+      type: 'expense',
+      amountMinor: 1000,
+      currency: 'USD',
+      interval: 'monthly',
+      nextDate: '2027-01-01',
+      anchorDay: 1,
+      ...fields,
+    }),
+  );
+}
