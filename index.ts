@@ -1,4 +1,5 @@
 import { registerApp } from '@/app/register-app';
+import { billingWithoutOffers } from '@/lib/services/billing';
 import { deviceServices } from '@/lib/services/device/device-services';
 
 const apiBaseUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -6,4 +7,4 @@ if (!apiBaseUrl) {
   throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
 }
 
-registerApp({ ...deviceServices, apiBaseUrl });
+registerApp({ ...deviceServices, apiBaseUrl, billing: billingWithoutOffers });

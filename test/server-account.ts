@@ -14,6 +14,13 @@ export function createServerAccount(overrides: Partial<ServerAccount> = {}) {
       importLimit: 20,
       resetsAt: '2100-01-01T00:00:00Z',
     },
+    referral: {
+      code: 'K7M4QX2P',
+      status: 'eligible',
+      redeemableUntil: '2100-01-01T00:00:00Z',
+      invitedCount: 0,
+      rewardedCount: 0,
+    },
     features: { transcription: true, billing: true },
     ...overrides,
   };

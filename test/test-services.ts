@@ -1,3 +1,4 @@
+import { billingWithoutOffers } from '@/lib/services/billing';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import type { Services } from '@/lib/services/services';
 import { openSqliteDriver } from './sqlite-driver';
@@ -14,13 +15,16 @@ function createMemoryStore(): KeyValueStore {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiBaseUrl: 'http://api.test',
+    billing: billingWithoutOffers,
     databaseFiles: { open: async () => openSqliteDriver(), delete: jest.fn() },
     secureStore: createMemoryStore(),
     preferenceStore: createMemoryStore(),
     files: {
+      pickImage: jest.fn(),
       openUpload: jest.fn(),
       deleteFile: jest.fn(),
       shareTextFile: jest.fn(),
+      shareText: jest.fn(),
       shareImage: jest.fn(),
     },
     dateTimePicker: { presentation: 'inline', Picker: () => null },

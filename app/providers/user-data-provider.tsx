@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useSession } from '@/hooks/use-session';
 import { UserDataContext } from '@/lib/session/user-data';
+import { DeviceDataSync } from './device-data-sync';
 import { SettingsProvider } from './settings-provider';
 import { SyncTriggers } from './sync-triggers';
 
@@ -15,6 +16,7 @@ export function UserDataProvider({ children }: { children: ReactNode }): ReactNo
     <UserDataContext key={userData.session.userId} value={userData}>
       <QueryClientProvider client={userData.queryClient}>
         <SyncTriggers />
+        <DeviceDataSync />
         <SettingsProvider>{children}</SettingsProvider>
       </QueryClientProvider>
     </UserDataContext>

@@ -1,3 +1,4 @@
+import { deviceFiles } from '@/lib/services/device/files';
 import type { Files } from '@/lib/services/files';
 
 function downloadFile(url: string, fileName: string): void {
@@ -9,10 +10,12 @@ function downloadFile(url: string, fileName: string): void {
 
 /** A download stands in for the share sheet. */
 export const browserFiles: Files = {
+  pickImage: deviceFiles.pickImage,
   openUpload: async (uri) => (await fetch(uri)).blob(),
   deleteFile: async (uri) => URL.revokeObjectURL(uri),
   async shareTextFile({ name, mimeType, content }) {
     downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
   },
+  shareText: async (message) => window.alert(message),
   shareImage: async (uri) => downloadFile(uri, 'deftera.png'),
 };

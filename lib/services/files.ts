@@ -5,11 +5,15 @@ export interface TextFile {
 }
 
 export interface Files {
+  /** Opens the photo picker. Returns the URI of a temporary copy, or null when the user cancels. */
+  pickImage(): Promise<string | null>;
   /** Returns a local file as a part that `FormData` can upload. */
   openUpload(uri: string): Promise<Blob>;
   deleteFile(uri: string): Promise<void>;
   /** Opens the share sheet. */
   shareTextFile(file: TextFile): Promise<void>;
+  /** Opens the share sheet for a message. */
+  shareText(message: string): Promise<void>;
   /** Opens the share sheet for the PNG at `uri`. */
   shareImage(uri: string): Promise<void>;
 }

@@ -1,5 +1,7 @@
 import { createContext } from 'react';
 import type { DatabaseFiles } from '@/lib/database/sqlite-driver';
+import type { Billing } from './billing';
+import type { HealthSource, LocationSource } from './data-sources';
 import type { DateTimePickerService } from './date-time-picker';
 import type { Files } from './files';
 import type { KeyValueStore } from './key-value-store';
@@ -16,6 +18,10 @@ export interface DeviceServices {
 /** What an entry point hands to `<App>`. */
 export interface Services extends DeviceServices {
   apiBaseUrl: string;
+  billing: Billing;
+  /** Without a source, its onboarding step and its switch are hidden. */
+  health?: HealthSource;
+  location?: LocationSource;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
