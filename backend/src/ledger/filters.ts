@@ -24,6 +24,8 @@ export interface EntryFilter {
   activityKey?: ActivityKey;
   /** With `activityKey`, also matches an activity that has no key and one of these in its title. */
   activityTitles?: string[];
+  /** Keeps the entries with any of these keys. */
+  activityKeys?: ActivityKey[];
   personId?: string;
   placeId?: string;
   /** Words that the title contains. */
@@ -53,6 +55,7 @@ export function matchEntries(userId: string, filter: EntryFilter): SQL | undefin
     kind && eq(entries.kind, kind),
     unit && eq(entries.unit, unit),
     matchActivity(filter),
+    filter.activityKeys && inArray(entries.activityKey, filter.activityKeys),
     personId ? arrayContains(entries.personIds, [personId]) : undefined,
     placeId ? eq(entries.placeId, placeId) : undefined,
     searchText ? matchWords(entries.title, [searchText]) : undefined,
