@@ -11,6 +11,7 @@ import {
   TRIPS,
   UTILITY_BILL_NOTE,
   WITHDRAWAL_NOTE,
+  type MonthlyPayment,
   type Trip,
 } from './money-data.js';
 
@@ -34,12 +35,15 @@ export function buildRecurringPayments(dataset: DemoDataset): NewRow<'recurringP
     name,
     dollars,
     dayOfMonth,
-  }: Pick<(typeof MONTHLY_PAYMENTS)[number], 'name' | 'dollars' | 'dayOfMonth'>) => ({
+  }: Pick<MonthlyPayment, 'name' | 'dollars' | 'dayOfMonth'>): Omit<
+    NewRow<'recurringPayments'>,
+    'type' | 'accountId'
+  > => ({
     id: dataset.getId(`recurring:${name[0]}`),
     name: dataset.translateText(name),
     amountMinor: dataset.convertPrice(dollars),
     currency: dataset.economy.mainCurrency,
-    interval: 'monthly' as const,
+    interval: 'monthly',
     nextDate: getNextDate(dataset.options.today, dayOfMonth),
     anchorDay: dayOfMonth,
   });

@@ -7,6 +7,7 @@ export const WORD_END = String.raw`(?![\p{L}\p{N}])`;
  * Compiles comma-separated term lists into the source of one regular expression for normalised
  * text. A term matches whole words. It may use `(a|b)`, `?` and `[ab]`; `*` stands for the rest of
  * a word and `_` for any one word. A space also matches a hyphen, and an apostrophe is optional.
+ * Anchors and lookarounds work as usual; `[\x2c]` is a comma and `[\x27]` a required apostrophe.
  */
 export function buildTermPattern(...termLists: string[]): string {
   const alternatives = termLists

@@ -3,6 +3,7 @@ import { MASK_CHARACTER, maskSecrets } from './mask-secrets.js';
 import { buildTermPattern } from '../common/term-pattern.js';
 import { ENGLISH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.en.js';
 import { FRENCH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.fr.js';
+import { SENSITIVE_TOPICS } from './vocabulary/sensitive-terms.js';
 import { TURKISH_SENSITIVE_TERMS } from './vocabulary/sensitive-terms.tr.js';
 
 // People mix languages, so every text is checked against all three vocabularies.
@@ -13,8 +14,8 @@ const HARMLESS_PHRASES = new RegExp(
   'gu',
 );
 
-const SENSITIVE_PATTERNS = VOCABULARIES.flatMap(({ harmlessPhrases: _, ...termsByTopic }) =>
-  Object.values(termsByTopic).map((terms) => new RegExp(buildTermPattern(terms), 'u')),
+const SENSITIVE_PATTERNS = SENSITIVE_TOPICS.map(
+  (topic) => new RegExp(buildTermPattern(...VOCABULARIES.map((terms) => terms[topic])), 'u'),
 );
 
 /**

@@ -1,13 +1,16 @@
+export const SENSITIVE_TOPICS = [
+  'health',
+  'medication',
+  'pregnancy',
+  'disability',
+  'addiction',
+  'credentials',
+  'religion',
+  'sexuality',
+] as const;
+
 /** Every list is in the syntax of `buildTermPattern`, without accents and in lower case. */
-export interface SensitiveTerms {
-  health: string;
-  medication: string;
-  pregnancy: string;
-  disability: string;
-  addiction: string;
-  credentials: string;
-  religion: string;
-  sexuality: string;
+export interface SensitiveTerms extends Record<(typeof SENSITIVE_TOPICS)[number], string> {
   /** Idioms and names that contain a sensitive term. They are removed before the search. */
   harmlessPhrases: string;
 }

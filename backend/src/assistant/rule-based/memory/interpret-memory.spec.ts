@@ -41,6 +41,7 @@ describe('interpretMemory', () => {
     ['btw i usually cook on sundays.', 'I usually cook on sundays'],
     ['Remember that I park on level 3', 'I park on level 3'],
     ['Retiens qu’Anna est ma cousine', 'Anna est ma cousine'],
+    ['I swim every day because of my zorvexia', 'I swim every day'],
     ['Ran 5 km, I run every Monday', 'I run every Monday'],
   ])('tidies "%s"', (sentence, text) => {
     expect(interpretWithNote('en', null, sentence)).toMatchObject([{ text }]);

@@ -36,7 +36,7 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     nothing, life, still, only, then, when, if, because`,
   fillers: `
     i, i'm, i've, i'd, we, every, each, most, always, usually, normally, often,
-    (i |we |^)never(?! ${PAST_VERB}(?![a-z])), accustomed to, daily, weekly, once, twice, per,
+    never, daily, weekly, once, twice, per,
     other, want*, wanna, trying, hop*, plan*, aim*, longer, any ?more, habit, routine, dream,
     resolution, training`,
   lightVerbs: `
@@ -92,10 +92,11 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     ${WEEKDAY} (night )?is (my |our )?_ (night|day), fortnightly, biweekly, without fail,
     like clockwork, most of the time, all the time, whenever, first thing, last thing at night,
     (on|in) the regular, of a (morning|evening|${WEEKDAY}), every _ (days|weeks|months),
-    never miss, (weekday|weekend) (mornings|evenings|nights), weeknights,
+    (weekday|weekend) (mornings|evenings|nights), weeknights,
     (my|our) (daily|weekly|nightly|monthly|usual) (_ )?_ is, customar*, habitually, invariably,
     ordinarily, evry _, (on|of) an? (daily|weekly|monthly|regular) basis,
-    most (_ )?(mondays|days|times)`,
+    most (_ )?(mondays|days|times),
+    (i |we |^)never(?! ${PAST_VERB}(?![a-z])), accustomed to`,
   weakFrequencies: `
     before (bed|work|breakfast), after (work|dinner|lunch), to work, in the (morning|evening),
     at (night|bedtime), sometimes`,
