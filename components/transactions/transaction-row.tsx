@@ -17,7 +17,7 @@ interface TransactionRowProps extends Partial<ListRowProps> {
   /** From `useCategories` and `useAccounts`, which a list calls once for all its rows. */
   catalog: CategoryCatalog;
   accounts: readonly Account[];
-  /** Signs a transfer as this account sees it. */
+  /** Omits this account's name, and signs a transfer as this account sees it. */
   viewedAccountId?: string;
 }
 
@@ -41,7 +41,9 @@ export function TransactionRow({
     .flatMap((listedId) => accounts.find((account) => account.id === listedId)?.name ?? [])
     .join(' → ');
   const title = note || name;
-  const subtitle = note && !isTransfer ? `${name} · ${accountNames}` : accountNames;
+  const subtitle = isTransfer
+    ? accountNames
+    : [note && name, !viewedAccountId && accountNames].filter(Boolean).join(' · ');
   const { primary, secondary, isIncoming } = getDisplayedAmounts(
     transaction,
     accounts,
@@ -53,7 +55,7 @@ export function TransactionRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      label={[title, subtitle, amount].join(', ')}
+      label={[title, subtitle, amount].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} hue={hue} />}
       trailing={
         <RowAmounts

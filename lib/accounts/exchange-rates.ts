@@ -56,7 +56,8 @@ export function formatRate(
   toCurrency: string,
   locale: Locale,
 ): string {
-  const shortRate = new MoneyDecimal(rate).toSignificantDigits(5).toFixed();
+  const rounded = new MoneyDecimal(rate).toSignificantDigits(5);
+  const shortRate = rounded.toFixed(Math.max(2, rounded.decimalPlaces()));
   return `1 ${currency} = ${formatRateInput(shortRate, locale)} ${toCurrency}`;
 }
 

@@ -45,6 +45,8 @@ function createQueryClient(database: LocalDatabase): QueryClient {
     if (scope === 'records') {
       // A form takes its initial values from the first result, which must not be a stale one.
       queryClient.removeQueries({ queryKey: ['records'], type: 'inactive' });
+      // Invalidation alone does not restart a query's first read, which may span the commit.
+      void queryClient.cancelQueries({ queryKey: ['records'] });
       void queryClient.invalidateQueries({ queryKey: ['records'] });
     }
   });

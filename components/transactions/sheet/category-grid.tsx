@@ -39,7 +39,8 @@ export function CategoryGrid({ type, usage, value, onChange }: CategoryGridProps
   const createCategory = useCreateCategory(type, onChange);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedParent = value === null ? undefined : catalog.getTopLevelCategory(value);
-  const rowCount = useIsCompact() ? 1 : 2;
+  const isCompact = useIsCompact();
+  const rowCount = isCompact ? 1 : 2;
   const rows = arrangeRows(rankCategories(catalog, type, usage), rowCount, selectedParent);
 
   function selectCategory(categoryId: string): void {
@@ -48,7 +49,7 @@ export function CategoryGrid({ type, usage, value, onChange }: CategoryGridProps
   }
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, !isCompact && styles.regularGrid]}>
       {rows.map((row, rowIndex) => (
         <Fragment key={rowIndex}>
           <View style={styles.row}>
@@ -95,5 +96,6 @@ export function CategoryGrid({ type, usage, value, onChange }: CategoryGridProps
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
+  regularGrid: { gap: spacing.md, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
 });

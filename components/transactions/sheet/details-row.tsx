@@ -84,6 +84,7 @@ export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): R
         icon="notes"
         label={t('sheet.note')}
         value={note}
+        placeholder={t('sheet.addNote')}
         onPress={() => setOpenField('note')}
         style={styles.note}
       />
@@ -110,19 +111,26 @@ export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): R
 
 interface DetailButtonProps {
   icon: IconName;
-  /** Shown in grey while `value` is empty. */
   label: string;
   value: string;
+  placeholder?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-function DetailButton({ icon, label, value, onPress, style }: DetailButtonProps): ReactElement {
+function DetailButton({
+  icon,
+  label,
+  value,
+  placeholder,
+  onPress,
+  style,
+}: DetailButtonProps): ReactElement {
   const inputStyles = useInputStyles();
 
   return (
     <Touchable
-      label={value ? `${label}, ${value}` : label}
+      label={`${label}, ${value || placeholder}`}
       onPress={onPress}
       style={[inputStyles.box, styles.box, styles.button, style]}
     >
@@ -135,7 +143,7 @@ function DetailButton({ icon, label, value, onPress, style }: DetailButtonProps)
         maxFontSizeMultiplier={1.3}
         style={styles.value}
       >
-        {value || label}
+        {value || placeholder}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -36,6 +36,7 @@ export function SubcategoryStrip({
   const styles = useStyles();
   const { icon: color, tile: backgroundColor } = useTheme().hues[parent.hue];
   const scrollView = useRef<ScrollView>(null);
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.gutter - sizes.row;
 
   function renderSubcategory({ id, name }: Category): ReactElement {
     const isSelected = id === value;
@@ -47,7 +48,8 @@ export function SubcategoryStrip({
         onPress={() => onChange(isSelected ? parent.id : id)}
         onLayout={({ nativeEvent }) => {
           if (isSelected) {
-            scrollView.current?.scrollTo({ x: nativeEvent.layout.x - sizes.touchTarget });
+            const { x, width } = nativeEvent.layout;
+            scrollView.current?.scrollTo({ x: Math.max(0, x + width - visibleWidth) });
           }
         }}
         hitSlop={getVerticalHitSlop(sizes.chip)}
