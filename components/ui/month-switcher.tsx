@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { shiftMonth } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
 import { capitalize } from '@/lib/text/capitalize';
 
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { PeriodSwitcher } from './period-switcher';
 
 interface MonthSwitcherProps {
   /** `YYYY-MM` */
@@ -28,27 +26,13 @@ export function MonthSwitcher({
   const locale = useLocale();
 
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        label={t('dates.previousMonth')}
-        disabled={minimumMonth !== undefined && month <= minimumMonth}
-        onPress={() => onChange(shiftMonth(month, -1))}
-      />
-      <Text role="heading" aria-live="polite" variant="button" align="center" style={styles.title}>
-        {capitalize(formatDate(month, locale, 'monthYear'), locale)}
-      </Text>
-      <IconButton
-        icon="chevron-right"
-        label={t('dates.nextMonth')}
-        disabled={maximumMonth !== undefined && month >= maximumMonth}
-        onPress={() => onChange(shiftMonth(month, 1))}
-      />
-    </View>
+    <PeriodSwitcher
+      title={capitalize(formatDate(month, locale, 'monthYear'), locale)}
+      previousLabel={t('dates.previousMonth')}
+      nextLabel={t('dates.nextMonth')}
+      hasPrevious={minimumMonth === undefined || month > minimumMonth}
+      hasNext={maximumMonth === undefined || month < maximumMonth}
+      onShift={(offset) => onChange(shiftMonth(month, offset))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-});
