@@ -1,6 +1,11 @@
 const sharedConfig = {
   roots: ['app', 'components', 'hooks', 'lib', 'test'].map((directory) => `<rootDir>/${directory}`),
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro bundles this source file. Babel misses the worklets of the prebuilt one.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
 };
 

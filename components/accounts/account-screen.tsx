@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MONEY_TILES } from '@/components/transactions/money-tiles';
 import { TransactionList } from '@/components/transactions/transaction-list';
@@ -10,7 +9,6 @@ import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { useBottomInset } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useLocale } from '@/hooks/use-locale';
@@ -28,7 +26,6 @@ import { BalanceSheet } from './balance-sheet';
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation(['accounts', 'transactions']);
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
   const { accountId } = useRouteParams<'Account'>();
 
   return (
@@ -48,12 +45,10 @@ export function AccountScreen(): ReactElement {
             }
           />
           {!account.archived && (
-            <View style={{ bottom: bottomInset }}>
-              <AddButton
-                accessibilityLabel={t('transactions:add')}
-                onPress={() => navigation.navigate('TransactionSheet', { accountId })}
-              />
-            </View>
+            <AddButton
+              accessibilityLabel={t('transactions:add')}
+              onPress={() => navigation.navigate('TransactionSheet', { accountId })}
+            />
           )}
         </Screen>
       )}

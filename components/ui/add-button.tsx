@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 
 import { Button } from './button';
+import { useBottomInset } from './screen-body';
 
 interface AddButtonProps {
   /** Names what is added, such as "Add transaction". */
@@ -15,13 +16,14 @@ interface AddButtonProps {
 /** Floats over the bottom of its parent. Pad the list behind it with `sizes.addButtonClearance`. */
 export function AddButton({ accessibilityLabel, onPress }: AddButtonProps): ReactElement {
   const { t } = useTranslation();
+  const bottomInset = useBottomInset();
   return (
     <Button
       label={t('actions.add')}
       accessibilityLabel={accessibilityLabel}
       icon="add"
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, { bottom: bottomInset + spacing.md }]}
     />
   );
 }
@@ -29,7 +31,6 @@ export function AddButton({ accessibilityLabel, onPress }: AddButtonProps): Reac
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    bottom: spacing.md,
     alignSelf: 'center',
     minHeight: sizes.row,
     borderRadius: radii.pill,

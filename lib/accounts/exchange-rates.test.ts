@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '@/lib/money/money';
-import { applyRate, getImpliedRate } from './exchange-rates';
+import { applyRate, getImpliedRate, parseRate } from './exchange-rates';
 
 it('implies a rate that reproduces the converted amount exactly', () => {
   const moneyArbitrary = fc.record({
@@ -16,4 +16,12 @@ it('implies a rate that reproduces the converted amount exactly', () => {
     }),
     { seed: 1 },
   );
+});
+
+it.each([
+  ['fr', '47,125'],
+  ['tr', '47.125'],
+  ['en', '47,125'],
+] as const)('reads the %s rate "%s" as having three decimals', (locale, text) => {
+  expect(parseRate(text, locale)).toEqual({ rate: '47.125' });
 });

@@ -16,17 +16,24 @@ export type RateError = 'rate_required' | 'rate_invalid' | 'rate_out_of_range';
 
 export type ParsedRate = { rate: string; error?: never } | { rate?: never; error: RateError };
 
+export function isRateInRange(rate: string): boolean {
+  return Number(rate) >= MIN_RATE && Number(rate) <= MAX_RATE;
+}
+
+/** Rates often have three decimals, so a lone separator of either kind marks the decimals. */
 export function parseRate(text: string, locale: Locale): ParsedRate {
   if (text.trim() === '') {
     return { error: 'rate_required' };
   }
-  const rate = parseDecimal(text, locale);
+  const separatorCount = text.replace(/[^.,]/g, '').length;
+  const localText = separatorCount === 1 ? text.replace(/[.,]/, getDecimalSeparator(locale)) : text;
+  const rate = parseDecimal(localText, locale);
   if (rate === null || Number(rate) <= 0) {
     return { error: 'rate_invalid' };
   }
-  return Number(rate) < MIN_RATE || Number(rate) > MAX_RATE
-    ? { error: 'rate_out_of_range' }
-    : { rate: new MoneyDecimal(rate).toDecimalPlaces(MAX_RATE_DECIMALS).toFixed() };
+  return isRateInRange(rate)
+    ? { rate: new MoneyDecimal(rate).toDecimalPlaces(MAX_RATE_DECIMALS).toFixed() }
+    : { error: 'rate_out_of_range' };
 }
 
 /** Validates a form that has one typed rate for each currency code. */

@@ -1,6 +1,7 @@
 import {
   applyRate,
   getImpliedRate,
+  isRateInRange,
   parseRate,
   type RateError,
 } from '@/lib/accounts/exchange-rates';
@@ -45,7 +46,10 @@ export function resolveConversion(
       return { ...conversion, error };
     }
     const target = { amountMinor: convertedMinor, currency: toCurrency };
-    return { ...conversion, convertedMinor, rate: source && getImpliedRate(source, target) };
+    const impliedRate = source && getImpliedRate(source, target);
+    return impliedRate === null || isRateInRange(impliedRate)
+      ? { ...conversion, convertedMinor, rate: impliedRate }
+      : { ...conversion, error: 'rate_out_of_range' };
   }
 
   const { rate = null, error = null } = parseRate(input.text, locale);

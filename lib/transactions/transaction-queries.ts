@@ -1,5 +1,4 @@
 import { and, count, desc, eq, gte, inArray, lte, max, sql } from 'drizzle-orm';
-import { involvesAccount } from '@/lib/accounts/account-queries';
 import { CATEGORY_TYPES, type TransactionType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { transactions, type Transaction } from '@/lib/database/schema';
@@ -31,7 +30,10 @@ export function listTransactions(
         to ? lte(date, to) : undefined,
         type && eq(transactions.type, type),
         categoryIds && inArray(transactions.categoryId, categoryIds),
-        accountId ? involvesAccount(transactions, accountId) : undefined,
+        // This form uses no account index, so SQLite reads in date order and stops at `limit`.
+        accountId
+          ? sql`${accountId} in (${transactions.accountId}, ${transactions.toAccountId})`
+          : undefined,
         lastRow
           ? sql`(${date}, ${createdAt}, ${id}) < (${lastRow.date}, ${lastRow.createdAt}, ${lastRow.id})`
           : undefined,

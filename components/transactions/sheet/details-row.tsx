@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'rea
 import { AccountPicker } from '@/components/accounts/account-picker';
 import { DateTimeSheet } from '@/components/ui/date-time-sheet';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { useInputStyles } from '@/components/ui/input-styles';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -27,12 +28,14 @@ interface DetailsRowProps {
   editValues: EditValues;
 }
 
+/** A touch target and its border. */
+const ROW_HEIGHT = sizes.touchTarget + 2;
 /** The server accepts no date outside these bounds. */
 const DATE_BOUNDS = { minimumDate: '1900-01-01', maximumDate: '2999-12-31' };
 
 /** The account, the date and the note. The note's input takes the whole row while it has focus. */
 export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): ReactElement {
-  const { t } = useTranslation('transactions');
+  const { t } = useTranslation(['transactions', 'common']);
   const { colors, isDark } = useTheme();
   const inputStyles = useInputStyles();
   const locale = useLocale();
@@ -44,7 +47,7 @@ export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): R
 
   if (openField === 'note') {
     return (
-      <View style={[inputStyles.box, inputStyles.focused, styles.box]}>
+      <View style={[inputStyles.box, inputStyles.focused, styles.noteBox]}>
         <Icon name="notes" size={18} />
         <TextInput
           autoFocus
@@ -59,6 +62,13 @@ export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): R
           onChangeText={(text) => editValues({ note: text })}
           onBlur={closeField}
           style={[inputStyles.input, styles.noteInput]}
+        />
+        {/* Android's back key hides the keyboard without a blur event. */}
+        <IconButton
+          icon="check"
+          tone="accent"
+          label={t('common:actions.done')}
+          onPress={closeField}
         />
       </View>
     );
@@ -132,7 +142,7 @@ function DetailButton({
     <Touchable
       label={`${label}, ${value || placeholder}`}
       onPress={onPress}
-      style={[inputStyles.box, styles.box, styles.button, style]}
+      style={[inputStyles.box, styles.button, style]}
     >
       <Icon name={icon} size={18} />
       <Text
@@ -151,10 +161,15 @@ function DetailButton({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  box: { minHeight: sizes.touchTarget },
-  button: { justifyContent: 'center', gap: spacing.xs, paddingHorizontal: 10 },
+  button: {
+    minHeight: ROW_HEIGHT,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+  },
   account: { flexShrink: 1, maxWidth: '42%' },
   note: { flex: 1, minWidth: 76 },
+  noteBox: { minHeight: ROW_HEIGHT, paddingRight: 0 },
   noteInput: { paddingVertical: spacing.sm },
   value: { flexShrink: 1 },
 });

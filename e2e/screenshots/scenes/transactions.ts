@@ -9,8 +9,9 @@ function pressButton({ page, t }: SceneContext, key: string) {
     .click();
 }
 
-function openMoney({ page, t }: SceneContext) {
-  return openTab(page, t('common:tabs.money'));
+async function openMoney({ page, t }: SceneContext) {
+  await openTab(page, t('common:tabs.money'));
+  await page.getByText(t('sync:download.title')).last().waitFor({ state: 'hidden' });
 }
 
 function typeAmount({ page, t }: SceneContext, amount: string) {
