@@ -5,7 +5,7 @@ import { sumGroups, type SourceRecord } from '../sources/record-source.js';
 import { addPeriod, describeDate } from '../wording/periods.js';
 import { createFigure, describeExactQuantity, describeQuantity } from '../wording/quantities.js';
 import { finishSentence, formatListItem } from '../wording/sentences.js';
-import { describeSubject } from '../wording/subjects.js';
+import { describeMeasurement, describeSubject } from '../wording/subjects.js';
 import {
   answerNoRecords,
   createQuestionCard,
@@ -39,6 +39,12 @@ export async function answerExtreme(
   const clause = t(`${extreme}.${subject.type}`, {
     ...describeSubject(context, subject),
     quantity,
+    clause: describeMeasurement(
+      context,
+      subject,
+      quantity,
+      source.unit === 'mood' ? 'times' : source.unit,
+    ),
   });
   const date = describeDate(context, record.date);
   const title = record.title && shortenTitle(record.title);
@@ -73,13 +79,9 @@ export async function answerLatest(question: Question): Promise<AnswerDraft> {
     return answerTime(question, 'last');
   }
   const date = describeDate(context, record.date);
-  const sentence = context.t('record.latest', {
-    ...describeSubject(context, subject),
-    quantity: record.detail,
-    date,
-  });
+
   return {
-    sentences: [finishSentence(sentence, context.locale)],
+    sentences: [context.t('record.latest', { quantity: record.detail, date })],
     card: createQuestionCard(question, {
       figure: record.figure,
       caption: date,
@@ -100,7 +102,7 @@ export async function answerTime(
   }
   const clause = t(`${position}Time.${subject.type}`, {
     ...describeSubject(context, subject),
-    date: formatDate(record.date, locale),
+    date: describeDate(context, record.date, true),
   });
   const dayCount = countDaysBetween(record.date, today);
   const age = dayCount === 0 ? t('periods.current.day') : t('record.age', { count: dayCount });
@@ -125,11 +127,12 @@ export async function answerList(question: Question): Promise<AnswerDraft> {
   const { sum, recordCount } = sumGroups(await source.getGroups(query.period, 'day'));
   const value = subject.type === 'entry' ? recordCount : sum;
   const unit = subject.type === 'entry' ? 'entries' : source.unit;
-  const values = {
-    ...describeSubject(context, subject),
-    quantity: describeQuantity(context, value, unit),
-  };
-  const clause = context.t(unit === 'money' ? 'total.quantity' : 'total.recordCount', values);
+  const clause = describeMeasurement(
+    context,
+    subject,
+    describeQuantity(context, value, unit),
+    unit,
+  );
   const items = records.map((record) =>
     formatListItem(
       `${formatDate(record.date, context.locale, 'shortDayMonth')} · ${describeRecord(record)}`,

@@ -6,7 +6,7 @@ import { getTotalValue, sumGroups, type Group, type Total } from '../sources/rec
 import { addPeriod, describePeriod, getPeriodLabel } from '../wording/periods.js';
 import { createFigure, describeExactQuantity, describeQuantity } from '../wording/quantities.js';
 import { finishSentence } from '../wording/sentences.js';
-import { describeSubject } from '../wording/subjects.js';
+import { describeMeasurement } from '../wording/subjects.js';
 import { describeBudget } from './answer-budget.js';
 import { answerList } from './answer-records.js';
 import { describeGroups } from './answer-top.js';
@@ -107,23 +107,14 @@ async function measurePeriod(
 function describeValue(question: Question, value: number): string {
   const { context, query, subject, source } = question;
   const { t } = context;
-  const { action, scope } = describeSubject(context, subject);
   const averageUnit = getAverageUnit(question);
   const amount = describeExactQuantity(context, value, source.unit);
   const quantity = averageUnit ? t(`averages.${averageUnit}`, { quantity: amount }) : amount;
-  const values = { action, scope, quantity };
-  switch (source.unit) {
-    case 'mood':
-      return addPeriod(context, t('total.mood', values), query.period);
-    case 'expense':
-    case 'income':
-      return addPeriod(context, t('total.recordCount', values), query.period);
-    case 'minutes':
-    case 'hours':
-      return addPeriod(context, t('total.duration', values), query.period);
-    default:
-      return addPeriod(context, t('total.quantity', values), query.period);
-  }
+  return addPeriod(
+    context,
+    describeMeasurement(context, subject, quantity, source.unit),
+    query.period,
+  );
 }
 
 function describeCoverage(

@@ -41,8 +41,9 @@ async function selectEntryUnit(
     case 'duration':
       return query.displayUnit === 'hours' ? 'hours' : 'minutes';
     case 'mood':
+      return 'mood';
     case 'days':
-      return measure;
+      return query.metric === 'top' ? 'times' : 'days';
     default:
       return 'times';
   }

@@ -13,11 +13,15 @@ import { capitalizeText, finishSentence } from './sentences.js';
 const TRAILING_DAY_COUNTS = new Set([7, 14, 15, 30, 60, 90]);
 
 /** Formats a date in words, with its year where that is not the current one. */
-export function describeDate({ locale, today }: AnswerContext, date: string): string {
+export function describeDate(
+  { locale, today }: AnswerContext,
+  date: string,
+  showsYear = false,
+): string {
   const text = formatDate(
     date,
     locale,
-    date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full',
+    showsYear || date.slice(0, 4) !== today.slice(0, 4) ? 'full' : 'dayMonth',
   );
   return locale === 'fr' ? text.replace(/^1(?= )/, '1er') : text;
 }

@@ -3,6 +3,7 @@ import { getActivityName } from '../../i18n/names.js';
 import { getCategoryName, type Category } from '../../ledger/category-tree.js';
 import type { AnswerContext } from '../answer.js';
 import type { Subject } from '../subject.js';
+import type { Unit } from './quantities.js';
 import { capitalizeText } from './sentences.js';
 
 /** `action` is a verb phrase ("you ran"), and `scope` holds the other filters ("with Sam"). */
@@ -12,6 +13,15 @@ export interface SubjectPhrases {
 }
 
 type FilterName = 'category' | 'activity' | 'kind' | 'search' | 'person' | 'place' | 'account';
+
+const CLAUSE_KEYS: Partial<Record<Unit, 'mood' | 'recordCount' | 'duration'>> = {
+  mood: 'mood',
+  expense: 'recordCount',
+  income: 'recordCount',
+  entries: 'recordCount',
+  minutes: 'duration',
+  hours: 'duration',
+};
 
 /** A built-in name is a common noun within a sentence. The user's own name keeps its letter case. */
 export function describeCategory({ locale }: AnswerContext, category: Category): string {
@@ -80,6 +90,19 @@ export function describeSubject(context: AnswerContext, subject: Subject): Subje
     })
     .join(' ');
   return { action, scope };
+}
+
+/** States `quantity` for the subject, such as "you read for 40 minutes". */
+export function describeMeasurement(
+  context: AnswerContext,
+  subject: Subject,
+  quantity: string,
+  unit: Unit,
+): string {
+  return context.t(`total.${CLAUSE_KEYS[unit] ?? 'quantity'}`, {
+    ...describeSubject(context, subject),
+    quantity,
+  });
 }
 
 /** Returns the heading of a card, such as "Eating out · Sam". */

@@ -52,7 +52,7 @@ export function buildQuery(words: Word[], context: InterpreterContext): Query | 
   if (query.metric === 'top' && query.groupBy === 'category') {
     query.comparisonPeriod = undefined;
   }
-  return leavesWordsUnused(query, words)
+  return leavesWordsUnused(query, words, context.today)
     ? null
     : removeUndefined({
         ...query,
@@ -88,7 +88,7 @@ function inferSubject(
 }
 
 /** Some words have a meaning only for some metrics. */
-function leavesWordsUnused(query: Query, words: Word[]): boolean {
+function leavesWordsUnused(query: Query, words: Word[], today: string): boolean {
   const isStatus = STATUS_METRICS.has(query.metric);
   const hasStrayUnit = words.some(
     (word, index) =>
@@ -109,15 +109,26 @@ function leavesWordsUnused(query: Query, words: Word[]): boolean {
     containsType(words, 'spending', 'spend') &&
     containsType(words, 'and', 'compare');
   const isPastBalance =
-    query.metric === 'balance' &&
-    query.period !== undefined &&
-    !words.some(({ range }) => range?.from === range?.to && range);
+    query.metric === 'balance' && query.period !== undefined && query.period.to < today;
   const hasUnusedFilter =
     isStatus &&
     query.metric !== 'goal_progress' &&
     (query.person ?? query.place ?? query.activityKey) !== undefined;
-  const countsPeople = query.metric !== 'top' && containsType(words, 'places', 'categories');
-  return hasStrayUnit || comparesTypes || isPastBalance || hasUnusedFilter || countsPeople;
+  const countsGroups =
+    query.metric !== 'top' &&
+    (containsType(words, 'places', 'categories') ||
+      words.some((word, index) => word.type === 'people' && isType(words[index - 1], 'how_many')));
+  const isExclamation =
+    containsType(words, 'mood_name', 'symptom') &&
+    !containsType(words, 'how_many', 'times', 'when', 'opener');
+  return (
+    hasStrayUnit ||
+    comparesTypes ||
+    isPastBalance ||
+    hasUnusedFilter ||
+    countsGroups ||
+    isExclamation
+  );
 }
 
 /** "How much on taxis?" is about this month, as the Money screen is. A rarer subject covers all records. */

@@ -48,6 +48,9 @@ export function classifyOtherTerm(term: Term): Omit<Word, 'text'> | null {
   if ((term.currency || term.unit) && !hasMarker(term, 'negation')) {
     return { type: term.unit ? UNIT_TYPES[term.unit.name] : 'money' };
   }
+  if (term.weekday !== undefined) {
+    return { type: 'weekday', value: term.weekday };
+  }
   if (term.mood !== undefined) {
     return { type: 'mood_name', term };
   }

@@ -12,6 +12,7 @@ const RECORD_NOUNS: WordType[] = [
   'money',
   'budget',
   'remaining',
+  'net',
   'goal',
   'streak',
   'distance',
@@ -70,7 +71,7 @@ function isFigureName(words: Word[], language: Locale, reportsEvent: boolean): b
     return true;
   }
   if (containsType(words, 'last', 'past')) {
-    return language === 'tr' || isType(words[0], 'last', 'past');
+    return language === 'tr' ? !reportsEvent : isType(words[0], 'last', 'past');
   }
   if (containsType(words, 'largest', 'smallest', 'most', 'compare')) {
     return spansDays || containsType(words, 'spending', 'earnings', 'categories', 'streak');

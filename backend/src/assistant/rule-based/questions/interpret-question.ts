@@ -54,17 +54,21 @@ export function interpretQuestion(
     : null;
 }
 
+function removeFunctionWords(words: Word[]): Word[] {
+  return words
+    .filter(({ type }) => type !== 'filler')
+    .map((word, index, all) => ({ ...word, isObject: isType(all[index - 1], 'on') }))
+    .filter(({ type }) => type !== 'on');
+}
+
 function readPeriodWords(allWords: Word[], language: Locale, today: string): Word[] {
-  const words = reducePeriods(
-    allWords.filter((word) => !isType(word, 'filler', 'on')),
-    { today, language },
-  )
+  const words = reducePeriods(removeFunctionWords(allWords), { today, language })
     // The answer to "top 3" already names the runners-up.
     .filter((word, index, all) => !(word.type === 'number' && isType(all[index - 1], 'most')));
   const isRanking = containsType(words, 'most', 'least')
     ? !containsType(words, 'who', 'where', 'categories', 'people', 'places')
     : containsType(words, 'largest', 'smallest') &&
-      !containsType(words, 'spending', 'earnings', 'activity', 'category');
+      !containsType(words, 'spending', 'earnings', 'activity', 'category', 'item');
   if (isRanking || words.some(({ range }) => range)) {
     return words;
   }

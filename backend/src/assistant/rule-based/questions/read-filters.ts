@@ -98,7 +98,13 @@ function readSubject(words: Word[], context: InterpreterContext): Query['subject
   ) {
     return 'entry';
   }
-  const namesSpending = containsType(words, 'spend', 'spending');
+  const asksActivityCost =
+    containsType(words, 'how_much') &&
+    !containsType(words, 'how_many') &&
+    filterByType(words, 'activity').some(
+      ({ isObject, term }) => isObject || hasMarker(term, 'dative'),
+    );
+  const namesSpending = containsType(words, 'spend', 'spending') || asksActivityCost;
   if (containsType(words, 'earn', 'earnings') || categoryType === 'income') {
     return 'income';
   }
@@ -233,6 +239,9 @@ function readMoneyFilters(
       : { ...(containsType(words, 'eat') && { category: 'eating_out' }) };
   }
   const category = findCategoryType(itemCategory, context) === subject ? itemCategory : undefined;
+  if (category && item.activityKey === 'gym') {
+    return { category };
+  }
   return {
     searchText: getSearchText(item),
     category,

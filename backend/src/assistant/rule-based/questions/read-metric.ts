@@ -39,7 +39,8 @@ function readStatusMetric(words: Word[], filters: Filters): Metric | null {
     return { metric: 'budget_left' };
   }
   if (has('net') && !has('balance') && filters.subject !== 'entry' && !filters.category) {
-    return has('earn', 'earnings') && !has('spend', 'spending') ? null : { metric: 'net' };
+    // "Net income" and "bilan des dépenses" name only one side.
+    return has('earn', 'earnings') === has('spend', 'spending') ? { metric: 'net' } : null;
   }
   if (has('remaining') && filters.subject !== 'entry') {
     return {
@@ -121,11 +122,16 @@ function readTimeMetric(words: Word[]): Metric | null {
   if (!containsType(words, 'last', 'past')) {
     return null;
   }
-  return {
-    metric: containsType(words, 'how_much', 'how_many', 'total', 'spending', 'distance')
-      ? 'latest'
-      : 'last_time',
-  };
+  const asksForFigure = containsType(
+    words,
+    'how_much',
+    'how_many',
+    'total',
+    'spending',
+    'distance',
+    'what',
+  );
+  return { metric: asksForFigure && !containsType(words, 'day') ? 'latest' : 'last_time' };
 }
 
 function readTotalMetric(words: Word[], filters: Filters): Metric | null {
@@ -169,11 +175,13 @@ function readTotalMetric(words: Word[], filters: Filters): Metric | null {
 /** "Combien de" and "kaç" mean both "how many" and "how much". */
 function asksForAmount(words: Word[], filters: Filters): boolean {
   const next = words[words.findIndex(({ type }) => type === 'how_many') + 1];
+  const isSingular = filters.subject !== 'entry' && !/[sx]\b/.test(next?.text ?? '');
   const isPaid =
     filters.subject === 'income' || (filters.subject === 'expense' && containsType(words, 'spend'));
   return (
     containsType(words, 'money') ||
     isType(next, 'spend', 'earn') ||
-    (containsType(words, 'how_much') && (isPaid || isType(next, 'spending')))
+    (!next && filters.subject !== 'entry') ||
+    (containsType(words, 'how_much') && (isPaid || isType(next, 'spending') || isSingular))
   );
 }

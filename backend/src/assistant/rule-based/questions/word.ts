@@ -31,6 +31,8 @@ export interface Word {
   /** A number, a month from 1, a weekday from 1, or days from today. */
   value?: number;
   isOrdinal?: boolean;
+  /** Whether a preposition governs the word, as in "on the gym". */
+  isObject?: boolean;
   /** A category reference, an account or goal id, or a stored name. */
   reference?: string;
   activityKey?: ActivityKey;

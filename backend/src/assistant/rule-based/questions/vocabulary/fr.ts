@@ -124,7 +124,7 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
       passe dans, passé en, dilapidé, casqué, allongé, pété, foutu, cramer, claque, flamber,
       versé pour, débité*, prélevé*, pris comme, me coûte, couté, coutent, revenu cher,
       revenus à, chiffre*, envolé*, dépensai, dépensâmes, dépensions, dépensons, payai, coûta,
-      coûtait, coûtaient`,
+      coûtait, coûtaient, je paie, on paie, paie-je`,
     ],
     [
       ['spending'],
@@ -288,6 +288,11 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [['most', 'duration'], 'le plus de temps'],
     [['how_much', 'how_many'], "combien de, combien d', cb de, cb d', cmb de, cbn de"],
     [['end'], 'fin'],
+    [
+      ['advice', 'see'],
+      `qui n'ai-je pas vu, qui je n'ai pas vu, qui j'ai pas vu, qui devrais-je voir,
+      qui devrais-je appeler`,
+    ],
   ],
   categories: [
     [
@@ -340,7 +345,7 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [['personal_care'], 'soins personnels, beauté, soins'],
     [['gifts'], 'cadeau*'],
     [['children'], 'enfants'],
-    [['pets'], 'animaux, animal, animaux de compagnie'],
+    [['pets'], 'animaux, animal, animaux de compagnie, chat, chats, chien, chiens'],
     [['tax_payment'], 'impôt*, taxe*, fisc'],
     [['fees'], 'frais bancaires, frais de banque'],
     [['other_expense'], 'divers'],
@@ -357,8 +362,11 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
       footing*`,
     ],
     ['swim', 'nager, nage, nageais'],
-    ['walk', 'marcher, je marche'],
+    ['walk', 'marcher, je marche, balades'],
     ['read', 'lire, lis, lu, lecture*'],
     ['gym', "m'entraîne, m'entraîner"],
+    ['cycle', 'pédal*, roulé, rouler, roule, à vélo, de vélo'],
+    ['meditate', 'médit*'],
+    ['study', 'étudi*, révisé, réviser'],
   ],
 };
