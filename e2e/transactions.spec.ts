@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
+import { getToday } from './support/environment';
 import { typeOnKeypad } from './support/keypad';
-import { goOffline, goOnline, openApp, openTab } from './support/phone';
+import { goOffline, goOnline, openApp, openTab, swipeLeft } from './support/phone';
 import { expect, test } from './support/test';
 import { TestUser } from './support/test-user';
 
@@ -74,6 +75,26 @@ test('a transaction added offline survives a restart and reaches a second device
 
   await expect(getButton(secondDevice, expense)).toHaveCount(1);
   await secondDevice.close();
+});
+
+test('a transaction deleted by a swipe comes back with Undo', async ({ page }) => {
+  const user = await TestUser.createOnboarded();
+  await user.upsertRow('transactions', {
+    type: 'expense',
+    amountMinor: 600,
+    accountId: user.defaultAccountId,
+    date: getToday(),
+  });
+  await openApp(page, user);
+  await openTab(page, 'Money');
+  const row = getButton(page, 'Other, Everyday, −$6.00');
+
+  await swipeLeft(row);
+  await getButton(page, 'Delete').click();
+  await expect(row).toBeHidden();
+  await getButton(page, 'Undo').click();
+
+  await expect(row).toBeVisible();
 });
 
 test('deleting a custom category moves its expense on the phone and on the server', async ({

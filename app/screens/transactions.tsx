@@ -18,7 +18,9 @@ export type TransactionsParamList = {
     title: string;
     from?: string;
     to?: string;
+    /** Includes its subcategories, unless `excludesSubcategories` is set. */
     categoryId?: string;
+    excludesSubcategories?: boolean;
     accountId?: string;
     type?: TransactionType;
   };

@@ -90,7 +90,12 @@ function TotalHero({ balances }: { balances: Balances }): ReactElement {
           icon: 'swap-horiz',
           onPress: () => navigation.navigate('TransactionSheet', { type: 'transfer' }),
         },
-        { label: t('add'), icon: 'add', onPress: () => navigation.navigate('AccountForm') },
+        {
+          label: t('addShort'),
+          accessibilityLabel: t('add'),
+          icon: 'add',
+          onPress: () => navigation.navigate('AccountForm'),
+        },
       ]}
     >
       {excludedAccount && (

@@ -11,6 +11,7 @@ import type { Money } from '@/lib/money/money';
 
 interface HeroAction {
   label: string;
+  accessibilityLabel?: string;
   icon: IconName;
   onPress: () => void;
 }

@@ -13,6 +13,9 @@ import { spacing, typography } from '@/constants/theme';
 import { useSettings } from '@/hooks/use-settings';
 import { describeExcludedAccounts } from '@/lib/accounts/converted-balances';
 
+/** From this amount on, the larger type leaves no room for the button on a small phone. */
+const LONG_AMOUNT_MINOR = 10 ** 7;
+
 export function TotalBalanceCard(): ReactElement {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
@@ -28,7 +31,11 @@ export function TotalBalanceCard(): ReactElement {
             {t('totalBalance')}
           </Text>
           {balances ? (
-            <Amount amountMinor={balances.totalMinor} currency={mainCurrency} />
+            <Amount
+              amountMinor={balances.totalMinor}
+              currency={mainCurrency}
+              variant={Math.abs(balances.totalMinor) < LONG_AMOUNT_MINOR ? 'number' : 'display'}
+            />
           ) : (
             <Skeleton width={160} height={typography.number.lineHeight} />
           )}

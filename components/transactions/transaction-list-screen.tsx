@@ -26,8 +26,11 @@ export function TransactionListScreen(): ReactElement {
   const locale = useLocale();
   const today = useToday();
   const catalog = useCategories();
-  const { title, from, to, type, accountId, categoryId } = useRouteParams<'TransactionList'>();
-  const categoryIds = categoryId ? catalog.listFamilyIds(categoryId) : undefined;
+  const { title, from, to, type, accountId, categoryId, excludesSubcategories } =
+    useRouteParams<'TransactionList'>();
+  const listCategoryIds = (id: string): string[] =>
+    excludesSubcategories ? [id] : catalog.listFamilyIds(id);
+  const categoryIds = categoryId ? listCategoryIds(categoryId) : undefined;
   const filter = { from, to, type, accountId, categoryIds };
   const cashFlow = useCashFlow(filter);
   const period = from && to ? formatDateRange({ from, to }, locale, today) : undefined;

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { API_PORT, API_URL } from './environment';
 import type { TestUser } from './test-user';
 
@@ -35,4 +35,13 @@ export async function requestSync(page: Page) {
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function swipeLeft(row: Locator) {
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const { mouse } = row.page();
+  await mouse.down();
+  await mouse.move(x + width / 8, y + height / 2, { steps: 10 });
+  await mouse.up();
 }

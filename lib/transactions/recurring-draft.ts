@@ -11,7 +11,7 @@ export function getNextMonthlyDate(date: string, today: string): string {
   return addMonths(date, monthCount);
 }
 
-type RecurringDraft = Pick<RecurringPayment, 'type' | 'accountId' | 'nextDate'> & {
+export type RecurringDraft = Pick<RecurringPayment, 'type' | 'accountId' | 'nextDate'> & {
   name?: string;
   amountMinor?: number;
   toAccountId?: string;

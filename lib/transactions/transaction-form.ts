@@ -125,7 +125,8 @@ export function applyFormEdits(
   return isSameCurrencyPair ? next : { ...next, conversion: null };
 }
 
-function getDestinationError(values: TransactionFormValues): string | null {
+/** Returns a key of the `errors` translations, or null. */
+export function getDestinationError(values: Omit<AccountFields, 'currency'>): string | null {
   if (values.type !== 'transfer') {
     return null;
   }

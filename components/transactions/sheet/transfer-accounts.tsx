@@ -64,7 +64,7 @@ export function TransferAccounts({
           <Text variant="label" tone="secondary" align="center">
             {label}
           </Text>
-          <Text weight="semibold" align="center" numberOfLines={1}>
+          <Text weight="semibold" align="center" numberOfLines={2}>
             {name}
           </Text>
         </View>
@@ -112,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     minHeight: sizes.button,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
   },
   tallAccount: { paddingVertical: spacing.lg },
   texts: { alignSelf: 'stretch' },
