@@ -37,11 +37,16 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Uses touch events, because a mouse drag ends in a click on the row. */
 export async function swipeLeft(row: Locator) {
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;
-  const { mouse } = row.page();
-  await mouse.down();
-  await mouse.move(x + width / 8, y + height / 2, { steps: 10 });
-  await mouse.up();
+  const session = await row.page().context().newCDPSession(row.page());
+  for (const [index, fraction] of [0.8, 0.7, 0.6, 0.5, 0.4, 0.3].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width * fraction, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

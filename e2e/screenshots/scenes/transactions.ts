@@ -61,6 +61,16 @@ export const transactionsScenes: Scene[] = [
       await typeAmount(context, '18.50');
     },
   },
+  {
+    name: 'add-large-income',
+    user: 'new',
+    async show(context) {
+      const { page, t } = context;
+      await followPath(context, 'transactions:add');
+      await page.getByRole('radio', { name: t('transactions:types.income') }).click();
+      await typeAmount(context, '123456789.25');
+    },
+  },
   createPathScene('add-invalid', 'new', 'transactions:add', 'common:actions.save'),
   {
     name: 'add-note',
@@ -126,7 +136,29 @@ export const transactionsScenes: Scene[] = [
       await pressButton(context, 'accounts:rate.enter');
     },
   },
+  {
+    name: 'account-archived',
+    user: 'new',
+    prepare: ({ user }) =>
+      user.upsertRow('accounts', {
+        name: 'Old Visa',
+        kind: 'card',
+        currency: 'GBP',
+        archived: true,
+      }),
+    show: (context) => openAccount(context, /^Old Visa/),
+  },
   createPathScene('account-form', 'new', 'accounts:title', 'accounts:add'),
   createPathScene('categories', 'demo', ...CATEGORIES_PATH),
   createPathScene('category-form', 'new', ...CATEGORIES_PATH, 'categories:list.add'),
+  {
+    name: 'category-delete',
+    user: 'new',
+    prepare: ({ user }) => user.upsertRow('categories', { name: 'Hobby', type: 'expense' }),
+    async show(context) {
+      await followPath(context, ...CATEGORIES_PATH);
+      await context.page.getByRole('button', { name: 'Hobby', exact: true }).click();
+      await pressButton(context, 'categories:delete.action');
+    },
+  },
 ];
