@@ -57,7 +57,12 @@ export function sumDailyFigures({ expenses, entries, activities }: DailyFigures)
     unconvertedCount: sum(expenses.map((day) => day.unconvertedCount)),
     entryCount: sum(entries.map((day) => day.recordCount)),
     activityCount: sum(activities.map((day) => day.recordCount)),
-    activeMinutes: sum(activities.map((day) => day.minutes)),
-    distanceKm: sum(activities.map((day) => day.distanceKm)),
+    activeMinutes: sumQuantities(activities.map((day) => day.minutes)),
+    distanceKm: sumQuantities(activities.map((day) => day.distanceKm)),
   };
+}
+
+/** Rounds as the ledger does, so that floating-point error never separates two equal weeks. */
+function sumQuantities(quantities: number[]): number {
+  return Number(sum(quantities).toFixed(3));
 }
