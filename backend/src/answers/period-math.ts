@@ -6,7 +6,7 @@ import {
   type DateRange,
 } from '../common/dates.js';
 
-const CALENDAR_UNITS: CalendarUnit[] = ['day', 'week', 'month', 'year'];
+export const CALENDAR_UNITS: CalendarUnit[] = ['day', 'week', 'month', 'year'];
 const DAYS_PER_MONTH = 365.25 / 12;
 
 export function countDays({ from, to }: DateRange): number {

@@ -29,7 +29,7 @@ export class RateTable {
       return '1';
     }
     const rates = this.ratesByCurrency.get(currency) ?? [];
-    const rate = rates.findLast((row) => date === undefined || row.date <= date) ?? rates[0];
+    const rate = date === undefined ? rates.at(-1) : rates[findRateIndex(rates, date)];
     return rate?.perEur ?? null;
   }
 
@@ -49,6 +49,21 @@ export class RateTable {
       { currency: toCurrency, rate: toRate },
     );
   }
+}
+
+/** A binary search, since a total over years converts thousands of dates. */
+function findRateIndex(rates: DatedRate[], date: string): number {
+  let low = 0;
+  let high = rates.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if ((rates[middle]?.date ?? date) <= date) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
 }
 
 /** Runs no query when `currencies` holds a single currency, since nothing then needs a rate. */

@@ -36,12 +36,19 @@ export function createTimeBars(context: AnswerContext, days: Group[], unit: Unit
       (year) => year,
     );
   }
+  const firstDate = days.map(({ key }) => key).toSorted()[0] ?? '';
   const weeks =
-    months.length <= 2 ? mergeGroups(days, (date) => getCalendarRange(date, 'week').from) : [];
+    months.length <= 2 ? mergeGroups(days, (date) => getWeekStart(date, firstDate)) : [];
   if (weeks.length === 1) {
     return toBars(days, formatDay);
   }
   return weeks.length > 0 && weeks.length <= MAX_BAR_COUNT
     ? toBars(weeks, formatDay)
     : toBars(months, (month) => formatDate(`${month}-01`, locale, 'shortMonth'));
+}
+
+/** The first week starts at `firstDate`, so that no label lies before the period. */
+function getWeekStart(date: string, firstDate: string): string {
+  const monday = getCalendarRange(date, 'week').from;
+  return monday < firstDate ? firstDate : monday;
 }

@@ -1,9 +1,10 @@
 import { getCalendarRange } from '../../../common/dates.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Query } from '../../query.js';
+import { isFollowUp, mergeFollowUp } from './follow-up.js';
 import { readFilters, type Filters } from './read-filters.js';
-import { readMetric, type Metric } from './read-metric.js';
-import { combinePeriods, type Periods } from './read-periods.js';
+import { readMetric, STATUS_METRICS, type Metric } from './read-metric.js';
+import { combinePeriods } from './read-periods.js';
 import { containsType, isType, type Word, type WordType } from './word.js';
 
 const UNMAPPED_TYPES: WordType[] = [
@@ -17,14 +18,6 @@ const UNMAPPED_TYPES: WordType[] = [
   'end',
   'saving',
 ];
-const STATUS_METRICS = new Set<Query['metric']>([
-  'net',
-  'balance',
-  'budget_left',
-  'goal_progress',
-  'streak',
-  'best_streak',
-]);
 
 /** Returns null unless the query accounts for every one of `words`. */
 export function buildQuery(words: Word[], context: InterpreterContext): Query | null {
@@ -54,10 +47,10 @@ export function buildQuery(words: Word[], context: InterpreterContext): Query | 
   }
   return leavesWordsUnused(query, words, context.today)
     ? null
-    : removeUndefined({
+    : {
         ...query,
         period: query.period ?? getDefaultPeriod(query, words, context.today),
-      });
+      };
 }
 
 function inferSubject(
@@ -143,69 +136,4 @@ function getDefaultPeriod(query: Query, words: Word[], today: string): Query['pe
     query.groupBy === 'category' ||
     query.averagePer === 'day';
   return isMonthly && !isAllTime && !isRareSubject ? getCalendarRange(today, 'month') : undefined;
-}
-
-/** A follow-up leaves out the subject or the metric: "and in May?", "how many times?", "peki kahve?". */
-function isFollowUp(words: Word[], filters: Filters, metric: Metric | null): boolean {
-  if (metric && STATUS_METRICS.has(metric.metric)) {
-    return false;
-  }
-  const isMarked = isType(words[0], 'follow_up', 'and') || isType(words.at(-1), 'follow_up');
-  const hasVerb = containsType(words, 'spend', 'earn', 'see', 'opener');
-  return isMarked
-    ? !(metric && hasVerb && words.some(({ range }) => range))
-    : !filters.subject && !hasVerb && !metric?.groupBy;
-}
-
-function mergeFollowUp(
-  previous: Query,
-  filters: Filters,
-  periods: Periods,
-  metric: Metric | null,
-): Query {
-  const { category, additionalCategories, searchText, hasSearchFallback, activityKey, entryKind } =
-    filters;
-  const hasNewTopic = (category ?? searchText ?? activityKey ?? entryKind) !== undefined;
-  const hasNewSubject = filters.subject !== undefined && filters.subject !== previous.subject;
-  const keepsMetric = !(hasNewSubject && STATUS_METRICS.has(previous.metric));
-  const base: Query = hasNewSubject
-    ? {
-        metric: keepsMetric ? previous.metric : 'total',
-        subject: previous.subject,
-        period: previous.period,
-      }
-    : {
-        ...previous,
-        ...(hasNewTopic && {
-          category,
-          additionalCategories,
-          searchText,
-          hasSearchFallback,
-          activityKey,
-          entryKind,
-        }),
-      };
-  if (activityKey && activityKey !== previous.activityKey) {
-    // Each activity has its own usual quantity, such as kilometres or minutes.
-    base.measure = undefined;
-  }
-  const comparesWithPrevious =
-    periods.comparisonPeriod &&
-    previous.period &&
-    periods.comparisonPeriod.from !== previous.period.from &&
-    !metric;
-  return removeUndefined({
-    ...base,
-    ...removeUndefined(filters),
-    ...(periods.period && { comparisonPeriod: undefined, ...periods }),
-    ...(comparesWithPrevious && { period: previous.period }),
-    ...(metric && { groupBy: undefined, averagePer: undefined, isAscending: undefined, ...metric }),
-    ...(metric?.metric === 'count' && { measure: metric.measure }),
-  });
-}
-
-function removeUndefined<Value extends object>(value: Value): Value {
-  return Object.fromEntries(
-    Object.entries(value).filter(([, field]) => field !== undefined),
-  ) as Value;
 }

@@ -5,6 +5,8 @@ import type { AccountKind, ActivityKey } from '../../../common/enums.js';
 /** What makes a sentence a question. */
 type QuestionCue =
   | 'opener' // starts only a question: "did I", "tell me"
+  | 'request' // starts a question, a wish or a command: "I'd like"
+  | 'command' // asks to save something: "can you log"
   | 'what'
   | 'how_much'
   | 'how_many'

@@ -13,7 +13,6 @@ const RECORD_NOUNS: WordType[] = [
   'budget',
   'remaining',
   'net',
-  'goal',
   'streak',
   'distance',
   'miles',
@@ -36,10 +35,20 @@ export function readsAsQuestion(
   ) {
     return true;
   }
-  if (text.includes('!')) {
+  if (containsType(words, 'request')) {
+    const isWish =
+      isType(words[1], 'to') ||
+      (containsType(words, 'compare') && !words.some(({ range }) => range));
+    return (
+      !isWish && containsType(words, ...FIGURE_NOUNS, 'spending', 'earnings', 'budget', 'largest')
+    );
+  }
+  const { terms } = lookUpTerms(text, language);
+  const statesHabit = containsMarker(terms, 'self') && containsMarker(terms, 'habit', 'present');
+  if (text.includes('!') || statesHabit || containsMarker(terms, 'intention', 'plan')) {
     return false;
   }
-  const reportsEvent = containsMarker(lookUpTerms(text, language).terms, 'past');
+  const reportsEvent = containsMarker(terms, 'past');
   const isFollowUp = Boolean(context.previousTurn?.query) && isType(words[0], 'follow_up', 'and');
   return (isFollowUp && !reportsEvent) || isFigureName(words, language, reportsEvent);
 }
@@ -76,6 +85,20 @@ function isFigureName(words: Word[], language: Locale, reportsEvent: boolean): b
   if (containsType(words, 'largest', 'smallest', 'most', 'compare')) {
     return spansDays || containsType(words, 'spending', 'earnings', 'categories', 'streak');
   }
+  if (containsType(words, 'goal')) {
+    // "My goal is a marathon in April" states a goal.
+    return (
+      !reportsEvent &&
+      !containsType(
+        words.slice(words.findIndex(({ type }) => type === 'goal')),
+        'activity',
+        'item',
+        'category',
+        'to',
+        'net',
+      )
+    );
+  }
   if (containsType(words, ...RECORD_NOUNS)) {
     return (
       words.length > 1 &&
@@ -111,7 +134,8 @@ export function isUnsupportedQuestion(
   const hasAmount = containsType(words, 'number');
   if (!hasQuestionMark) {
     const isOpened =
-      isType(words[0], 'opener') && isType(words[1], ...INTERROGATIVES, 'how_much', 'how_many');
+      isType(words[0], 'opener', 'request') &&
+      isType(words[1], ...INTERROGATIVES, 'how_much', 'how_many');
     const isAboutRecords =
       asksForFigure &&
       language !== 'en' &&

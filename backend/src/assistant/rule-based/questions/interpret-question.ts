@@ -30,6 +30,9 @@ export function interpretQuestion(
   );
   const words = readPeriodWords(allWords, language, context.today);
   const hasQuestionMark = tokens.some(({ text }) => text === '?');
+  if (containsType(words, 'command')) {
+    return null;
+  }
   if (containsType(words, 'help') && words.length === 1) {
     return [{ operation: 'respond', intent: 'help' }];
   }
@@ -38,7 +41,14 @@ export function interpretQuestion(
   if (
     topic &&
     (hasQuestionMark ||
-      isType(language === 'tr' ? words.at(-1) : words[0], 'advice', 'overview', 'opener', 'saving'))
+      isType(
+        language === 'tr' ? words.at(-1) : words[0],
+        'advice',
+        'overview',
+        'opener',
+        'request',
+        'saving',
+      ))
   ) {
     return [{ operation: 'give_coaching', topic }];
   }

@@ -1,4 +1,5 @@
 import type { Locale } from '../../../common/enums.js';
+import { normalizeText } from '../../../common/text.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { findKnownName } from '../lexicon/names.js';
 import { tokenize, type Token } from '../lexicon/tokenize.js';
@@ -11,12 +12,15 @@ export interface KnownName {
   parts: string[];
 }
 
-/** Lists the user's own names, longest first. A person also goes by their first name. */
-export function listKnownNames(context: InterpreterContext): KnownName[] {
+/** Lists the user's own names that `text` may hold, longest first. A person also goes by their first name. */
+export function listKnownNames(text: string, context: InterpreterContext): KnownName[] {
+  const normalizedText = normalizeText(text);
   const createName = (type: WordType, name: string, reference = name): KnownName => ({
     type,
     reference,
-    parts: tokenize(name).map((token) => token.normalized),
+    parts: normalizedText.includes(normalizeText(name.slice(0, 2)))
+      ? tokenize(name).map((token) => token.normalized)
+      : [],
   });
   const people = context.personNames.map((name) => createName('person', name));
   return [

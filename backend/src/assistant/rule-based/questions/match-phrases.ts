@@ -18,7 +18,8 @@ interface Phrase {
   meanings: Match['meanings'];
 }
 
-const PHRASES: Record<Locale, Phrase[]> = {
+/** By the first letter of the phrase. */
+const PHRASES: Record<Locale, Map<string, Phrase[]>> = {
   en: compilePhrases(ENGLISH_QUESTION_VOCABULARY),
   fr: compilePhrases(FRENCH_QUESTION_VOCABULARY),
   tr: compilePhrases(TURKISH_QUESTION_VOCABULARY),
@@ -39,7 +40,11 @@ function parsePhrase(phrase: string): Phrase['parts'] {
 }
 
 /** Sorts the phrases by token count, then by letter count, so that the first match is the most specific. */
-function compilePhrases({ cues, categories, activities }: QuestionVocabulary): Phrase[] {
+function compilePhrases({
+  cues,
+  categories,
+  activities,
+}: QuestionVocabulary): Map<string, Phrase[]> {
   const groups = [
     ...cues.map(([types, phrases]) => ({ phrases, meanings: types.map((type) => ({ type })) })),
     ...categories.map(([keys, phrases]) => ({
@@ -53,11 +58,17 @@ function compilePhrases({ cues, categories, activities }: QuestionVocabulary): P
   ];
   const countLetters = ({ parts }: Phrase): number =>
     parts.reduce((count, { spelling }) => count + spelling.length, 0);
-  return groups
+  const sortedPhrases = groups
     .flatMap(({ phrases, meanings }) =>
       splitPhrases(phrases).map((phrase) => ({ parts: parsePhrase(phrase), meanings })),
     )
     .toSorted((a, b) => b.parts.length - a.parts.length || countLetters(b) - countLetters(a));
+  const phrasesByLetter = new Map<string, Phrase[]>();
+  for (const phrase of sortedPhrases) {
+    const letter = phrase.parts[0]?.spelling.charAt(0) ?? '';
+    phrasesByLetter.set(letter, [...(phrasesByLetter.get(letter) ?? []), phrase]);
+  }
+  return phrasesByLetter;
 }
 
 export function matchQuestionPhrase(
@@ -65,7 +76,7 @@ export function matchQuestionPhrase(
   index: number,
   language: Locale,
 ): Match | null {
-  const phrase = PHRASES[language].find(({ parts }) =>
+  const phrase = PHRASES[language].get(spellings[index]?.charAt(0) ?? '')?.find(({ parts }) =>
     parts.every(({ spelling, isPrefix }, offset) => {
       const actual = spellings[index + offset];
       return isPrefix ? actual?.startsWith(spelling) : actual === spelling;
@@ -76,10 +87,12 @@ export function matchQuestionPhrase(
 
 /** Returns the one-word phrase that is a single dropped, doubled or swapped letter away from `spelling`. */
 export function matchMisspelling(spelling: string, language: Locale): Match | null {
-  const phrase = PHRASES[language].find(
-    ({ parts: [part, ...others] }) =>
-      part && others.length === 0 && isMisspelling(spelling, part.spelling),
-  );
+  const phrase = PHRASES[language]
+    .get(spelling.charAt(0))
+    ?.find(
+      ({ parts: [part, ...others] }) =>
+        part && others.length === 0 && isMisspelling(spelling, part.spelling),
+    );
   return phrase ? { tokenCount: 1, meanings: phrase.meanings } : null;
 }
 

@@ -1,24 +1,15 @@
-import { BUILT_IN_CATEGORIES } from '../../../categories/built-in-categories.js';
-import { ACCOUNT_KINDS, type CategoryType } from '../../../common/enums.js';
+import { ACCOUNT_KINDS } from '../../../common/enums.js';
 import { normalizeText } from '../../../common/text.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Query } from '../../query.js';
 import { hasMarker } from '../lexicon/term.js';
+import { findCategoryType, MEASURES, readSubject } from './read-subject.js';
 import { containsType, filterByType, type Word, type WordType } from './word.js';
 
 export type Filters = Omit<Query, 'metric' | 'subject' | 'period' | 'comparisonPeriod'> & {
   /** Absent when no word says which records are meant. */
   subject?: Query['subject'];
 };
-
-const MEASURES: [WordType, Pick<Query, 'measure' | 'displayUnit'>][] = [
-  ['steps', { measure: 'steps' }],
-  ['sleep', { measure: 'sleep' }],
-  ['miles', { measure: 'distance', displayUnit: 'miles' }],
-  ['distance', { measure: 'distance' }],
-  ['hours', { measure: 'duration', displayUnit: 'hours' }],
-  ['duration', { measure: 'duration' }],
-];
 
 const ENTRY_KINDS: [WordType, Query['entryKind']][] = [
   ['exercise', 'activity'],
@@ -78,70 +69,6 @@ function listAccountIds(words: Word[], { accounts }: InterpreterContext): string
   }
   const kindIds = accounts.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id);
   return kinds.length > 0 && kindIds.length === 0 ? null : [...new Set([...namedIds, ...kindIds])];
-}
-
-function findCategoryType(
-  reference: string | undefined,
-  context: InterpreterContext,
-): CategoryType | undefined {
-  return (
-    BUILT_IN_CATEGORIES.find(({ key }) => key === reference) ??
-    context.customCategories.find(({ id }) => id === reference)
-  )?.type;
-}
-
-function readSubject(words: Word[], context: InterpreterContext): Query['subject'] | undefined {
-  const [topic] = filterByType(words, 'category', 'item');
-  const categoryType = findCategoryType(topic?.reference ?? topic?.term?.category, context);
-  if (
-    containsType(words, ...MEASURES.map(([type]) => type), 'mood', 'mood_name', 'symptom', 'health')
-  ) {
-    return 'entry';
-  }
-  const asksActivityCost =
-    containsType(words, 'how_much') &&
-    !containsType(words, 'how_many') &&
-    filterByType(words, 'activity').some(
-      ({ isObject, term }) => isObject || hasMarker(term, 'dative'),
-    );
-  const namesSpending = containsType(words, 'spend', 'spending') || asksActivityCost;
-  if (containsType(words, 'earn', 'earnings') || categoryType === 'income') {
-    return 'income';
-  }
-  const isCounted = containsType(
-    words,
-    'how_many',
-    'times',
-    'when',
-    'who',
-    'last',
-    'past',
-    'first',
-  );
-  if (namesSpending && !(containsType(words, 'who') && containsType(words, 'see'))) {
-    return 'expense';
-  }
-  const isPastime =
-    topic?.term !== undefined &&
-    (topic.term.activityKey !== undefined || !categoryType || hasMarker(topic.term, 'pastime'));
-  const isMeeting = containsType(words, 'see', 'person', 'place', 'who') && isCounted;
-  if (
-    containsType(words, 'activity', 'exercise', 'entries', 'notes', 'do') ||
-    isMeeting ||
-    (isPastime && isCounted)
-  ) {
-    return containsType(words, 'money') ? 'expense' : 'entry';
-  }
-  if (containsType(words, 'eat') && (isCounted || !topic) && topic?.type !== 'category') {
-    return 'entry';
-  }
-  if (topic || containsType(words, 'list')) {
-    return topic || !containsType(words, 'see') ? 'expense' : 'entry';
-  }
-  if (containsType(words, 'see')) {
-    return 'entry';
-  }
-  return containsType(words, 'receive') && containsType(words, 'how_much') ? 'income' : undefined;
 }
 
 /** Drops a plural ending or Turkish suffixes, and keeps the user's accents for the reply. */

@@ -1,10 +1,20 @@
 import type { Query } from '../../query.js';
-import { CALENDAR_UNITS } from './period-rules.js';
+import { CALENDAR_UNITS } from '../../../answers/period-math.js';
 import type { Filters } from './read-filters.js';
 import { containsType, isType, type Word, type WordType } from './word.js';
 
 export type Metric = Pick<Query, 'metric' | 'averagePer' | 'groupBy' | 'isAscending'> &
   Partial<Pick<Query, 'measure'>>;
+
+/** The metrics that describe the user's standing and select no records. */
+export const STATUS_METRICS = new Set<Query['metric']>([
+  'net',
+  'balance',
+  'budget_left',
+  'goal_progress',
+  'streak',
+  'best_streak',
+]);
 
 const GROUP_NOUNS: [WordType, Query['groupBy']][] = [
   ['who', 'person'],

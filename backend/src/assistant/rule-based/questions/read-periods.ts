@@ -2,7 +2,8 @@ import { addDays, getCalendarRange, type DateRange } from '../../../common/dates
 import { findCalendarUnit, getPrecedingPeriod } from '../../../answers/period-math.js';
 import type { Query } from '../../query.js';
 import { shiftYears } from './period-ranges.js';
-import { PERIOD_RULES, type PeriodContext, type PeriodRule } from './period-rules.js';
+import { PERIOD_RULES, type PeriodRule } from './period-rules.js';
+import type { PeriodContext } from './resolve-periods.js';
 import { containsType, isType, type Word } from './word.js';
 
 export type Periods = Pick<Query, 'period' | 'comparisonPeriod'>;

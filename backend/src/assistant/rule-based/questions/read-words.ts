@@ -35,7 +35,7 @@ export function readWords(
   context: InterpreterContext,
 ): Word[] {
   const spellings = tokens.map(getSpelling);
-  const names = listKnownNames(context);
+  const names = listKnownNames(text, context);
   const terms = readNumbers(lookUpTerms(text, language).terms, language);
   const words: Word[] = [];
   let nextIndex = 0;

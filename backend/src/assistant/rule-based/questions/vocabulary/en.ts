@@ -5,13 +5,11 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [
       ['opener'],
       `did i, have i, do i, am i, was i, did we, have we, are we, is my, are my, tell me,
-      remind me what, give me, let me know, do you know, any idea, i want to know,
-      i'd like to know, i wonder, wondering, curious, calculate, can i see, can i get, look up,
-      pull up, show, show me, could you, can you, would you, will you, could u, can u,
-      please tell me, i'd like, i would like, i need to know, i wanna know, remind me,
-      do you remember, do you recall, would you mind, mind telling me, may i know, may i see,
-      could i get, could i see, could i have, lemme know, gimme, has my, had i, were we, do we,
-      should i know`,
+      remind me what, let me know, do you know, any idea, i want to know, i'd like to know,
+      i wonder, calculate, can i see, can i get, look up, pull up, show me, please tell me,
+      i need to know, i wanna know, do you remember, do you recall, would you mind,
+      mind telling me, may i know, may i see, could i get, could i see, could i have,
+      lemme know, has my, had i, were we, do we, should i know`,
     ],
     [
       ['opener', 'what'],
@@ -54,7 +52,7 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       ['total'],
       `total, totals, in total, sum, sum up, add up, added up, adds up, tally, altogether,
       overall, combined, in all, all together, all told, grand total, come to, came to,
-      comes to, amount, running total`,
+      comes to, amount, running total, can you add up, could you add up`,
     ],
     [['times'], 'times, session, sessions, occasions, visits, classes, count of'],
     [
@@ -321,6 +319,18 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       `who haven't i seen, who have i not seen, who should i see, who should i call,
       who am i neglecting`,
     ],
+    [
+      ['request'],
+      `i'd like, i would like, remind me, could you, can you, would you, will you, could u,
+      can u, give me, gimme, wondering, curious, show`,
+    ],
+    [
+      ['command'],
+      `please log, please add, please record, remind me to, can you log, can you record,
+      can you add, can you save, can you note, can you track, can you put, could you log,
+      could you record, could you add, could you save, could you note`,
+    ],
+    [['request', 'total'], 'please add up'],
   ],
   categories: [
     [

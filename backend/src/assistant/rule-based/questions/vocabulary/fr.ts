@@ -5,15 +5,12 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [
       ['opener'],
       `est-ce que, est-ce qu', ai-je, suis-je, dis-moi, dites-moi, donne-moi, donnez-moi,
-      montre-moi, montrez-moi, montre, affiche, affiche-moi, calcule, calcule-moi,
-      rappelle-moi combien, me dire, me donner, tu sais, sais-tu, je veux savoir,
-      je voudrais savoir, j'aimerais savoir, je me demande, indique-moi, fais-moi, fais le,
-      pourriez-vous, pourrais-tu, pouvez-vous, peux-tu, tu peux, tu pourrais, vous pouvez,
-      vous pourriez, saurais-tu, sauriez-vous, savez-vous, m'indiquer, indique, indiquez,
-      indiquez-moi, dis voir, j'aimerais connaître, je voudrais connaître, je souhaite*,
-      j'aimerais, je voudrais, rappelle-moi, rappelez-moi, me rappeler, tu te souviens,
-      merci de me, veuillez, puis-je savoir, puis-je avoir, puis-je connaître, avons-nous,
-      a-t-on, est-ce, c'est-tu, j'ai-tu, balance-moi, sors-moi, donne le, donne la, donne mes`,
+      montre-moi, montrez-moi, affiche-moi, calcule-moi, rappelle-moi combien, me dire,
+      me donner, tu sais, sais-tu, je veux savoir, je voudrais savoir, j'aimerais savoir,
+      je me demande, indique-moi, saurais-tu, sauriez-vous, savez-vous, m'indiquer, indiquez,
+      indiquez-moi, dis voir, j'aimerais connaître, je voudrais connaître, me rappeler,
+      tu te souviens, puis-je savoir, puis-je avoir, puis-je connaître, avons-nous, a-t-on,
+      est-ce, c'est-tu, j'ai-tu, balance-moi, sors-moi, donne le, donne la, donne mes`,
     ],
     [
       ['opener', 'what'],
@@ -293,6 +290,13 @@ export const FRENCH_QUESTION_VOCABULARY: QuestionVocabulary = {
       `qui n'ai-je pas vu, qui je n'ai pas vu, qui j'ai pas vu, qui devrais-je voir,
       qui devrais-je appeler`,
     ],
+    [
+      ['request'],
+      `j'aimerais, je voudrais, je souhaite*, rappelle-moi, rappelez-moi, pourriez-vous,
+      pourrais-tu, pouvez-vous, peux-tu, tu peux, tu pourrais, vous pouvez, vous pourriez,
+      montre, affiche, indique, calcule, fais le, fais-moi, merci de me, veuillez`,
+    ],
+    [['command'], 'noter, enregistrer, ajouter, ajoute, rappelle-moi de'],
   ],
   categories: [
     [

@@ -5,10 +5,9 @@ export const TURKISH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [
       ['opener'],
       `söyle, söyler*, söylesene, söyleyebilir*, göster, gösterir*, göstersene, hesapla,
-      hesaplar mısın, merak ediyorum, öğrenebilir*, öğrenmek istiyorum, bakar mısın,
-      biliyor musun, acaba, söyleyin, gösterin, öğrenebilir miyim, bilmek istiyorum,
-      görebilir miyim, rica etsem, hatırlıyor musun, hatırlat*, bakabilir misin, baksana,
-      çıkarır mısın, çıkarsana, hesaplayabilir*, paylaşır mısın*, verebilir misin*,
+      hesaplar mısın, öğrenebilir*, bakar mısın, biliyor musun, söyleyin, gösterin,
+      öğrenebilir miyim, bilmek istiyorum, görebilir miyim, hatırlıyor musun, bakabilir misin,
+      baksana, çıkarır mısın, çıkarsana, hesaplayabilir*, paylaşır mısın*, verebilir misin*,
       belirtir misin*, bilgi verir*, desene, de bakalım, bilgi alabilir*`,
     ],
     [
@@ -249,6 +248,8 @@ export const TURKISH_QUESTION_VOCABULARY: QuestionVocabulary = {
     ],
     [['have', 'money'], 'param*'],
     [['how_many', 'unsupported'], 'kaç kitap, kaç sayfa'],
+    [['request'], 'öğrenmek istiyorum, hatırlat*, rica etsem, merak ediyorum, acaba'],
+    [['command'], 'kaydeder*, kaydedebilir*, ekler*, ekleyebilir*, not eder*, yazar mısın'],
   ],
   categories: [
     [
