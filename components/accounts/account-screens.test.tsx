@@ -9,9 +9,9 @@ import { AccountFormScreen } from './account-form-screen';
 import { AccountScreen } from './account-screen';
 import { AccountsScreen } from './accounts-screen';
 
-const press = async (label: string | RegExp) =>
+const pressLabel = async (label: string | RegExp) =>
   fireEventAsync.press(await screen.findByLabelText(label));
-const fill = async (label: string, text: string) =>
+const fillField = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 /** `seed` returns the id of the account to open. */
@@ -52,9 +52,9 @@ describe('the accounts list', () => {
   it('converts the account at a rate that the user enters', async () => {
     await renderWithDirhams();
 
-    await press(/Enter a rate/);
-    await fill('Value of 1 MAD', '0.09');
-    await press('Save');
+    await pressLabel(/Enter a rate/);
+    await fillField('Value of 1 MAD', '0.09');
+    await pressLabel('Save');
 
     expect(await screen.findByText('≈ €76.50')).toBeOnTheScreen();
   });
@@ -62,9 +62,9 @@ describe('the accounts list', () => {
   it('refuses a rate of zero', async () => {
     await renderWithDirhams();
 
-    await press(/Enter a rate/);
-    await fill('Value of 1 MAD', '0');
-    await press('Save');
+    await pressLabel(/Enter a rate/);
+    await fillField('Value of 1 MAD', '0');
+    await pressLabel('Save');
 
     expect(await screen.findByText('Enter a rate above zero.')).toBeOnTheScreen();
   });
@@ -107,9 +107,9 @@ describe('an account', () => {
       'fr',
     );
 
-    await press('Ajuster le solde');
-    await fill('Solde actuel', '4,60');
-    await press('Enregistrer');
+    await pressLabel('Ajuster le solde');
+    await fillField('Solde actuel', '4,60');
+    await pressLabel('Enregistrer');
     await screen.findByText('Solde mis à jour');
 
     expect(await readBalance(store, 'Everyday')).toBe(460);
@@ -130,8 +130,8 @@ describe('an account', () => {
   it('explains why the last active account cannot be archived', async () => {
     await renderWithAccount(AccountScreen, async (_store, accountId) => accountId);
 
-    await press('Account options');
-    await press('Archive account');
+    await pressLabel('Account options');
+    await pressLabel('Archive account');
 
     expect(await screen.findByText('You need at least one active account.')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('an account', () => {
   it('is restored from the archive', async () => {
     await renderWithAccount(AccountScreen, (store) => addAccount(store, { archived: true }));
 
-    await press('Restore account');
+    await pressLabel('Restore account');
 
     expect(await screen.findByLabelText('Set current balance')).toBeOnTheScreen();
   });
@@ -149,10 +149,10 @@ describe('the account form', () => {
   it('saves what is owed on a card as a negative balance', async () => {
     const { store } = await renderScreen(AccountFormScreen);
 
-    await press('Card');
-    await fill('Name', 'Visa');
-    await fill('Amount owed', '412.35');
-    await press('Save');
+    await pressLabel('Card');
+    await fillField('Name', 'Visa');
+    await fillField('Amount owed', '412.35');
+    await pressLabel('Save');
     await screen.findByText('Account saved');
 
     expect(await readBalance(store, 'Visa')).toBe(-41235);
@@ -166,7 +166,7 @@ describe('the account form', () => {
     );
     await screen.findByDisplayValue('4,60');
 
-    await press('Enregistrer');
+    await pressLabel('Enregistrer');
     await screen.findByText('Compte enregistré');
 
     expect(await readBalance(store, 'Livret')).toBe(460);
@@ -179,9 +179,9 @@ describe('the account form', () => {
   ])('refuses the name "%s" with the balance "%s"', async (name, balance, message) => {
     await renderScreen(AccountFormScreen);
 
-    await fill('Name', name);
-    await fill('Current balance', balance);
-    await press('Save');
+    await fillField('Name', name);
+    await fillField('Current balance', balance);
+    await pressLabel('Save');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });

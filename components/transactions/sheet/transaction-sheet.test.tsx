@@ -1,57 +1,24 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
-import { categoryRules, fxRates, transactions } from '@/lib/database/schema';
+import { fxRates } from '@/lib/database/schema';
 import { getLocalNow } from '@/lib/dates/local-time';
-import { i18n } from '@/lib/i18n/i18n';
 import { getBalances } from '@/lib/ledger/balances';
-import type { RecordStore } from '@/lib/sync/record-store';
-import { renderScreen } from '@/test/render-screen';
-import { addAccount, addTransaction } from '@/test/test-store';
-import { TransactionSheet } from './transaction-sheet';
-
-type RenderOptions = NonNullable<Parameters<typeof renderScreen>[1]>;
-
-async function renderSheet(options: RenderOptions = {}) {
-  const rendered = await renderScreen(TransactionSheet, options);
-  await screen.findByLabelText('7');
-  return rendered;
-}
-
-function renderEditor(
-  fields: Partial<Parameters<typeof addTransaction>[1]>,
-  options: RenderOptions = {},
-) {
-  const params = { transactionId: '' };
-  return renderSheet({
-    ...options,
-    params,
-    async seed(store, accountId) {
-      params.transactionId = await addTransaction(store, { accountId, ...fields });
-    },
-  });
-}
-
-const press = (label: string) => fireEventAsync.press(screen.getByLabelText(label));
-
-async function typeAmount(amount: string) {
-  for (const key of amount) {
-    await press(/\d/.test(key) ? key : i18n.t('transactions:sheet.separator'));
-  }
-}
-
-async function save() {
-  await press(i18n.t('actions.save'));
-  await screen.findByText(/saved|enregistré/);
-}
-
-const readTransactions = (store: RecordStore) => store.database.reader.select().from(transactions);
+import { addAccount } from '@/test/test-store';
+import {
+  pressLabel,
+  readTransactions,
+  renderEditor,
+  renderSheet,
+  saveSheet,
+  typeAmount,
+} from '@/test/transaction-sheet';
 
 it('saves an expense from its digits and category', async () => {
   const { store } = await renderSheet();
 
   await typeAmount('18.5');
-  await press('Eating out');
-  await save();
+  await pressLabel('Eating out');
+  await saveSheet();
 
   expect(await readTransactions(store)).toMatchObject([
     {
@@ -83,7 +50,7 @@ describe('in French', () => {
     const { store } = await renderSheet({ settings });
 
     await typeAmount('4,60');
-    await save();
+    await saveSheet();
 
     expect(await readTransactions(store)).toMatchObject([{ amountMinor: 460 }]);
   });
@@ -91,7 +58,7 @@ describe('in French', () => {
   it('keeps the amount of a reopened transaction', async () => {
     const { store } = await renderEditor({ amountMinor: 460, currency: 'EUR' }, { settings });
 
-    await save();
+    await saveSheet();
 
     expect(await readTransactions(store)).toMatchObject([{ amountMinor: 460 }]);
   });
@@ -105,7 +72,7 @@ it('subtracts whole yen from a yen account', async () => {
   });
 
   await typeAmount('780');
-  await save();
+  await saveSheet();
 
   expect((await getBalances(store.database.reader, 'JPY')).totalMinor).toBe(4220);
 });
@@ -120,7 +87,7 @@ it.each([
   const { store } = await renderSheet({ settings: { mainCurrency } });
 
   await typeAmount(amount);
-  await press('Save');
+  await pressLabel('Save');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(await readTransactions(store)).toEqual([]);
@@ -145,7 +112,7 @@ describe('a transfer', () => {
     await screen.findByDisplayValue('47.125');
 
     await typeAmount('33.33');
-    await save();
+    await saveSheet();
 
     expect((await getBalances(store.database.reader, 'EUR')).accounts).toMatchObject([
       { name: 'Everyday', balanceMinor: -3333 },
@@ -158,7 +125,7 @@ describe('a transfer', () => {
 
     await typeAmount('10');
     await fireEventAsync.changeText(screen.getByLabelText('Amount received'), '480');
-    await save();
+    await saveSheet();
 
     expect(await readTransactions(store)).toMatchObject([{ toAmountMinor: 48000, rate: '48' }]);
   });
@@ -173,7 +140,7 @@ describe('a transfer', () => {
     await typeAmount('10');
 
     await fireEventAsync.changeText(screen.getByLabelText(label), text);
-    await press('Save');
+    await pressLabel('Save');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
@@ -182,9 +149,9 @@ describe('a transfer', () => {
     await renderLiraTransfer();
     await typeAmount('10');
 
-    await press('To, Lira');
+    await pressLabel('To, Lira');
     await fireEventAsync.press(await screen.findByLabelText('Everyday, EUR'));
-    await press('Save');
+    await pressLabel('Save');
 
     expect(await screen.findByText('A transfer needs two different accounts.')).toBeOnTheScreen();
   });
@@ -193,7 +160,7 @@ describe('a transfer', () => {
     await renderSheet({ params: { type: 'transfer' } });
 
     await typeAmount('10');
-    await press('Save');
+    await pressLabel('Save');
 
     expect(await screen.findByText(/Choose the account that receives/)).toBeOnTheScreen();
   });
@@ -202,7 +169,7 @@ describe('a transfer', () => {
 it('leaves archived accounts out of the account picker', async () => {
   await renderSheet({ seed: (store) => addAccount(store, { name: 'Old card', archived: true }) });
 
-  await press('Account, Everyday');
+  await pressLabel('Account, Everyday');
 
   expect(await screen.findByLabelText('Everyday, USD')).toBeOnTheScreen();
   expect(screen.queryByText('Old card')).toBeNull();
@@ -212,93 +179,9 @@ it('hands the typed values to the recurring form', async () => {
   const { listNavigations } = await renderSheet();
 
   await typeAmount('12');
-  await press('Make it recurring');
+  await pressLabel('Make it recurring');
 
   expect(listNavigations()).toMatchObject([
     { name: 'RecurringForm', params: { draft: { type: 'expense', amountMinor: 1200 } } },
   ]);
-});
-
-describe('editing', () => {
-  it('keeps the entry, the source and the creation time', async () => {
-    const origin = {
-      entryId: 'entry-1',
-      source: 'chat',
-      createdAt: '2026-01-02T03:04:05Z',
-    } as const;
-    const { store } = await renderEditor(origin);
-
-    await typeAmount('7');
-    await save();
-
-    expect(await readTransactions(store)).toMatchObject([{ ...origin, amountMinor: 700 }]);
-  });
-
-  it('scales the account amount with an amount in another currency', async () => {
-    const { store } = await renderEditor({
-      amountMinor: 1000,
-      currency: 'GBP',
-      accountAmountMinor: 1297,
-    });
-
-    await typeAmount('20');
-    await save();
-
-    expect(await readTransactions(store)).toMatchObject([{ accountAmountMinor: 2594 }]);
-  });
-
-  it('saves a corrected account amount', async () => {
-    const { store } = await renderEditor({ currency: 'GBP', accountAmountMinor: 1297 });
-
-    await press('$12.97 on the account');
-    await fireEventAsync.changeText(screen.getByLabelText('On the account'), '13.10');
-    await press('Done');
-    await save();
-
-    expect(await readTransactions(store)).toMatchObject([
-      { amountMinor: 1000, accountAmountMinor: 1310 },
-    ]);
-  });
-
-  it('teaches a rule when a transaction with a note changes category', async () => {
-    const { store } = await renderEditor({ note: 'FUEL STN 0412' });
-
-    await press('Transport');
-    await save();
-
-    expect(await store.database.reader.select().from(categoryRules)).toMatchObject([
-      { pattern: 'fuel stn', categoryId: BUILT_IN_CATEGORY_IDS.transport },
-    ]);
-  });
-
-  it('keeps a note that changed while the sheet was open', async () => {
-    const { store } = await renderEditor({ note: 'Before' });
-    const [opened] = await readTransactions(store);
-    await act(() =>
-      store.write((writer) => writer.update('transactions', opened!.id, { note: 'After' })),
-    );
-
-    await typeAmount('7');
-    await save();
-
-    expect(await readTransactions(store)).toMatchObject([{ note: 'After', amountMinor: 700 }]);
-  });
-
-  it('says so when the transaction is deleted while the sheet is open', async () => {
-    const { store } = await renderEditor({});
-    const [opened] = await readTransactions(store);
-
-    await act(() => store.write((writer) => writer.delete('transactions', opened!.id)));
-
-    expect(await screen.findByText('This transaction was deleted')).toBeOnTheScreen();
-  });
-
-  it('undoes a delete after the sheet has closed', async () => {
-    const { store } = await renderEditor({});
-    await press('Delete transaction');
-
-    await fireEventAsync.press(await screen.findByLabelText('Undo'));
-
-    expect(await readTransactions(store)).toHaveLength(1);
-  });
 });

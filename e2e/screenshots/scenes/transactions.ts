@@ -116,6 +116,19 @@ export const transactionsScenes: Scene[] = [
       await typeAmount(context, '250');
     },
   },
+  {
+    name: 'list',
+    user: 'demo',
+    async show(context) {
+      const { page, t } = context;
+      await openMoney(context);
+      await openTab(page, t('common:tabs.budget'));
+      await page
+        .getByRole('button', { name: t('budget:actions.transactions') })
+        .first()
+        .click();
+    },
+  },
   createPathScene('accounts', 'demo', 'accounts:title'),
   createPathScene('accounts-new-user', 'new', 'accounts:title'),
   { name: 'account', user: 'demo', show: (context) => openAccount(context, FOREIGN_ACCOUNT_NAME) },
