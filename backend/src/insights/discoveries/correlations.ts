@@ -7,8 +7,11 @@ import type { Comparison } from './comparisons.js';
 import { runRankSumTest } from './rank-sum-test.js';
 
 const MIN_GROUP_SIZE = 6;
-/** The highest probability that patternless records yield any correlation in one summary. */
-const FAMILY_WISE_ERROR_RATE = 0.01;
+/**
+ * At most 1% of patternless journals may yield a correlation. The nominal rate is stricter, since
+ * the test's normal approximation understates the p-value of heavily tied values.
+ */
+const FAMILY_WISE_ERROR_RATE = 0.0025;
 const MIN_MOOD_DIFFERENCE = 0.4;
 const MIN_SPENDING_DIFFERENCE_RATIO = 0.2;
 

@@ -1,6 +1,6 @@
 import { errorFunction, sum } from 'simple-statistics';
 
-/** Below this, ties make the normal approximation understate the p-value. */
+/** With fewer values that differ from the most frequent one, the normal approximation is unusable. */
 const MIN_NON_MODAL_COUNT = 10;
 const CONTINUITY_CORRECTION = 0.5;
 
@@ -25,7 +25,12 @@ export function runRankSumTest(first: number[], second: number[]): RankSumResult
     return { pValue: 1, direction: 0 };
   }
 
-  const centeredU = sum(first.flatMap((a) => second.map((b) => Math.sign(a - b)))) / 2;
+  let centeredU = 0;
+  for (const firstValue of first) {
+    for (const secondValue of second) {
+      centeredU += Math.sign(firstValue - secondValue) / 2;
+    }
+  }
   const tieCorrection =
     sum(tieCounts.map((count) => count ** 3 - count)) / (valueCount * (valueCount - 1));
   const variance = ((first.length * second.length) / 12) * (valueCount + 1 - tieCorrection);
