@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 
-import type { TransactionType } from '@/lib/database/enums';
+import { BudgetFormScreen } from '@/components/budget/budget-form-screen';
+import { MainCurrencyScreen } from '@/components/budget/main-currency-screen';
+import { RecurringFormScreen } from '@/components/recurring/recurring-form-screen';
+import type { RecurringFields } from '@/lib/recurring/recurring-payments';
 
-import { Stack } from '../stack';
-
-interface RecurringDraft {
-  name?: string;
-  type?: TransactionType;
-  amountMinor?: number;
-  accountId?: string;
-  toAccountId?: string;
-  categoryId?: string;
-  nextDate?: string;
-}
+import { MODAL_OPTIONS, Stack } from '../stack';
 
 export type PlanningParamList = {
-  BudgetForm: { categoryId?: string } | undefined;
-  RecurringForm: { recurringId?: string; draft?: RecurringDraft } | undefined;
+  /** With no parameters, edits the overall budget. `requiresCategory` adds a category budget. */
+  BudgetForm: { categoryId?: string; requiresCategory?: boolean } | undefined;
+  RecurringForm: { recurringId?: string; draft?: Partial<RecurringFields> } | undefined;
   MainCurrency: undefined;
 };
 
 export function renderPlanningScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="BudgetForm" component={BudgetFormScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="RecurringForm" component={RecurringFormScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="MainCurrency" component={MainCurrencyScreen} />
+    </Stack.Group>
+  );
 }
