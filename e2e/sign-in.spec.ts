@@ -1,20 +1,8 @@
-import type { Page } from '@playwright/test';
 import { API_URL } from './support/environment';
 import { openApp } from './support/phone';
+import { requestCode, signIn } from './support/sign-in';
 import { expect, test } from './support/test';
 import { createEmail, getSignInCode, TestUser } from './support/test-user';
-
-async function requestCode(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
-}
-
-async function signIn(page: Page, email: string) {
-  await requestCode(page, email);
-  const codeInput = page.getByLabel('6-digit code');
-  await codeInput.waitFor();
-  await codeInput.fill(await getSignInCode(email));
-}
 
 test('a new user signs in, onboards, and is still signed in after a restart', async ({ page }) => {
   await openApp(page);
@@ -27,11 +15,15 @@ test('a new user signs in, onboards, and is still signed in after a restart', as
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByLabel('Monthly budget').fill('1500');
   await page.getByRole('button', { name: 'Set budget' }).click();
+  await page.getByRole('button', { name: 'Turn on health sync' }).click();
+  await page.getByRole('heading', { name: 'Remember where you were?' }).waitFor();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
   await page.getByRole('tab', { name: 'Chat' }).waitFor();
   await page.reload();
 
   await page.getByRole('button', { name: 'Settings' }).click();
   await expect(page.getByRole('button', { name: 'Main currency, CHF' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Health sync' })).toBeChecked();
 });
 
 test('a second phone skips onboarding', async ({ page }) => {

@@ -20,8 +20,8 @@ import { useSettings } from '@/hooks/use-settings';
 import { buildChatItems } from '@/lib/chat/chat-items';
 import { listMessagePage, listUnsentMessages, type ChatMessage } from '@/lib/chat/chat-messages';
 import { draftValue } from '@/lib/chat/draft';
-import { countQuestionsLeft } from '@/lib/chat/question-quota';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
+import { countUsesLeft } from '@/lib/subscription/quota';
 import { ChatComposer, type ComposerHandle } from './chat-composer';
 import { ChatWelcome } from './chat-welcome';
 import { EveningCard } from './evening-card';
@@ -59,7 +59,7 @@ export function ChatScreen(): ReactElement {
     }
   });
 
-  const questionsLeft = account ? countQuestionsLeft(account.usage, new Date()) : Infinity;
+  const questionsLeft = account ? countUsesLeft(account.usage, 'question', new Date()) : Infinity;
   const showsUpgradePrompt = questionsLeft === 0 && !isUpgradePromptDismissed;
 
   function sendText(text: string): void {

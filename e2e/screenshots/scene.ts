@@ -20,3 +20,10 @@ export interface Scene {
   /** Brings the opened app to the state to capture. */
   show: (context: SceneContext) => Promise<unknown>;
 }
+
+export async function pressButton({ page, t }: SceneContext, key: string) {
+  await page
+    .getByRole('button', { name: t(key, key) })
+    .last()
+    .click();
+}

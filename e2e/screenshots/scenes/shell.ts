@@ -1,14 +1,7 @@
 import { API_URL } from '../../support/environment';
 import { goOffline, openTab } from '../../support/phone';
 import { createEmail, getSignInCode } from '../../support/test-user';
-import type { Scene, SceneContext } from '../scene';
-
-async function pressButton({ page, t }: SceneContext, key: string) {
-  await page
-    .getByRole('button', { name: t(key, key) })
-    .last()
-    .click();
-}
+import { pressButton, type Scene, type SceneContext } from '../scene';
 
 async function requestCode(context: SceneContext) {
   const email = createEmail();

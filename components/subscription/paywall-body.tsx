@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '@/components/ui/logo';
+import { ScreenBody } from '@/components/ui/screen-body';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+
+import { BenefitTable } from './benefit-table';
+
+interface PaywallBodyProps {
+  /** Above the table of benefits, so that it shows without scrolling. */
+  status?: ReactNode;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function PaywallBody({ status, footer, children }: PaywallBodyProps): ReactElement {
+  const { t } = useTranslation(['subscription', 'common']);
+
+  return (
+    <ScreenBody footer={footer}>
+      <View style={styles.hero}>
+        <Logo size={52} />
+        <Text role="heading" variant="display" align="center">
+          {t('common:appName')}{' '}
+          <Text variant="display" tone="accent">
+            {t('pro')}
+          </Text>
+        </Text>
+        <Text tone="secondary" align="center">
+          {t('tagline')}
+        </Text>
+      </View>
+      {status}
+      <BenefitTable />
+      {children}
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.xxs, marginBottom: spacing.xxs },
+});
