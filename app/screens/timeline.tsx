@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-
-import { Stack } from '../stack';
+import { EntrySheet } from '@/components/entries/entry-sheet';
+import { PeopleScreen } from '@/components/people/people-screen';
+import { PersonScreen } from '@/components/people/person-screen';
+import { SHEET_OPTIONS, Stack } from '../stack';
 
 export type TimelineParamList = {
   EntrySheet: { entryId?: string; date?: string } | undefined;
@@ -9,5 +11,11 @@ export type TimelineParamList = {
 };
 
 export function renderTimelineScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="EntrySheet" component={EntrySheet} options={SHEET_OPTIONS} />
+      <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="Person" component={PersonScreen} />
+    </Stack.Group>
+  );
 }

@@ -13,7 +13,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type DeleteActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+export type DeleteActionProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 
 interface SwipeToDeleteProps {
   onDelete: () => void;

@@ -1,8 +1,9 @@
 import { and, between, count, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
-import { accounts, transactions, type Account } from '@/lib/database/schema';
+import { accounts, entries, transactions, type Account } from '@/lib/database/schema';
 import type { DateRange } from '@/lib/dates/calendar';
+import { includesPerson } from '@/lib/people/people-queries';
 import { RateTable } from './rate-table';
 
 export interface PeriodFilter extends DateRange {
@@ -12,6 +13,8 @@ export interface PeriodFilter extends DateRange {
   /** Exact ids: list a category's subcategories too. */
   categoryIds?: readonly string[];
   accountId?: string;
+  /** Keeps the costs of entries with this person. */
+  personId?: string;
 }
 
 export interface Total {
@@ -47,12 +50,22 @@ const SUM_COLUMNS = {
   transactionCount: count(),
 };
 
-function buildCondition({ type, from, to, categoryIds, accountId }: PeriodFilter): SQL | undefined {
+function buildCondition({
+  type,
+  from,
+  to,
+  categoryIds,
+  accountId,
+  personId,
+}: PeriodFilter): SQL | undefined {
   return and(
     eq(transactions.type, type),
     between(transactions.date, from, to),
     categoryIds && inArray(transactions.categoryId, categoryIds),
     accountId === undefined ? undefined : eq(transactions.accountId, accountId),
+    personId === undefined
+      ? undefined
+      : sql`${transactions.entryId} in (select ${entries.id} from ${entries} where ${includesPerson(personId)})`,
   );
 }
 
