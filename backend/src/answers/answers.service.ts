@@ -8,7 +8,7 @@ import { draftAnswer } from './draft-answer.js';
 import { applySearchFallback, resolveSubject } from './resolve-subject.js';
 import { joinSentences } from './wording/sentences.js';
 
-const dateSchema = z.iso.date().refine((date) => date >= '1900');
+const dateSchema = z.iso.date().refine((date) => date >= '1900' && date < '2200');
 
 @Injectable()
 export class AnswersService {

@@ -1,11 +1,13 @@
 import { getCalendarRange } from '../../../common/dates.js';
 import type { InterpreterContext } from '../../interpreter.js';
-import type { Query } from '../../query.js';
+import { querySchema, type Query } from '../../query.js';
+import { isFaithfulQuery } from './check-query.js';
 import { isFollowUp, mergeFollowUp } from './follow-up.js';
-import { readFilters, type Filters } from './read-filters.js';
+import { readFilters } from './read-filters.js';
 import { readMetric, STATUS_METRICS, type Metric } from './read-metric.js';
-import { combinePeriods } from './read-periods.js';
-import { containsType, isType, type Word, type WordType } from './word.js';
+import { combinePeriods, type Periods } from './read-periods.js';
+import type { Filters } from './read-topic.js';
+import { containsType, type Word, type WordType } from './word.js';
 
 const UNMAPPED_TYPES: WordType[] = [
   'unknown',
@@ -19,6 +21,19 @@ const UNMAPPED_TYPES: WordType[] = [
   'saving',
 ];
 
+/** With no other subject, these words are about spending. */
+const MONEY_TYPES: WordType[] = [
+  'how_much',
+  'money',
+  'categories',
+  'breakdown',
+  'total',
+  'largest',
+  'smallest',
+  'average',
+  'compare',
+];
+
 /** Returns null unless the query accounts for every one of `words`. */
 export function buildQuery(words: Word[], context: InterpreterContext): Query | null {
   const filters = readFilters(words, context);
@@ -28,9 +43,22 @@ export function buildQuery(words: Word[], context: InterpreterContext): Query | 
   }
   const metric = readMetric(words, filters);
   const previousQuery = context.previousTurn?.query;
-  if (previousQuery && isFollowUp(words, filters, metric)) {
-    return mergeFollowUp(previousQuery, filters, periods, metric);
-  }
+  const query =
+    previousQuery && isFollowUp(words, filters, metric)
+      ? mergeFollowUp(previousQuery, filters, periods, metric, context.today)
+      : createQuery(words, filters, periods, metric, context.today);
+  // The schema bounds the length of the names that the user typed.
+  const isValid = query !== null && querySchema.safeParse(query).success;
+  return isValid && isFaithfulQuery(query, words, context.today) ? query : null;
+}
+
+function createQuery(
+  words: Word[],
+  filters: Filters,
+  periods: Periods,
+  metric: Metric | null,
+  today: string,
+): Query | null {
   const subject = filters.subject ?? inferSubject(words, filters, metric);
   if (!subject) {
     return null;
@@ -42,15 +70,7 @@ export function buildQuery(words: Word[], context: InterpreterContext): Query | 
     ...periods,
     ...(metric ?? { metric: defaultMetric }),
   };
-  if (query.metric === 'top' && query.groupBy === 'category') {
-    query.comparisonPeriod = undefined;
-  }
-  return leavesWordsUnused(query, words, context.today)
-    ? null
-    : {
-        ...query,
-        period: query.period ?? getDefaultPeriod(query, words, context.today),
-      };
+  return { ...query, period: query.period ?? getDefaultPeriod(query, words, today) };
 }
 
 function inferSubject(
@@ -58,70 +78,15 @@ function inferSubject(
   filters: Filters,
   metric: Metric | null,
 ): Query['subject'] | null {
-  if (!metric) {
-    return (filters.person ?? filters.place)
-      ? 'entry'
-      : containsType(words, 'compare', 'money')
-        ? 'expense'
-        : null;
-  }
-  if (STATUS_METRICS.has(metric.metric)) {
-    return 'expense';
-  }
-  if (metric.groupBy === 'person' || metric.groupBy === 'place') {
+  if (metric?.groupBy === 'person' || metric?.groupBy === 'place') {
     return 'entry';
   }
-  const isAboutMoney =
-    containsType(words, 'how_much', 'money', 'categories', 'breakdown') ||
-    filters.accountId !== undefined;
-  if (isAboutMoney || containsType(words, 'total', 'largest', 'smallest', 'average')) {
+  const isStatus = metric !== null && STATUS_METRICS.has(metric.metric);
+  const namesAccount = metric !== null && filters.accountId !== undefined;
+  if (isStatus || namesAccount || containsType(words, ...MONEY_TYPES)) {
     return 'expense';
   }
   return (filters.person ?? filters.place) ? 'entry' : null;
-}
-
-/** Some words have a meaning only for some metrics. */
-function leavesWordsUnused(query: Query, words: Word[], today: string): boolean {
-  const isStatus = STATUS_METRICS.has(query.metric);
-  const hasStrayUnit = words.some(
-    (word, index) =>
-      isType(word, 'day', 'week', 'month', 'year') &&
-      !(
-        word.type === query.groupBy ||
-        word.type === query.averagePer ||
-        (word.type === 'day' && query.measure === 'days')
-      ) &&
-      !(
-        isStatus ||
-        (query.metric === 'last_time' && word.type === 'day' && isType(words[index - 1], 'what'))
-      ),
-  );
-  const comparesTypes =
-    !isStatus &&
-    containsType(words, 'earn', 'earnings') &&
-    containsType(words, 'spending', 'spend') &&
-    containsType(words, 'and', 'compare');
-  const isPastBalance =
-    query.metric === 'balance' && query.period !== undefined && query.period.to < today;
-  const hasUnusedFilter =
-    isStatus &&
-    query.metric !== 'goal_progress' &&
-    (query.person ?? query.place ?? query.activityKey) !== undefined;
-  const countsGroups =
-    query.metric !== 'top' &&
-    (containsType(words, 'places', 'categories') ||
-      words.some((word, index) => word.type === 'people' && isType(words[index - 1], 'how_many')));
-  const isExclamation =
-    containsType(words, 'mood_name', 'symptom') &&
-    !containsType(words, 'how_many', 'times', 'when', 'opener');
-  return (
-    hasStrayUnit ||
-    comparesTypes ||
-    isPastBalance ||
-    hasUnusedFilter ||
-    countsGroups ||
-    isExclamation
-  );
 }
 
 /** "How much on taxis?" is about this month, as the Money screen is. A rarer subject covers all records. */

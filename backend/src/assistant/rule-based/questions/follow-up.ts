@@ -1,5 +1,6 @@
+import { getPrecedingPeriod } from '../../../answers/period-math.js';
 import type { Query } from '../../query.js';
-import type { Filters } from './read-filters.js';
+import type { Filters } from './read-topic.js';
 import { STATUS_METRICS, type Metric } from './read-metric.js';
 import type { Periods } from './read-periods.js';
 import { containsType, isType, type Word } from './word.js';
@@ -21,46 +22,83 @@ export function mergeFollowUp(
   filters: Filters,
   periods: Periods,
   metric: Metric | null,
+  today: string,
 ): Query {
-  const { category, additionalCategories, searchText, hasSearchFallback, activityKey, entryKind } =
-    filters;
-  const hasNewTopic = (category ?? searchText ?? activityKey ?? entryKind) !== undefined;
-  const hasNewSubject = filters.subject !== undefined && filters.subject !== previous.subject;
-  const keepsMetric = !(hasNewSubject && STATUS_METRICS.has(previous.metric));
-  const base: Query = hasNewSubject
-    ? {
-        metric: keepsMetric ? previous.metric : 'total',
-        subject: previous.subject,
-        period: previous.period,
-      }
-    : {
-        ...previous,
-        ...(hasNewTopic && {
-          category,
-          additionalCategories,
-          searchText,
-          hasSearchFallback,
-          activityKey,
-          entryKind,
-        }),
-      };
-  if (activityKey && activityKey !== previous.activityKey) {
-    // Each activity has its own usual quantity, such as kilometres or minutes.
-    base.measure = undefined;
+  const newFilters = removeUndefined(filters);
+  const namesOnlyPastPeriod =
+    !metric && Object.keys(newFilters).length === 0 && (periods.period?.to ?? today) < today;
+  const query = {
+    ...keepContext(previous, filters),
+    ...newFilters,
+    ...mergePeriods(previous, periods, namesOnlyPastPeriod),
+  };
+  if (!metric) {
+    return query;
   }
-  const comparesWithPrevious =
-    periods.comparisonPeriod &&
-    previous.period &&
-    periods.comparisonPeriod.from !== previous.period.from &&
-    !metric;
-  return removeUndefined({
-    ...base,
-    ...removeUndefined(filters),
-    ...(periods.period && { comparisonPeriod: undefined, ...periods }),
-    ...(comparesWithPrevious && { period: previous.period }),
-    ...(metric && { groupBy: undefined, averagePer: undefined, isAscending: undefined, ...metric }),
-    ...(metric?.metric === 'count' && { measure: metric.measure }),
-  });
+  const measure = metric.metric === 'count' ? undefined : query.measure;
+  return {
+    ...query,
+    measure,
+    groupBy: undefined,
+    averagePer: undefined,
+    isAscending: undefined,
+    ...metric,
+  };
+}
+
+/** Returns the part of `previous` that still applies beside the new `filters`. */
+function keepContext(previous: Query, filters: Filters): Query {
+  const {
+    subject = previous.subject,
+    category,
+    additionalCategories,
+    searchText,
+    hasSearchFallback,
+    activityKey,
+    entryKind,
+  } = filters;
+  if (subject !== previous.subject) {
+    return { metric: STATUS_METRICS.has(previous.metric) ? 'total' : previous.metric, subject };
+  }
+  if ((category ?? searchText ?? activityKey ?? entryKind) === undefined) {
+    return previous;
+  }
+  // Each activity has its own usual quantity, such as kilometres or minutes.
+  const measure = subject === 'entry' ? undefined : previous.measure;
+  return {
+    ...previous,
+    category,
+    additionalCategories,
+    searchText,
+    hasSearchFallback,
+    activityKey,
+    entryKind,
+    measure,
+  };
+}
+
+function mergePeriods(
+  previous: Query,
+  { period, comparisonPeriod }: Periods,
+  namesOnlyPastPeriod: boolean,
+): Periods {
+  if (!period || !previous.period) {
+    return {
+      period: period ?? previous.period,
+      comparisonPeriod: comparisonPeriod ?? previous.comparisonPeriod,
+    };
+  }
+  // "And compared to May?" keeps the period that was asked about.
+  if (comparisonPeriod && comparisonPeriod.from !== previous.period.from) {
+    return { period: previous.period, comparisonPeriod };
+  }
+  // After a question about last month, "and the month before?" counts from that month.
+  const isRepeated =
+    !comparisonPeriod && period.from === previous.period.from && period.to === previous.period.to;
+  return {
+    period: isRepeated && namesOnlyPastPeriod ? getPrecedingPeriod(period) : period,
+    comparisonPeriod,
+  };
 }
 
 function removeUndefined<Value extends object>(value: Value): Value {

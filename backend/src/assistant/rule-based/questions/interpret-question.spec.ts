@@ -101,6 +101,22 @@ describe('interpretQuestion', () => {
     expect(interpretText(text, previousQuery)).toMatchObject({ query });
   });
 
+  it('counts "the month before" from the month that was asked about', () => {
+    const previousQuery: Query = { metric: 'total', subject: 'expense', period: FEBRUARY };
+
+    expect(interpretText('and the month before?', previousQuery)).toMatchObject({
+      query: { period: { from: '2027-01-01', to: '2027-01-31' } },
+    });
+  });
+
+  it('gives no figure for a follow-up that the previous metric cannot take', () => {
+    const previousQuery: Query = { metric: 'balance', subject: 'expense' };
+
+    expect(interpretText('and last month?', previousQuery)).toMatchObject({
+      intent: 'unsupported_question',
+    });
+  });
+
   it.each([
     ['How can I save more?', 'saving'],
     ['how am I doing', 'overview'],

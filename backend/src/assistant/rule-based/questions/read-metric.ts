@@ -1,6 +1,6 @@
 import type { Query } from '../../query.js';
 import { CALENDAR_UNITS } from '../../../answers/period-math.js';
-import type { Filters } from './read-filters.js';
+import type { Filters } from './read-topic.js';
 import { containsType, isType, type Word, type WordType } from './word.js';
 
 export type Metric = Pick<Query, 'metric' | 'averagePer' | 'groupBy' | 'isAscending'> &

@@ -55,3 +55,7 @@ export function containsType(words: readonly Word[], ...types: WordType[]): bool
 export function filterByType(words: readonly Word[], ...types: WordType[]): Word[] {
   return words.filter((word) => types.includes(word.type));
 }
+
+export function listReferences(words: Word[], type: WordType): string[] {
+  return [...new Set(filterByType(words, type).flatMap(({ reference }) => reference ?? []))];
+}

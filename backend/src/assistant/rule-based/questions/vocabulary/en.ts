@@ -331,6 +331,9 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       could you record, could you add, could you save, could you note`,
     ],
     [['request', 'total'], 'please add up'],
+    [['last', 'month'], 'month before'],
+    [['last', 'week'], 'week before'],
+    [['last', 'year'], 'year before'],
   ],
   categories: [
     [

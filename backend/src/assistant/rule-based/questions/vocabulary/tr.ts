@@ -229,7 +229,7 @@ export const TURKISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       ürün*, malzeme*, ihtiyaç*, hizmet*, fiş*, uzunlu*, pratiğ*, ziyareti*, olmuştur, olmakta*,
       edilmiş*, edilen, ettim, ait olan, ilişkin, yönelik, söz konusu, tarihli, tarihin*,
       tarihte, senesinde, valla, vallahi, lan, ulan, oğlum, aga, moruk, canım, bari, acep, ayol,
-      bakayım, bi bak, hemen, kısaca, tam tamına, topu topu, hepi topu, cepten`,
+      bakayım, bi bak, hemen, kısaca, tam tamına, topu topu, hepi topu, cepten, ondan`,
     ],
     [['opener', 'list'], 'listele*, liste*'],
     [['most', 'duration'], 'en çok vakit, en çok zaman, en fazla vakit, en fazla zaman'],
