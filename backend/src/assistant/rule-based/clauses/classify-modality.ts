@@ -26,22 +26,31 @@ export function classifyModality(clause: Clause): Modality | null {
   if (containsMarker(spans, 'self_paid')) {
     return 'actual';
   }
-  // The main verb comes first in English and French, and last in Turkish.
-  const verbal = readVerbalModality(
-    language === 'tr' ? spans.toReversed() : spans,
-    language === 'tr',
-  );
+  // A Turkish adverb qualifies the verb from anywhere before it: "az kalsın alıyordum".
+  if (
+    language === 'tr' &&
+    spans.some((span) => hasMarker(span, 'plan') && hasMarker(span, 'function_word'))
+  ) {
+    return 'planned';
+  }
+  const verbal = readVerbalModality(clause);
   if (verbal === 'negated' || verbal === 'planned') {
     return verbal;
   }
-  if (containsMarker(spans, 'other_paid') || isPaidByOther(clause)) {
+  const namesIncome = spans.some(
+    (span) => isIncomeKey(span.category) && !hasMarker(span, 'generic', 'sell'),
+  );
+  if ((containsMarker(spans, 'other_paid') && !namesIncome) || isPaidByOther(clause)) {
     return 'paid_by_other';
   }
   if (verbal !== null) {
     return verbal;
   }
   const isPast = containsMarker(spans, 'past');
-  if (containsReading(spans, 'future') && !isPast) {
+  const statesFeeling = spans.some(
+    (span) => span.mood !== undefined && !hasMarker(span, 'evaluation'),
+  );
+  if (containsReading(spans, 'future') && !isPast && !statesFeeling) {
     return 'planned';
   }
   if (containsReading(spans, 'period') && spans.some(isContentWord) && !isPast) {
@@ -53,23 +62,29 @@ export function classifyModality(clause: Clause): Modality | null {
   return isPast ? 'actual' : null;
 }
 
-function readVerbalModality(spans: readonly Span[], isVerbFinal: boolean): Modality | null {
-  const hasAmount = spans.some(isAmount);
+function readVerbalModality({ spans: clauseSpans, sentence, language }: Clause): Modality | null {
+  // The main verb comes first in English and French, and last in Turkish.
+  const isVerbFinal = language === 'tr';
+  const spans = isVerbFinal ? clauseSpans.toReversed() : clauseSpans;
+  const isPriced = sentence.hasAmount;
+  const namesEstimate = containsMarker(spans, 'price_mention');
   // After these, a negation or a plan belongs to a subordinate clause: "got shoes I didn't need".
   let isPastMainVerb = false;
   let isPastAmount = false;
-  for (const span of spans) {
-    if (hasMarker(span, 'negation') && !isPastMainVerb && !(isPastAmount && !isVerbFinal)) {
+  for (const [index, span] of spans.entries()) {
+    const isIngredient = span.normalized === 'no' && hasMarker(spans[index - 1], 'food');
+    if (
+      hasMarker(span, 'negation') &&
+      !isIngredient &&
+      !isPastMainVerb &&
+      !(isPastAmount && !isVerbFinal)
+    ) {
       return 'negated';
     }
     if (hasMarker(span, 'plan') && span.month === undefined && !isPastMainVerb) {
       return 'planned';
     }
-    if (
-      hasMarker(span, 'price_mention') &&
-      (hasAmount || !isPastMainVerb) &&
-      !hasMarker(span, 'spend')
-    ) {
+    if (hasMarker(span, 'price_mention') && isPriced && !hasMarker(span, 'spend')) {
       return 'mentioned';
     }
     if (
@@ -79,7 +94,8 @@ function readVerbalModality(spans: readonly Span[], isVerbFinal: boolean): Modal
     ) {
       return 'habitual';
     }
-    if (isCompletedAction(span)) {
+    // Sending or receiving a quote moves no money.
+    if (isCompletedAction(span) && !(namesEstimate && hasMarker(span, 'give', 'receive'))) {
       return 'actual';
     }
     isPastMainVerb ||=

@@ -10,8 +10,13 @@ export interface Clause {
   sentence: Sentence;
   language: Locale;
   boundary: Boundary;
+  /** The text between the previous clause and this one. */
+  separator: string;
   spans: Span[];
 }
+
+/** Bounds the work for each word, which keeps every stage linear in the message's length. */
+export const MAX_CLAUSE_SPAN_COUNT = 40;
 
 export function isVerb(span: Span | undefined): boolean {
   return hasMarker(span, 'past', 'present');

@@ -23,7 +23,7 @@ export function dateStatements(statements: readonly Statement[], today: string):
     const sharedDate =
       currentDate === today ? findSharedDate(statement, statements[index + 1]) : undefined;
     const date = ownDate?.date ?? sharedDate ?? (describesPresent(spans) ? today : currentDate);
-    if (ownDate && statement.head.modality !== 'negated') {
+    if (ownDate && statement.head.modality !== 'planned') {
       currentDate = ownDate.date;
     }
     return { ...statement, date, time: findTime(spans) };
@@ -31,9 +31,12 @@ export function dateStatements(statements: readonly Statement[], today: string):
 }
 
 /** The clause with the price says when it was paid: "ordered it on Monday, paid 40 today". */
-function findDateSpan({ clauses }: Statement): Span | undefined {
+function findDateSpan({ clauses, head }: Statement): Span | undefined {
   const isDate = (span: Span): boolean => hasReading(span, 'date');
-  const datedClauses = clauses.filter(({ spans }) => spans.some(isDate));
+  const datedClauses = clauses.filter(
+    ({ spans, modality }) =>
+      spans.some(isDate) && (modality !== 'planned' || head.modality === 'planned'),
+  );
   const clause = datedClauses.find(({ spans }) => spans.some(isAmount)) ?? datedClauses[0];
   return clause?.spans.findLast(isDate);
 }

@@ -80,7 +80,11 @@ function sharesVerb(
     return false;
   }
   if (modality === 'negated') {
-    return isDependent && containsMarker(previous.spans, 'spend', 'obtain', 'perform');
+    const isSecondObject = clause.boundary === 'and' && hasMarker(clause.spans[0], 'determiner');
+    return (
+      isSecondObject ||
+      (isDependent && containsMarker(previous.spans, 'spend', 'obtain', 'perform'))
+    );
   }
   if (modality === 'planned') {
     return (
@@ -110,6 +114,9 @@ function isDetail(clause: ClassifiedClause, statement: Statement): boolean {
     return true;
   }
   const contentCount = spans.filter(isContentWord).length;
+  if (clause.boundary === 'and' && contentCount > 0 && containsReading(spans, 'quantity')) {
+    return false;
+  }
   if (clause.boundary === 'sentence') {
     return contentCount <= 1 && !containsReading(spans, 'date', 'future');
   }
@@ -177,7 +184,7 @@ function revisesAmount(clause: ClassifiedClause, { clauses }: Statement): boolea
   const isUnsettled =
     clauses.every(({ modality, spans }) => modality !== 'actual' || !spans.some(isAmount)) ||
     containsMarker(earlierSpans, 'former_price', 'each') ||
-    !earlierSpans.some(isSelfPayment);
+    !clauses.some(({ modality, spans }) => modality === 'actual' && spans.some(isSelfPayment));
   const namesThing = clause.spans.some(
     (span) => hasCategory(span) || (span.kind === 'word' && !span.isKnown) || isPerson(span),
   );

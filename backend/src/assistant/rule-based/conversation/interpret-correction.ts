@@ -3,7 +3,7 @@ import type { InterpreterContext, PreviousTurn } from '../../interpreter.js';
 import type { Operation, OperationOf } from '../../operations.js';
 import { type Clause, isAmount, isSpecificPurchase, isTopic } from '../clauses/clause.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import { isContentWord, listReadings, type Span } from '../readers/span.js';
+import { containsReading, isContentWord, listReadings, type Span } from '../readers/span.js';
 import { listPeople } from '../records/build-entries.js';
 import { listAccountMentions, namesAccount } from '../records/find-accounts.js';
 import { formatAmount, isStorableAmount } from '../records/format-amount.js';
@@ -35,9 +35,9 @@ export function interpretCorrection(
   if (corrections.length > 0) {
     return corrections;
   }
-  return records.length === 0 && spans.some(isAmount) && !spans.some(isContentWord)
-    ? [ASK_FOR_RECORD]
-    : null;
+  const isOnlyValue =
+    containsReading(spans, 'amount', 'quantity', 'date') && !spans.some(isContentWord);
+  return isOnlyValue ? [ASK_FOR_RECORD] : null;
 }
 
 function namesRecord(span: Span, record: RecentRecord): boolean {
@@ -149,13 +149,13 @@ function readTransactionFields(
   context: InterpreterContext,
 ): Partial<Correction> {
   const amount = listReadings(spans, 'amount').at(-1);
-  const isUsable = amount !== undefined && !amount.isAmbiguous && isStorableAmount(amount, context);
+  const isUsable = amount !== undefined && isStorableAmount(amount);
   const categorySpan = spans.findLast(
     (span) => isSpecificPurchase(span) && !namesAccount(span) && !namesRecord(span, record),
   );
   return {
     ...(isUsable
-      ? formatAmount(amount, context)
+      ? formatAmount(amount)
       : { currency: spans.find((span) => span.currency)?.currency }),
     category: categorySpan?.userCategory ?? categorySpan?.category,
     accountId: listAccountMentions(spans, context).at(-1)?.id,

@@ -15,7 +15,10 @@ export interface Lookup {
 }
 
 interface Candidate extends PhraseMatch {
+  /** Absent for the shared vocabulary. */
   language?: Locale;
+  /** The language whose endings were tried. */
+  inflection: Locale;
 }
 
 /** A shorter stem is too often an unrelated word of another language. */
@@ -41,12 +44,7 @@ export function lookUpTerms(text: string, locale: Locale): Lookup {
     if (index < nextIndex) {
       continue;
     }
-    const match = selectCandidate(
-      candidatesByToken[index] ?? [],
-      isFirstName(token.normalized),
-      language,
-      votes,
-    );
+    const match = selectCandidate(candidatesByToken[index] ?? [], token, language, votes);
     nextIndex = index + (match?.tokenCount ?? 1);
     terms.push(
       match
@@ -60,9 +58,7 @@ export function lookUpTerms(text: string, locale: Locale): Lookup {
 function listUnpunctuatedVariants(phrase: string): string[] {
   // "M a" would swallow the unit of "1200 m à la piscine".
   const separators = /^[ml]'/.test(phrase) ? [''] : ['', ' '];
-  return phrase.includes("'")
-    ? separators.map((separator) => phrase.replaceAll("'", separator))
-    : [];
+  return /'./.test(phrase) ? separators.map((separator) => phrase.replaceAll("'", separator)) : [];
 }
 
 /** The last noun of a compound trades its suffix for a possessive: "su faturası", "su faturam". */
@@ -81,16 +77,21 @@ function listCandidates(tokens: Token[]): Candidate[][] {
       const ownMatch = matchPhrase(INDEXES[language], words, index);
       const sharedMatch = matchPhrase(SHARED_INDEX, words, index);
       return [
-        ...(ownMatch ? [{ ...ownMatch, language }] : []),
-        ...(sharedMatch ? [sharedMatch] : []),
+        ...(ownMatch ? [{ ...ownMatch, language, inflection: language }] : []),
+        ...(sharedMatch ? [{ ...sharedMatch, inflection: language }] : []),
       ];
     }),
   );
 }
 
-function listWordForms({ kind, normalized }: Token, language: Locale): WordForms {
-  const exact = { stem: normalized, markers: [] };
-  return kind === 'word' ? [exact, ...listStems(normalized, language)] : [exact];
+function listWordForms({ kind, text, normalized }: Token, language: Locale): WordForms {
+  const spelling = text.toLowerCase();
+  const exact = { stem: normalized, markers: [], spelling };
+  const stems = kind === 'word' ? listStems(normalized, language) : [];
+  return [
+    exact,
+    ...stems.map((form) => ({ ...form, spelling: spelling.slice(0, form.stem.length) })),
+  ];
 }
 
 /** A word votes for a language when no other language knows it. */
@@ -114,7 +115,7 @@ function countVotes(
 
 function selectCandidate(
   candidates: Candidate[],
-  isName: boolean,
+  token: Token,
   language: Locale,
   votes: Record<Locale, number>,
 ): Candidate | undefined {
@@ -123,13 +124,23 @@ function selectCandidate(
   );
   const isPlausible = (candidate: Candidate): boolean => {
     const isForeign = candidate.language !== undefined && candidate.language !== language;
-    if (isForeign && (isName || (isOwnWord && candidate.markers.includes('function_word')))) {
+    if (
+      isForeign &&
+      (isFirstName(token.normalized) || (isOwnWord && candidate.markers.includes('function_word')))
+    ) {
       return false;
     }
-    if (!candidate.isInflected || candidate.language === language) {
+    if (isForeign && isShortLoanword(candidate, token) && votes[candidate.inflection] <= 1) {
+      return false;
+    }
+    if (
+      !candidate.isInflected ||
+      candidate.inflection === language ||
+      token.normalized.includes("'")
+    ) {
       return true;
     }
-    const isLanguagePresent = votes[candidate.language ?? 'tr'] > 0;
+    const isLanguagePresent = votes[candidate.inflection] > 0;
     return candidate.stem.length >= MIN_FOREIGN_STEM_LENGTH - Number(isLanguagePresent);
   };
   const getScore = (candidate: Candidate): number => {
@@ -140,6 +151,15 @@ function selectCandidate(
     );
   };
   return candidates.filter(isPlausible).sort((left, right) => getScore(right) - getScore(left))[0];
+}
+
+/** People borrow short English words freely. A short French or Turkish one is usually a coincidence. */
+function isShortLoanword(
+  { language, tokenCount, markers, meaning }: Candidate,
+  { text }: Token,
+): boolean {
+  const isShort = /^[a-z]+$/i.test(text) && text.length <= (meaning.category ? 3 : 4);
+  return language !== 'en' && tokenCount === 1 && isShort && !markers.includes('function_word');
 }
 
 function createKnownTerm(first: Token, tokens: Token[], match: Candidate): Term {

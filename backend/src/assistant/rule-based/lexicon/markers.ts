@@ -47,6 +47,7 @@ type ModalityMarker =
 
 type MoneyMarker =
   | 'spend'
+  | 'buy' // its object is a thing, not a service
   | 'obtain' // "got", "pris": a purchase only beside a price
   | 'cost'
   | 'charge'
@@ -62,6 +63,7 @@ type MoneyMarker =
   | 'repayment' // of a credit card
   | 'total'
   | 'each'
+  | 'unit_rate' // "a gallon": a purchase only with a quantity
   | 'share'
   | 'split'
   | 'tip'
@@ -105,6 +107,7 @@ type JournalMarker =
   | 'eat'
   | 'meet' // social by itself
   | 'encounter' // social with a person: "saw"
+  | 'escort' // social with a person and an outing: "took Mom to lunch"
   | 'relative'
   | 'pastime' // an activity only with a duration or a verb of doing
   | 'perform'

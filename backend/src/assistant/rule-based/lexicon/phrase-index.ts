@@ -12,6 +12,8 @@ interface PhraseEntry {
 export interface PhraseIndex {
   children?: Map<string, PhraseIndex>;
   entry?: PhraseEntry;
+  /** Words that differ only in their accents share a node: "facture" and "facturé". */
+  entriesBySpelling?: Map<string, PhraseEntry>;
 }
 
 export interface PhraseMatch extends PhraseEntry {
@@ -34,10 +36,12 @@ export function buildPhraseIndex(
   for (const { phrases, markers = [], ...meaning } of groups) {
     for (const phrase of splitPhrases(phrases)) {
       const node = createPath(root, phrase);
-      node.entry = {
-        meaning: { ...meaning, ...node.entry?.meaning },
-        markers: [...(node.entry?.markers ?? []), ...markers],
-      };
+      node.entry = mergeEntries(node.entry, { meaning, markers });
+      node.entriesBySpelling ??= new Map();
+      node.entriesBySpelling.set(
+        phrase,
+        mergeEntries(node.entriesBySpelling.get(phrase), { meaning, markers }),
+      );
       listVariants(phrase).forEach((variant) => variants.push([variant, node]));
     }
   }
@@ -75,11 +79,19 @@ function extendMatch(
   if (rest && !(isInflected && rest.markers.includes('function_word'))) {
     return { ...rest, stem: `${form.stem} ${rest.stem}`, tokenCount: rest.tokenCount + 1 };
   }
-  if (!node.entry || (isInflected && node.entry.markers.includes('function_word'))) {
+  const entry = node.entriesBySpelling?.get(form.spelling ?? '') ?? node.entry;
+  if (!entry || (isInflected && entry.markers.includes('function_word'))) {
     return null;
   }
-  const markers = [...node.entry.markers, ...form.markers];
-  return { meaning: node.entry.meaning, markers, stem: form.stem, tokenCount: 1, isInflected };
+  const markers = [...entry.markers, ...form.markers];
+  return { meaning: entry.meaning, markers, stem: form.stem, tokenCount: 1, isInflected };
+}
+
+function mergeEntries(earlier: PhraseEntry | undefined, later: PhraseEntry): PhraseEntry {
+  return {
+    meaning: { ...later.meaning, ...earlier?.meaning },
+    markers: [...(earlier?.markers ?? []), ...later.markers],
+  };
 }
 
 function markAsFunctionWord(group: WordGroup): WordGroup {

@@ -5,6 +5,8 @@ import { parseDetachedSuffix, parseNounSuffix, parseVerbSuffix } from './turkish
 export interface StemCandidate {
   stem: string;
   markers: Marker[];
+  /** `stem` in lower case with its accents, where known. */
+  spelling?: string;
 }
 
 export const VERB_STEM_SUFFIX = '-';

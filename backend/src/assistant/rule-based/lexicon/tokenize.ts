@@ -12,7 +12,7 @@ export interface Token {
   gap: string;
 }
 
-const FRENCH_ELISION = String.raw`(?:jusqu|lorsqu|puisqu|qu|[cdjlmnst])['’](?=[aeiouyhàâéèêîôûœ])`;
+const FRENCH_ELISION = String.raw`(?:jusqu|lorsqu|puisqu|qu|[cdjlmnst])['’](?=[aeiouyhàâéèêîôûœ]|$)`;
 // Letters and digits form one word only in short codes (A101, PS5), so that "1h30" and "x2" split.
 const CODE = String.raw`(?<![0-9])[a-wyz][a-z]?[0-9]{1,3}(?![.,]?[0-9])`;
 const LETTERS = String.raw`\p{L}[\p{L}\p{M}]*`;

@@ -1,4 +1,4 @@
-import { hasMarker } from '../lexicon/term.js';
+import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { getThousandsScale, resolveSeparator } from './read-money.js';
 import {
   getNumber,
@@ -16,6 +16,7 @@ const TWO_DECIMALS = /[.,][0-9]{2}$/;
 /** Turkish nouns stay singular after a number, so only its size tells a count from a price. */
 const MAX_TURKISH_COUNT = 15;
 const MAX_COUNT = 99;
+const MAX_PARTY_SIZE = 12;
 
 /** Decides whether a number with no currency and no unit is a price, a count or an identifier. */
 export function readBareNumber(
@@ -32,7 +33,11 @@ export function readBareNumber(
   const cents = readSpokenCents(spans, index);
   const isExplicit = TWO_DECIMALS.test(span.stem);
   if (scale === 1 && cents === null) {
-    if (isMeasured(spans, index) || (!isExplicit && countsNoun(spans, index, number, context))) {
+    if (
+      isMeasured(spans, index) ||
+      isPartySize(spans, index, number) ||
+      (!isExplicit && countsNoun(spans, index, number, context))
+    ) {
       return { reading: { type: 'count', value: number }, spanCount: 1 };
     }
     if (!isExplicit && isIdentifier(spans, index, number)) {
@@ -67,9 +72,35 @@ function isMeasured(spans: readonly Span[], index: number): boolean {
   );
 }
 
+/** "Split between 3", "üçe böldük", "84 € à 4", "dinner for 2, 85". */
+function isPartySize(spans: readonly Span[], index: number, number: number): boolean {
+  const before = spans.slice(Math.max(0, index - 3), index);
+  const previous = spans[index - 1];
+  const isFrenchParty =
+    previous?.language === 'fr' && hasMarker(previous, 'clock') && !hasCategory(spans[index - 2]);
+  const isValue = (span: Span | undefined): boolean =>
+    span?.kind === 'number' || hasReading(span, 'amount');
+  const isTableSize =
+    hasMarker(previous, 'for') &&
+    (isValue(spans[index - 2]) ||
+      (hasMarker(spans[index - 2], 'meal', 'venue') &&
+        spans.slice(index + 1, index + 4).some(isValue)));
+  const isDivisor =
+    (containsMarker(before, 'split') && !before.some(hasCategory)) ||
+    hasMarker(spans[index + 1], 'split');
+  return isIntegerBetween(number, 2, MAX_PARTY_SIZE) && (isFrenchParty || isDivisor || isTableSize);
+}
+
 function isIdentifier(spans: readonly Span[], index: number, number: number): boolean {
   const [previous, span, next, afterNext] = [-1, 0, 1, 2].map((offset) => spans[index + offset]);
-  const hasLetterSuffix = isAttached(next) && next?.kind === 'word' && !hasMarker(next, 'dative');
+  const hasLetterSuffix =
+    isAttached(next) &&
+    next?.kind === 'word' &&
+    !hasMarker(next, 'dative', 'ablative', 'approximation');
+  const isRoadNumber =
+    previous?.text === '-' &&
+    isAttached(previous) &&
+    /^\p{Lu}{1,2}$/u.test(spans[index - 2]?.text ?? '');
   const isOrdinal = isAttached(next) && next?.text === '.' && afterNext?.kind === 'word';
   const isScore = [index - 1, index + 1].some(
     (dashIndex) =>
@@ -91,10 +122,23 @@ function isIdentifier(spans: readonly Span[], index: number, number: number): bo
     hasMarker(span, 'locative', 'possessor') ||
     /^0[0-9]|•/.test(`${span?.stem}${previous?.text}${next?.text}`) ||
     number === 0 ||
+    isRepetitionCount(spans, index) ||
     hasLetterSuffix ||
+    isRoadNumber ||
     isOrdinal ||
     isScore ||
     isYear
+  );
+}
+
+/** "Bench 3x8 at 135". */
+function isRepetitionCount(spans: readonly Span[], index: number): boolean {
+  const before = spans.slice(Math.max(0, index - 6), index);
+  const isSetNotation = before
+    .slice(-4)
+    .some((span, offset, near) => span.normalized === 'x' && near[offset - 1]?.kind === 'number');
+  return (
+    isSetNotation && !before.some((span) => hasCategory(span) && span.activityKey === undefined)
   );
 }
 

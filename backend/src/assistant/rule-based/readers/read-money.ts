@@ -86,7 +86,11 @@ function getCurrency(span: Span | undefined, { mainCurrency }: ReaderContext): s
 }
 
 function findCurrency(span: Span | undefined): string | undefined {
-  if (span === undefined || span.isKnown || span.personName) {
+  if (
+    span === undefined ||
+    span.currency !== undefined ||
+    hasMarker(span, 'function_word', 'food')
+  ) {
     return span?.currency;
   }
   const code = span.stem.toUpperCase();
@@ -111,9 +115,16 @@ function isCurrencySuffix(spans: readonly Span[], index: number, hasPrefix: bool
     return false;
   }
   if (span.normalized === 'e') {
-    return !hasMarker(next, 'measure', 'times') && !hasMarker(spans[index - 2], 'determiner');
+    return !hasMarker(next, 'measure', 'times') && !isFrenchOrdinal(spans, index - 1);
   }
   return !hasMarker(span, 'measure') || isPrice(spans, index);
+}
+
+/** "12e" is twelve euros, but "au 3e" is the third floor and "en 5e" is a school year. */
+function isFrenchOrdinal(spans: readonly Span[], index: number): boolean {
+  const [previous, number] = [spans[index - 1], getNumber(spans[index])];
+  const isPreposition = hasMarker(previous, 'of', 'at') && !hasMarker(previous, 'clock');
+  return hasMarker(previous, 'determiner') || (isPreposition && isIntegerBetween(number, 1, 6));
 }
 
 /** "Pounds" and "livres" also count weight and books. */

@@ -110,7 +110,7 @@ function isUnlistedName(spans: readonly Span[], index: number, form: StemCandida
 /** "With", "met", or a conjunction after another person. */
 function followsCue(named: readonly Span[]): boolean {
   const [beforePrevious, previous] = [named.at(-2), named.at(-1)];
-  if (previous?.language !== 'tr' && hasMarker(previous, 'with', 'encounter', 'meet')) {
+  if (previous?.language !== 'tr' && hasMarker(previous, 'with', 'encounter', 'meet', 'escort')) {
     return true;
   }
   if (hasMarker(previous, 'relative')) {
@@ -212,9 +212,14 @@ function markCompanions(spans: readonly Span[]): Span[] {
       hasMarker(span, 'comitative') || (next?.language === 'tr' && hasMarker(next, 'with'));
     const isListed =
       isListSeparator(next) && afterNext?.isCompanion === true && !hasMarker(span, ...NAME_CASES);
+    const hasTitle =
+      next?.isCompanion === true &&
+      next.language === 'tr' &&
+      span.personName !== undefined &&
+      span.markers.size === 0;
     const isWithSelf =
       hasMarker(next, 'and') && /^(?:i|moi|ben)$/.test(afterNext?.normalized ?? '');
-    span.isCompanion ||= isPerson(span) && (isBeforeWith || isListed || isWithSelf);
+    span.isCompanion ||= isPerson(span) && (isBeforeWith || isListed || hasTitle || isWithSelf);
   }
   return result;
 }

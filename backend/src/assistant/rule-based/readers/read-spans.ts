@@ -3,6 +3,7 @@ import { lookUpTerms } from '../lexicon/look-up-terms.js';
 import { joinText } from '../lexicon/term.js';
 import { readBareNumber } from './read-bare-number.js';
 import { readCalendarDate } from './read-calendar-date.js';
+import { readMisspellings } from './read-misspellings.js';
 import { readMoney } from './read-money.js';
 import { readNumbers } from './read-numbers.js';
 import { readPeople } from './read-people.js';
@@ -10,12 +11,13 @@ import { readQuantity } from './read-quantity.js';
 import { readPeriod, readRelativeDate } from './read-relative-date.js';
 import { readTime } from './read-time.js';
 import { readUserLabels, type UserLabels } from './read-user-labels.js';
-import type { Reader, ReaderContext, Span } from './span.js';
+import { containsReading, type Reader, type ReaderContext, type Span } from './span.js';
 
 export interface Sentence {
   text: string;
   language: ReaderContext['language'];
   spans: Span[];
+  hasAmount: boolean;
 }
 
 /** Each pass sees the readings of the earlier ones. Within a pass, the first reader to match wins. */
@@ -41,7 +43,12 @@ export function readSentence(
     (current, readers) => applyReaders(current, readers, { ...context, language }),
     namedSpans,
   );
-  return { text, language, spans };
+  return {
+    text,
+    language,
+    spans: readMisspellings(spans, language),
+    hasAmount: containsReading(spans, 'amount'),
+  };
 }
 
 function applyReaders(spans: Span[], readers: Reader[], context: ReaderContext): Span[] {

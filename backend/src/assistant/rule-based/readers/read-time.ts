@@ -89,7 +89,8 @@ function isTimeOfDay(
       isIntroduced || isSuffixed || (hasMarker(span, 'dative') && next?.normalized === 'kadar')
     );
   }
-  return face.notation === 'hour' && face.hour <= NOON && isIntroduced;
+  // French always writes the "h" of an hour: "à 4" is a party of four or a price.
+  return language === 'en' && face.notation === 'hour' && face.hour <= NOON && isIntroduced;
 }
 
 /** Either end of "from 2 to 5" or "de 14h à 17h". */

@@ -6,9 +6,9 @@ import { listSpans, type Statement } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { hasCategory, listReadings, type Span } from '../readers/span.js';
 import { describePayment } from './build-transaction.js';
-import { quoteClauses, truncateText } from './compose-text.js';
+import { quoteClauses, truncateText } from './compose-title.js';
 import { formatAmount, isStorableAmount } from './format-amount.js';
-import { listCandidates } from './select-amount.js';
+import { listAmounts } from './select-amount.js';
 import { selectExpenseCategory } from './select-category.js';
 
 type GoalOperation = OperationOf<'create_goal'>;
@@ -44,18 +44,12 @@ function buildRecurringPayment(
 ): Operation | null {
   const interval = INTERVALS[unit];
   const spans = listSpans(statement);
-  const [amount] = statement.clauses.flatMap(listCandidates);
+  const [amount] = statement.clauses.flatMap(listAmounts);
   // "I spend about 50 a week on coffee" is an estimate, and "paid 45 a month" has a transaction.
   const isStanding =
     statement.clauses.every(({ modality }) => modality !== 'planned' && modality !== 'negated') &&
     !containsMarker(spans, 'past', 'approximation', 'other_subject');
-  if (
-    !interval ||
-    !amount ||
-    amount.isAmbiguous ||
-    !isStanding ||
-    !isStorableAmount(amount, context)
-  ) {
+  if (!interval || !amount || !isStanding || !isStorableAmount(amount)) {
     return null;
   }
   const { note, ...fields } = describePayment(statement, amount, context);
@@ -98,12 +92,12 @@ function buildGoal(
 
 function readSpendingLimit(statement: Statement, context: InterpreterContext): GoalMeasure | null {
   const spans = listSpans(statement);
-  const [amount] = statement.clauses.flatMap(listCandidates);
+  const [amount] = statement.clauses.flatMap(listAmounts);
   const isLimit = containsMarker(spans, 'limit') && !containsMarker(spans, 'save');
-  if (!amount || !isLimit || amount.isAmbiguous || !isStorableAmount(amount, context)) {
+  if (!amount || !isLimit || !isStorableAmount(amount)) {
     return null;
   }
-  const { amount: target, currency } = formatAmount(amount, context);
+  const { amount: target, currency } = formatAmount(amount);
   const category =
     spans.find((span) => span.userCategory)?.userCategory ??
     selectExpenseCategory(statement.clauses)?.category;

@@ -3,9 +3,15 @@ import type { Clause } from '../clauses/clause.js';
 import type { DatedStatement } from '../clauses/date-statements.js';
 import { listSpans } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker, isCapitalized, joinText } from '../lexicon/term.js';
-import { containsReading, findGovernor, isContentWord, type Span } from '../readers/span.js';
+import {
+  containsReading,
+  findGovernor,
+  isContentWord,
+  isPerson,
+  type Span,
+} from '../readers/span.js';
 import { classifyEntries } from './classify-entries.js';
-import { composeTitle, quoteClauses, truncateText } from './compose-text.js';
+import { composeTitle, quoteClauses, truncateText } from './compose-title.js';
 
 export type EntryOperation = OperationOf<'create_entry'>;
 
@@ -63,7 +69,11 @@ export function listPeople(
   spans: readonly Span[],
   includesMentioned: boolean,
 ): string[] | undefined {
-  const companions = spans.filter((span) => span.isCompanion);
+  const isHost = (span: Span, index: number): boolean =>
+    hasMarker(span, 'locative') || hasMarker(findGovernor(spans, index), 'at');
+  const companions = spans.filter(
+    (span, index) => span.isCompanion || (isPerson(span) && isHost(span, index)),
+  );
   const people =
     includesMentioned && (companions.length === 0 || containsMarker(spans, 'encounter'))
       ? spans

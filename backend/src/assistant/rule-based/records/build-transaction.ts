@@ -1,45 +1,62 @@
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation, OperationOf } from '../../operations.js';
-import { isAmount, isVerb } from '../clauses/clause.js';
+import { isAmount, isSpecificPurchase, isVerb } from '../clauses/clause.js';
 import type { DatedStatement } from '../clauses/date-statements.js';
 import { listSpans, type Statement } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { containsReading, hasCategory, isContentWord } from '../readers/span.js';
 import { buildTransfer } from './build-transfer.js';
-import { isIncomeKey } from './category-keys.js';
+import { getTopLevelKey, isIncomeKey } from './category-keys.js';
 import { classifyIncome } from './classify-income.js';
-import { composeNote } from './compose-text.js';
+import { composeNote } from './compose-note.js';
 import { listAccountMentions } from './find-accounts.js';
 import { formatAmount, isStorableAmount } from './format-amount.js';
 import { selectAmount, type SelectedAmount } from './select-amount.js';
-import { selectExpenseCategory } from './select-category.js';
+import { inferExpenseCategory, selectExpenseCategory } from './select-category.js';
 
-export type PaymentFields = Omit<
-  OperationOf<'create_transaction'>,
-  'operation' | 'date' | 'entryIndex'
->;
+export type Transaction = OperationOf<'create_transaction'>;
+export type PaymentFields = Omit<Transaction, 'operation' | 'date' | 'entryIndex'>;
 
-/** Returns a transaction, a transfer, a request for the amount, or null when no money moved. */
+/** An unnamed extra usually belongs to the purchase before it: "museum 12, locker 2". */
+const INHERITED_CATEGORIES = new Set([
+  'entertainment',
+  'fitness',
+  'travel',
+  'car_maintenance',
+  'eating_out',
+  'groceries',
+]);
+
+/**
+ * Returns a transaction, a transfer, a request for the amount, or null when no money moved.
+ * `previous` is the transaction of the statement before this one.
+ */
 export function buildMoneyOperation(
   statement: DatedStatement,
+  previous: Transaction | undefined,
   context: InterpreterContext,
 ): Operation | null {
-  const amount = selectAmount(statement);
+  const amount = selectAmount(statement, context.mainCurrency);
   if (amount === null) {
-    return omitsPrice(statement) ? askForAmount(statement) : null;
+    return omitsPrice(statement) && previous === undefined ? askForAmount(statement) : null;
   }
-  if (amount === 'unclear' || !isStorableAmount(amount, context)) {
-    return listSpans(statement).some(hasCategory) ? askForAmount(statement) : null;
+  if (amount === 'unclear' || !isStorableAmount(amount)) {
+    const isAboutMoney = listSpans(statement).some(
+      (span) => hasCategory(span) || hasMarker(span, 'spend'),
+    );
+    return isAboutMoney ? askForAmount(statement) : null;
   }
   const transfer = buildTransfer(statement, amount, context);
   if (transfer) {
     return transfer;
   }
   const fields = describePayment(statement, amount, context);
-  if (amount.isExplicit || isPrice(statement, amount, fields)) {
-    return { operation: 'create_transaction', ...fields, date: statement.date };
+  const isListItem = previous !== undefined && isTerseLog(statement);
+  if (!isListItem && !isPrice(statement, amount, fields)) {
+    return isTerseLog(statement) ? askForAmount(statement) : null;
   }
-  return isTerseLog(statement) ? askForAmount(statement) : null;
+  const category = isListItem ? inferListCategory(statement, fields, previous) : fields.category;
+  return { operation: 'create_transaction', ...fields, category, date: statement.date };
 }
 
 export function describePayment(
@@ -48,52 +65,105 @@ export function describePayment(
   context: InterpreterContext,
 ): PaymentFields {
   const spans = listSpans(statement);
-  const userCategory = spans.find((span) => span.userCategory)?.userCategory;
-  const customType = context.customCategories.find(({ id }) => id === userCategory)?.type;
-  const isUserIncome = customType === 'income' || isIncomeKey(userCategory);
-  const incomeCategory = classifyIncome(statement, amount);
+  const userSpan = spans.find((span) => span.userCategory);
+  const userCategory = userSpan?.userCategory;
+  const isUserIncome =
+    isIncomeKey(userCategory) ||
+    context.customCategories.some(({ id, type }) => id === userCategory && type === 'income');
+  const incomeCategory = classifyIncome(statement, amount) ?? undefined;
+  const isIncome =
+    incomeCategory !== undefined || (isUserIncome && !containsMarker(spans, 'spend'));
   const choice = selectExpenseCategory(statement.clauses);
-  const isIncome = incomeCategory !== null || (isUserIncome && !containsMarker(spans, 'spend'));
-  const builtInCategory = isIncome ? (incomeCategory ?? undefined) : choice?.category;
+  const builtInCategory = isIncome
+    ? incomeCategory
+    : (choice?.category ?? inferExpenseCategory(spans));
+  const incomeSpan = isIncome
+    ? spans.find((span) => isIncomeKey(span.category) && !isVerb(span))
+    : undefined;
+  const anchor = userSpan ?? incomeSpan ?? choice?.span;
+  const clause = statement.clauses.find((candidate) => anchor && candidate.spans.includes(anchor));
   return {
     type: isIncome ? 'income' : 'expense',
-    ...formatAmount(amount, context),
+    ...formatAmount(amount),
     category:
       userCategory !== undefined && isUserIncome === isIncome ? userCategory : builtInCategory,
     accountId: listAccountMentions(spans, context).find(({ id }) => id)?.id,
-    note: composeNote(isIncome || !choice ? statement.head : choice.clause),
+    note: composeNote(clause ?? statement.head, anchor),
   };
 }
 
-/** A number with no currency is money only beside a purchase or a verb of paying. */
-function isPrice(statement: Statement, { clause }: SelectedAmount, fields: PaymentFields): boolean {
-  if (containsMarker(clause.spans, 'spend', 'cost', 'charge', 'share', 'tip')) {
+/** An amount is a payment only beside a purchase, a verb of paying, or a currency and no other verb. */
+function isPrice(
+  statement: Statement,
+  { clause, span, isExplicit }: SelectedAmount,
+  fields: PaymentFields,
+): boolean {
+  const { spans } = clause;
+  const index = spans.indexOf(span);
+  if (
+    containsMarker(spans, 'spend', 'cost', 'charge', 'share', 'tip') ||
+    fields.type === 'income'
+  ) {
     return true;
   }
-  const isAboutSomethingElse = clause.spans.some(
-    (span) => (span.activityKey !== undefined && isVerb(span)) || hasMarker(span, 'sleep', 'feel'),
+  const isExchange =
+    hasMarker(spans[index - 1], 'for') ||
+    hasMarker(spans[index + 1], 'on', 'for') ||
+    hasMarker(span, 'dative');
+  const isPayment =
+    containsMarker(spans, 'give') ||
+    (containsMarker(spans, 'obtain') && (isExchange || isExplicit));
+  if (isExplicit) {
+    const isNarrated =
+      spans.some((other) => isContentWord(other) && isVerb(other)) ||
+      containsMarker(spans, 'present');
+    return fields.category !== undefined || isPayment || isExchange || !isNarrated;
+  }
+  const isAboutSomethingElse = spans.some(
+    (other) =>
+      (other.activityKey !== undefined && isVerb(other)) ||
+      hasMarker(other, 'sleep', 'feel', 'symptom'),
   );
-  const namesPurchase = listSpans(statement).some(hasCategory);
-  const isGivenByUser =
-    containsMarker(clause.spans, 'give') ||
-    (containsMarker(clause.spans, 'obtain') && containsMarker(clause.spans, 'for', 'dative'));
-  return !isAboutSomethingElse && (namesPurchase || isGivenByUser || fields.type === 'income');
+  const namesPurchase = spans.some(
+    (other) => isSpecificPurchase(other) && !isVerb(other) && !other.activityKey,
+  );
+  return (
+    namesPurchase ||
+    (!isAboutSomethingElse && (isPayment || listSpans(statement).some(hasCategory)))
+  );
 }
 
 /** "Zorblax 40" is probably a purchase, but nothing says so. */
-function isTerseLog(statement: Statement): boolean {
-  const spans = listSpans(statement).filter((span) => !span.reading || isAmount(span));
+function isTerseLog({ head: { spans } }: Statement): boolean {
+  const words = spans.filter(isContentWord);
+  const isNoun = words.every(
+    (span) => !span.isKnown || hasMarker(span, 'generic') || span.markers.size === 0,
+  );
   return (
-    spans.length <= 3 &&
-    spans.some(isContentWord) &&
-    spans.every((span) => isAmount(span) || !span.isKnown)
+    words.length > 0 && spans.length <= 4 && isNoun && !spans.some(isVerb) && spans.some(isAmount)
   );
 }
 
+function inferListCategory(
+  statement: Statement,
+  { category }: PaymentFields,
+  previous: Transaction,
+): string | undefined {
+  const previousKey = getTopLevelKey(previous.category ?? '');
+  // Among bills, "water" is the utility and not the drink.
+  if (previousKey === 'bills' && category === 'groceries') {
+    return 'utilities';
+  }
+  const isUnnamed = statement.head.spans.every(
+    (span) =>
+      !hasCategory(span) || (hasMarker(span, 'generic') && span.category === 'entertainment'),
+  );
+  return isUnnamed && INHERITED_CATEGORIES.has(previousKey) ? previousKey : category;
+}
+
 function omitsPrice(statement: Statement): boolean {
-  const { spans, modality } = statement.head;
+  const { spans } = statement.head;
   return (
-    modality === 'actual' &&
     statement.clauses.every((clause) => clause.modality === 'actual') &&
     !containsReading(listSpans(statement), 'amount', 'quantity') &&
     spans.some((span) => hasMarker(span, 'spend') && hasMarker(span, 'past')) &&

@@ -38,7 +38,7 @@ export function buildTransfer(
   }
   return {
     operation: 'create_transfer',
-    ...formatAmount(amount, context),
+    ...formatAmount(amount),
     fromAccountId: route.from?.id,
     toAccountId: toId,
     date: statement.date,

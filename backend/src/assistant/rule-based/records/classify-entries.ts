@@ -19,6 +19,8 @@ export type EntryFields = Pick<
   'kind' | 'quantity' | 'unit' | 'durationMinutes' | 'activityKey'
 >;
 
+const MAX_SLEEP_HOURS = 14;
+
 /** Returns the entries that a statement reports: at most one event, one health entry and one mood. */
 export function classifyEntries(statement: Statement): EntryFields[] {
   const { head } = statement;
@@ -40,13 +42,14 @@ function classifyEvent(statement: Statement, spans: Span[]): EntryFields | null 
   const activity = head.modality === 'mentioned' ? null : classifyActivity(head, spans);
   const isPursuit =
     activity !== null &&
-    (activity.quantity !== undefined || activity.activityKey !== 'other') &&
+    activity.quantity !== undefined &&
     head.spans.some((span) => span.activityKey);
   if (isPursuit) {
     return activity;
   }
   if (isSocial(head)) {
-    return { kind: 'social', durationMinutes: findQuantity(spans, 'min') };
+    const activityKey = activity?.activityKey === 'other' ? undefined : activity?.activityKey;
+    return { kind: 'social', activityKey, durationMinutes: findQuantity(spans, 'min') };
   }
   if (head.modality !== 'actual') {
     return null;
@@ -69,14 +72,13 @@ function classifyHealth(
     return { kind: 'health', quantity: steps, unit: 'steps' };
   }
   if (containsMarker(spans, 'sleep')) {
-    const minutes = findQuantity(statementSpans, 'min');
+    const minutes = findQuantity(statementSpans, 'min') ?? inferSleepMinutes(statementSpans);
     return { kind: 'health', ...(minutes && { quantity: minutes, unit: 'min' }) };
   }
   const isPriced = statementSpans.some(isAmount);
   const hasSymptom =
     containsMarker(spans, 'symptom') ||
-    (containsMarker(spans, 'ache') &&
-      (containsMarker(spans, 'body_part', 'feel', 'self') || spans.length <= 3));
+    (containsMarker(spans, 'ache') && containsMarker(spans, 'body_part', 'feel'));
   const isVisit =
     spans.some(
       (span) =>
@@ -84,12 +86,27 @@ function classifyHealth(
         (span.category === 'pharmacy' && !hasMarker(span, 'merchant')),
     ) &&
     modality === 'actual' &&
-    !containsMarker(spans, 'spend');
+    !containsMarker(spans, 'spend', 'possessor');
   const isAboutOther = isPerson(spans.find(isContentWord)) && !containsMarker(spans, 'self');
   const isRemedy = isPriced && spans.some(isSpecificPurchase);
   return !isAboutOther && !isRemedy && (hasSymptom || (isVisit && !isPriced))
     ? { kind: 'health' }
     : null;
+}
+
+/** "Slept 7" and "slept from 11 to 7". */
+function inferSleepMinutes(spans: readonly Span[]): number | undefined {
+  const [start, end] = listReadings(spans, 'time').map(
+    ({ time }) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)),
+  );
+  if (start !== undefined && end !== undefined) {
+    // The hours may lack "am" and "pm", so the difference is taken on a 12-hour clock.
+    return (end - start + 24 * 60) % (12 * 60) || undefined;
+  }
+  const hours = listReadings(spans, 'amount').find(
+    ({ isExplicit, value }) => !isExplicit && value <= MAX_SLEEP_HOURS,
+  );
+  return hours && hours.value * 60;
 }
 
 function classifyActivity({ spans }: Clause, statementSpans: Span[]): EntryFields | null {
@@ -134,15 +151,25 @@ function isPerformed(
   const isCircumstance =
     hasMarker(findGovernor(spans, index), 'circumstance') ||
     (spans[index + 1]?.language === 'tr' && hasMarker(spans[index + 1], 'circumstance'));
-  if (isCircumstance || isMeasured) {
-    return !isCircumstance;
+  const isOthers = spans.some(
+    (other, otherIndex) =>
+      isPerson(other) &&
+      (hasMarker(other, 'possessor')
+        ? otherIndex === index - 1
+        : otherIndex === index + 2 && hasMarker(spans[index + 1], 'of', 'for')),
+  );
+  if (isCircumstance || isOthers || isMeasured) {
+    return !isCircumstance && !isOthers;
   }
   const isPriced = statementSpans.some(isAmount);
   const isDone = spans.some((other) => hasMarker(other, 'perform'));
   if (hasMarker(span, 'pastime')) {
     return (
       isDone ||
-      (span.category !== undefined && !isPriced && !containsMarker(spans, 'spend', 'obtain'))
+      (span.category !== undefined &&
+        !isPriced &&
+        !containsMarker(spans, 'spend', 'obtain') &&
+        !hasMarker(findGovernor(spans, index), 'for'))
     );
   }
   const isErrand = span.activityKey === 'run' && !isVerb(span) && hasCategory(spans[index - 1]);
@@ -154,7 +181,7 @@ function isPerformed(
     (containsMarker(spans, 'spend') && !isDone);
   // Without its accent, "marché" (market) is spelled like "marche" (walk).
   const isMarket = span.category === 'groceries' && (isPriced || /é$/i.test(span.text));
-  return !isErrand && !isMarket && (isVerb(span) || !(isPriced && isPurchase));
+  return !isErrand && !isMarket && (isVerb(span) || !isPriced || (isDone && !isPurchase));
 }
 
 /** "45 min of capoeira", "5 km this morning". */
@@ -192,6 +219,9 @@ function isSocial({ spans }: Clause): boolean {
   const isPricedPurchase = isPurchase && spans.some(isAmount);
   return (
     spans.some((span) => span.isCompanion) ||
+    (containsMarker(spans, 'escort') &&
+      spans.some(isPerson) &&
+      spans.some((span) => isInCategory(span, 'eating_out', 'entertainment'))) ||
     (!isPricedPurchase &&
       (visitsPerson ||
         containsMarker(spans, 'meet') ||
@@ -220,10 +250,7 @@ function isMeal({ spans }: Clause, statementSpans: Span[]): boolean {
       hasMarker(findGovernor(spans, index), 'circumstance'),
   );
   if (statementSpans.some(isAmount)) {
-    return (
-      !isCircumstance &&
-      (containsMarker(spans, 'meal') || spans.some((span) => span.stem === 'had'))
-    );
+    return spans.some((span) => span.stem === 'had');
   }
   const isBought =
     containsMarker(spans, 'spend', 'obtain') &&

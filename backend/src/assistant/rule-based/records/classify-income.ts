@@ -1,9 +1,10 @@
 import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
-import { type Clause, isSpecificPurchase } from '../clauses/clause.js';
+import { type Clause, isSpecificPurchase, isVerb } from '../clauses/clause.js';
 import { listSpans, type Statement } from '../clauses/group-statements.js';
-import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { containsMarker, hasMarker, isCapitalized } from '../lexicon/term.js';
 import { findGovernor, hasCategory, isPerson, type Span } from '../readers/span.js';
 import { isInCategory, isIncomeKey } from './category-keys.js';
+import { namesAccount } from './find-accounts.js';
 import type { SelectedAmount } from './select-amount.js';
 
 /** Returns the income category when the user received `amount`, and null when the user paid it. */
@@ -16,14 +17,15 @@ export function classifyIncome(
   const namedSource =
     sources.find((span) => hasMarker(span, 'dominant')) ??
     sources.find((span) => !hasMarker(span, 'generic'));
-  if (isPaidByUser(amount.clause)) {
+  const verbClause = amount.clause.spans.some(isVerb) ? amount.clause : statement.head;
+  if (isPaidByUser(verbClause)) {
     return null;
   }
   const isReturn = sources.some((span) => span.category === 'refund' && hasMarker(span, 'past'));
   if (namedSource?.category ?? isReturn) {
     return namedSource?.category ?? 'refund';
   }
-  if (!isReceived(amount, spans)) {
+  if (!isReceived(amount, spans) && !isReceived({ ...amount, clause: verbClause }, spans)) {
     return null;
   }
   if (containsMarker(spans, 'back')) {
@@ -60,7 +62,9 @@ function isPaidByUser({ spans, language }: Clause): boolean {
   if (verb.category === 'refund') {
     return hasMarker(before.at(-1), 'self');
   }
-  const hasSourceSubject = before.some((span) => isIncomeKey(span.category) || isPerson(span));
+  const hasSourceSubject = before.some(
+    (span) => isIncomeKey(span.category) || isSender(span) || namesAccount(span),
+  );
   const followsVerb =
     verb.language === 'fr' &&
     hasMarker(verb, 'give') &&
@@ -86,7 +90,7 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
         ) && !containsMarker(spans, 'provider', 'charge')
       : containsMarker(spans, 'give', 'spend') &&
         (containsMarker(spans, 'self_object') ||
-          (isPerson(spans.find((other) => !hasMarker(other, 'determiner'))) &&
+          (isSender(spans.find((other) => !hasMarker(other, 'determiner'))) &&
             containsMarker(spans, 'give')));
   const isFromPerson = spans.some(
     (other, index) =>
@@ -96,6 +100,10 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
   const takesAmount = hasMarker(previous, 'arrive', 'receive') || previous?.normalized === 'got';
   return (
     previous?.text === '+' ||
+    (isFromPerson && containsMarker(spans, 'give', 'transfer')) ||
+    (statementSpans.some((other) => other.category === 'freelance') &&
+      !namesPurchase &&
+      !containsMarker(spans, 'buy')) ||
     (isGivenToUser && !(isBill && !spans.some(isPerson))) ||
     (containsMarker(statementSpans, 'receive') &&
       (!isBill || (takesAmount && !spans.some(isSpecificPurchase)))) ||
@@ -105,6 +113,13 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
       hasMarker(spans[spans.indexOf(span) + 1], 'back')) ||
     (isFromPerson &&
       !spans.some((other) => isSpecificPurchase(other) && other.category !== 'gifts'))
+  );
+}
+
+/** A person or a company's name: "Acme wired 3k". */
+function isSender(span: Span | undefined): boolean {
+  return (
+    isPerson(span) || (span !== undefined && !span.isKnown && isCapitalized(span) && !isVerb(span))
   );
 }
 

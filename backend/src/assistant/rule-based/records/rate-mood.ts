@@ -2,6 +2,7 @@ import type { ClassifiedClause } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { isContentWord, isPerson, type Span } from '../readers/span.js';
 
+const SCORE_OUT_OF_TEN = /^([1-9]|10)\/10$/;
 const NEUTRAL_MOOD = 3;
 const NEGATED_GOOD_MOOD = 2;
 
@@ -16,6 +17,10 @@ export function rateMood({ spans, modality }: ClassifiedClause): number | null {
     .flatMap((span) => span.mood ?? []);
   if (isAboutOther(spans)) {
     return null;
+  }
+  const score = spans.map((span) => SCORE_OUT_OF_TEN.exec(span.text)?.[1]).find(Boolean);
+  if (score !== undefined && isAboutFeeling) {
+    return Math.ceil(Number(score) / 2);
   }
   if (ratings.length === 0) {
     const hasUnknownFeeling =

@@ -1,6 +1,5 @@
 import { isAmount } from '../clauses/clause.js';
 import { type ClassifiedClause, listSpans, type Statement } from '../clauses/group-statements.js';
-import type { Marker } from '../lexicon/markers.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import {
   type AmountReading,
@@ -9,206 +8,167 @@ import {
   listReadings,
   type Span,
 } from '../readers/span.js';
+import { type AmountRole, classifyAmountRole } from './classify-amount-role.js';
+import { roundToMinorUnit } from './format-amount.js';
 
 export interface SelectedAmount extends AmountReading {
   clause: ClassifiedClause;
   span: Span;
+  role: AmountRole;
 }
 
-type Role = 'former_price' | 'discount' | 'balance' | 'share' | 'total' | 'tip' | 'each' | 'price';
-
-interface Candidate extends SelectedAmount {
-  role: Role;
-}
-
-const MAX_UNIT_COUNT = 50;
+const UNPAID_ROLES = new Set<AmountRole>(['former_price', 'discount', 'balance']);
+const MINUTES_PER_HOUR = 60;
 
 /** Returns what the user paid or received, null when nothing was, or "unclear". */
-export function selectAmount(statement: Statement): SelectedAmount | 'unclear' | null {
-  const candidates = listPaidCandidates(statement);
-  const findRole = (role: Role): Candidate | undefined =>
-    candidates.findLast((candidate) => candidate.role === role);
-  const [share, total, tip, each] = (['share', 'total', 'tip', 'each'] as const).map(findRole);
-  const price = selectPrice(candidates.filter(({ role }) => role === 'price'));
-  if (price === 'unclear' || candidates.some(({ isAmbiguous }) => isAmbiguous)) {
-    return share ?? 'unclear';
-  }
+export function selectAmount(
+  statement: Statement,
+  mainCurrency: string,
+): SelectedAmount | 'unclear' | null {
+  const amounts = listPaidAmounts(statement);
+  const findRole = (role: AmountRole): SelectedAmount | undefined =>
+    amounts.findLast((amount) => amount.role === role);
   const spans = listSpans(statement);
   const isSplit = containsMarker(spans, 'split');
-  if (share ?? (each && (isSplit || countUnits(spans) === 1))) {
-    return share ?? each ?? null;
+  const [total, tip, each] = [findRole('total'), findRole('tip'), findRole('each')];
+  const price = selectPrice(amounts.filter(({ role }) => role === 'price'));
+  const ownPart = findRole('share') ?? (isSplit || isPerPerson(each, spans) ? each : undefined);
+  if (ownPart) {
+    return ownPart;
   }
-  const paid = total ?? price ?? (each && { ...each, value: each.value * countUnits(spans) });
-  if (!paid) {
-    return tip ?? null;
+  const paid = total ?? price ?? multiplyUnitPrice(each ?? findRole('unit_rate'), spans);
+  if (paid === undefined || paid === 'unclear') {
+    return paid ?? tip ?? null;
   }
-  const value = paid.value + (paid === total ? 0 : (tip?.value ?? 0));
-  const isOwnPart = candidates.length > 1 && !tip && paid !== total;
-  return { ...paid, value: isSplit && !isOwnPart ? value / countPayers(spans) : value };
+  const sum = paid.value + (paid === total ? 0 : (tip?.value ?? 0));
+  const isOwnPayment = amounts.length > 1 && !tip && paid !== total;
+  const value =
+    isSplit && !isOwnPayment && !confirmsPayment(paid.clause) ? sum / countPayers(spans) : sum;
+  const isAsStated = value === paid.value && paid.role !== 'each' && paid.role !== 'unit_rate';
+  return isAsStated
+    ? paid
+    : { ...paid, value: roundToMinorUnit(value, paid.currency ?? mainCurrency) };
 }
 
-export function listCandidates(clause: ClassifiedClause): Candidate[] {
+export function listAmounts(clause: ClassifiedClause): SelectedAmount[] {
   return clause.spans.flatMap((span, index) =>
     span.reading?.type === 'amount'
-      ? [{ ...span.reading, clause, span, role: classifyRole(clause, index) }]
+      ? [{ ...span.reading, clause, span, role: classifyAmountRole(clause, index) }]
       : [],
   );
 }
 
-function listPaidCandidates({ clauses }: Statement): Candidate[] {
-  const outcomes = clauses.filter(({ spans }) => !spans.some(isAmount));
-  const isConfirmed = outcomes.some(confirmsPayment);
+function listPaidAmounts({ clauses }: Statement): SelectedAmount[] {
   const isCancelled =
     clauses.some(cancelsPayment) &&
     !clauses.some(({ spans }) => containsMarker(spans, 'self_paid'));
+  const isConfirmedAfter = (index: number): boolean =>
+    clauses
+      .slice(index + 1)
+      .some((clause) => confirmsPayment(clause) && !clause.spans.some(isAmount));
   return clauses
-    .filter((clause, index) => {
-      const isPaidLater =
-        isConfirmed &&
-        clause.modality !== 'paid_by_other' &&
-        clauses.slice(index + 1).some(confirmsPayment);
-      return (
-        isPaidLater || confirmsPayment(clause) || (clause.modality === 'actual' && !isCancelled)
-      );
-    })
-    .flatMap(listCandidates)
-    .filter(({ role }) => !['former_price', 'discount', 'balance'].includes(role));
+    .filter(
+      (clause, index) =>
+        confirmsPayment(clause) ||
+        (clause.modality === 'actual' && !isCancelled) ||
+        (clause.modality !== 'paid_by_other' && isConfirmedAfter(index)),
+    )
+    .flatMap(listAmounts)
+    .filter(({ role }) => !UNPAID_ROLES.has(role));
 }
 
+/** "Paid 40", or after a price that was only mentioned, "bought it". */
 function confirmsPayment({ spans, modality }: ClassifiedClause): boolean {
-  const hasPaymentVerb = spans.some(
-    (span) => hasMarker(span, 'past') && hasMarker(span, 'spend', 'obtain', 'give', 'receive'),
-  );
-  const isAboutPayment = spans.some(isAmount)
-    ? containsMarker(spans, 'spend', 'give')
-    : spans.filter(isContentWord).length <= 3;
+  const verbs = spans.filter((span) => hasMarker(span, 'past'));
+  const hasPaymentVerb = spans.some(isAmount)
+    ? containsMarker(verbs, 'spend', 'give')
+    : containsMarker(verbs, 'spend', 'obtain', 'give', 'receive') &&
+      spans.filter(isContentWord).length <= 3;
   return (
     modality === 'actual' &&
     !containsMarker(spans, 'abandoned') &&
-    ((hasPaymentVerb && isAboutPayment) || containsMarker(spans, 'self_paid'))
+    (hasPaymentVerb || containsMarker(spans, 'self_paid'))
   );
 }
 
+/** "Changed my mind", "he paid", "will pay tomorrow". */
 function cancelsPayment({ spans, modality }: ClassifiedClause): boolean {
-  if (containsMarker(spans, 'abandoned')) {
-    return true;
-  }
-  const isAboutPayment = containsMarker(spans, 'spend', 'obtain', 'give');
-  return modality === 'paid_by_other'
-    ? !spans.some(isAmount)
-    : modality !== 'actual' && isAboutPayment && !spans.some(isAmount);
+  const isUnpaid = modality !== 'actual' && containsMarker(spans, 'spend', 'obtain', 'give');
+  const isElliptical =
+    modality === 'negated' &&
+    !spans.some(isContentWord) &&
+    spans.some((span) => span.stem.startsWith('did'));
+  return (
+    containsMarker(spans, 'abandoned') ||
+    ((modality === 'paid_by_other' || isUnpaid || isElliptical) && !spans.some(isAmount))
+  );
 }
 
-function classifyRole({ spans, language }: ClassifiedClause, index: number): Role {
-  const isOnlyAmount = spans.filter(isAmount).length === 1;
-  const before = takeUntilAmount(spans.slice(Math.max(0, index - 3), index).toReversed());
-  const after = takeUntilAmount(spans.slice(index + 1, index + 4));
-  const isNear = (marker: Marker): boolean =>
-    containsMarker(before, marker) ||
-    (isOnlyAmount ? containsMarker(after, marker) : hasMarker(after[0], marker));
-  const isBeside = (marker: Marker): boolean =>
-    hasMarker(before[0], marker) || hasMarker(after[0], marker);
-  if (
-    language === 'tr'
-      ? hasMarker(after[0], 'former_price') ||
-        (containsMarker(before, 'former_price') && before[0]?.normalized !== 'yerine')
-      : containsMarker(before.slice(0, 2), 'former_price')
-  ) {
-    return 'former_price';
-  }
-  if (
-    isNear('share') ||
-    (isOnlyAmount && containsMarker(spans, 'share') && !containsMarker(spans, 'give', 'receive'))
-  ) {
-    return 'share';
-  }
-  if (isNear('each') || isUnitPrice(spans, index)) {
-    return 'each';
-  }
-  if (hasMarker(spans[index], 'ablative') && !isOnlyAmount) {
-    return 'former_price';
-  }
-  if (isNear('total')) {
-    return 'total';
-  }
-  const isDiscount =
-    hasMarker(after[0], 'discount') ||
-    (language !== 'tr' &&
-      hasMarker(
-        before.find((span) => !hasMarker(span, 'of')),
-        'discount',
-      ) &&
-      hasMarker(before[0], 'past', 'of'));
-  if (isDiscount) {
-    return 'discount';
-  }
-  if (
-    isNear('balance') &&
-    (isBeside('balance') || !containsMarker(spans, 'spend')) &&
-    !containsMarker(spans, 'tip')
-  ) {
-    return 'balance';
-  }
-  return isNear('tip') && (isOnlyAmount || isBeside('tip') || hasMarker(after[1], 'tip'))
-    ? 'tip'
-    : 'price';
-}
-
-function takeUntilAmount(spans: Span[]): Span[] {
-  const amountIndex = spans.findIndex(isAmount);
-  return amountIndex < 0 ? spans : spans.slice(0, amountIndex);
-}
-
-/** "2 tickets at $15", "3 x 4.50". */
-function isUnitPrice(spans: readonly Span[], index: number): boolean {
-  const previous = spans[index - 1];
-  const isIntroduced =
-    hasMarker(previous, 'times') ||
-    (hasMarker(previous, 'at') && (hasMarker(previous, 'clock') || previous?.text === '@'));
-  return isIntroduced && countUnits(spans.slice(0, index)) > 1;
-}
-
-/** Of several prices, the one that a verb of paying governs was paid. */
-function selectPrice(prices: Candidate[]): Candidate | 'unclear' | undefined {
-  const explicitPrices = prices.filter(({ isExplicit }) => isExplicit);
+/** Of several prices, the one that a verb of paying or "for" introduces was paid. */
+function selectPrice(prices: SelectedAmount[]): SelectedAmount | 'unclear' | undefined {
   const last = prices.at(-1);
-  const followsVerb =
-    last !== undefined &&
+  if (
+    last &&
     last.clause !== prices[0]?.clause &&
-    containsMarker(last.clause.spans, 'spend', 'obtain', 'give');
-  if (followsVerb) {
+    containsMarker(last.clause.spans, 'spend', 'obtain', 'give', 'cost')
+  ) {
     return last;
   }
+  const explicitPrices = prices.filter(({ isExplicit }) => isExplicit);
   const candidates = explicitPrices.length > 0 ? explicitPrices : prices;
-  const introduced = candidates.filter(({ clause, span }) =>
-    hasMarker(clause.spans[clause.spans.indexOf(span) - 1], 'for', 'cost'),
-  );
+  const introduced = candidates.filter(({ clause, span }) => {
+    const index = clause.spans.indexOf(span);
+    return (
+      hasMarker(clause.spans[index - 1], 'for', 'cost', 'spend') ||
+      hasMarker(clause.spans[index + 1], 'cost', 'spend', 'give') ||
+      hasMarker(span, 'dative')
+    );
+  });
   const [first, ...others] = introduced.length === 1 ? introduced : candidates;
   return others.every(({ value }) => value === first?.value) ? first : 'unclear';
 }
 
-function countUnits(spans: readonly Span[]): number {
-  const countSpans = spans.filter((_, index) => {
+/** "29 each" with nothing counted is what each person paid. */
+function isPerPerson(each: SelectedAmount | undefined, spans: readonly Span[]): boolean {
+  return (
+    each !== undefined && countUnits(spans) === undefined && !containsMarker(spans, 'self_paid')
+  );
+}
+
+/** A rate with no quantity ("gas at 3.15 a gallon") is not a purchase. */
+function multiplyUnitPrice(
+  unitPrice: SelectedAmount | undefined,
+  spans: readonly Span[],
+): SelectedAmount | 'unclear' | undefined {
+  if (unitPrice === undefined) {
+    return undefined;
+  }
+  const minutes = listReadings(spans, 'quantity').find(({ unit }) => unit === 'min')?.value;
+  const count = countUnits(spans) ?? (minutes && minutes / MINUTES_PER_HOUR);
+  if (count === undefined) {
+    return unitPrice.role === 'unit_rate' ? undefined : 'unclear';
+  }
+  return { ...unitPrice, value: unitPrice.value * count };
+}
+
+function countUnits(spans: readonly Span[]): number | undefined {
+  const counts = spans.filter((_, index) => {
     const next = spans[index + 1];
-    return (
-      !hasMarker(next, 'party_size') &&
-      (next === undefined ||
-        hasCategory(next) ||
-        !next.isKnown ||
-        hasMarker(next, 'measure', 'times') ||
-        isAmount(next))
-    );
+    const isPartySize =
+      hasMarker(next, 'party_size', 'relative', 'split') ||
+      (hasMarker(spans[index - 1], 'clock', 'for') && !isContentWord(next));
+    return !isPartySize && (hasCategory(next) || next?.calendarUnit === undefined);
   });
-  const count = listReadings(countSpans, 'count')[0]?.value ?? 1;
-  return count <= MAX_UNIT_COUNT ? count : 1;
+  return listReadings(counts, 'count')[0]?.value;
 }
 
 function countPayers(spans: readonly Span[]): number {
-  const partySpans = spans.filter(
+  const counts = spans.filter(
     (_, index) =>
-      hasMarker(spans[index + 1], 'party_size') ||
-      containsMarker(spans.slice(Math.max(0, index - 3), index + 2), 'split'),
+      hasMarker(spans[index + 1], 'party_size', 'split') ||
+      hasMarker(spans[index - 1], 'clock') ||
+      containsMarker(spans.slice(Math.max(0, index - 3), index), 'split'),
   );
   const companionCount = spans.filter((span) => span.isCompanion).length;
-  return Math.max(2, listReadings(partySpans, 'count')[0]?.value ?? companionCount + 1);
+  return Math.max(2, listReadings(counts, 'count')[0]?.value ?? companionCount + 1);
 }

@@ -52,6 +52,24 @@ export function selectExpenseCategory(clauses: readonly Clause[]): CategoryChoic
   return isEatenOut ? { ...best, category: 'eating_out' } : best;
 }
 
+/** What the verb and the company suggest when no word names the purchase. */
+export function inferExpenseCategory(spans: readonly Span[]): BuiltInCategoryKey | undefined {
+  if (containsMarker(spans, 'eat', 'meet') || spans.some((span) => span.isCompanion)) {
+    return 'eating_out';
+  }
+  if (
+    containsMarker(spans, 'give') &&
+    containsMarker(spans, 'relative') &&
+    !containsMarker(spans, 'back')
+  ) {
+    return 'gifts';
+  }
+  const namesUnknownThing = spans.some(
+    (span) => span.kind === 'word' && !span.isKnown && !hasMarker(span, 'past'),
+  );
+  return containsMarker(spans, 'buy') && namesUnknownThing ? 'shopping' : undefined;
+}
+
 function listChoices(clause: Clause): ScoredChoice[] {
   const { spans, language } = clause;
   const amountIndex = spans.findIndex(isAmount);

@@ -46,7 +46,9 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       not, no, never, didn't, did not, don't, do not, doesn't, haven't, hasn't, hadn't, wasn't,
       weren't, isn't, couldn't, can't, cannot, nothing, zero, neither, nor, skipped, skipping,
       missed, cancelled, canceled, forgot to, bailed on, no longer, failed to, too tired to,
-      too lazy to, too tired for, avoided, ain't, resisted, refused to`,
+      too lazy to, too tired for, avoided, ain't, resisted, refused to, skip, quit,
+      stopped buying, no need, gave up, ditched, dodged, slept through, flaked on, called off,
+      postponed, rescheduled`,
   },
   {
     markers: ['plan'],
@@ -62,7 +64,9 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       meant to, wanted to, wanted, expecting, expect, expected to, scheduled, upcoming, debating,
       can't wait, looking forward to, dreaming of, dreamt, dreamed, waiting for, waiting on,
       yet to, budgeting, budgeted, promised, imagine, let's, was gonna, was going to,
-      on my wishlist, in my cart, pending`,
+      on my wishlist, in my cart, pending, tried to, went to buy, was about to, was supposed to,
+      hoped to, planned to, considered, thought about, hopefully, gonna need, will need, set to,
+      in the market for, shopping for, shopping around, on the list, deciding`,
   },
   {
     markers: ['intention', 'plan'],
@@ -161,7 +165,8 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       on the way, on the way home, on my way home, on the way back, stuff, things, thing,
       something, everything, lots of, bit, probably, definitely, apparently, somehow, mostly,
       once, ended up, had to, got to, managed to, decided to, ten out of ten, all day,
-      all morning, all afternoon, all evening, all night, all week, without`,
+      all morning, all afternoon, all evening, all night, all week, without, id, free, sure,
+      enough, less, each other`,
   },
   { markers: ['or'], phrases: 'or' },
 ];

@@ -48,7 +48,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       upper body, lower body, exercise, elliptical, rowing machine, stairmaster,
       circuit training, calisthenics, pushups, push ups, pull ups, pullups, squats, deadlifts,
       bench press, sit ups, situps, plank, burpees, abs, core workout, boot camp,
-      training session`,
+      training session, lift, legs day, push pull, conditioning, functional training, tabata,
+      emom, wod, hyrox, f45, bodypump, body pump, resistance training, kettlebells,
+      stair climber, sparring, water aerobics, chair exercises`,
   },
   {
     activityKey: 'gym',
@@ -60,7 +62,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     activityKey: 'yoga',
     category: 'fitness',
     phrases: `
-      yoga, hot yoga, vinyasa, pilates, reformer, stretching, barre, tai chi, mobility`,
+      yoga, hot yoga, vinyasa, pilates, reformer, stretching, barre, tai chi, mobility, stretch,
+      stretches, yin, sun salutations, foam rolling`,
   },
   { activityKey: 'yoga', markers: ['past'], phrases: 'stretched' },
   { activityKey: 'read', phrases: 'read, reading' },
@@ -75,10 +78,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     phrases: 'meditation, meditating, meditate, mindfulness, breathwork, breathing exercises',
   },
   { activityKey: 'meditate', markers: ['past'], phrases: 'meditated' },
-  {
-    activityKey: 'study',
-    phrases: 'study, studying, revision, homework, flashcards, coursework, anki',
-  },
+  { activityKey: 'study', phrases: 'study, studying, revision, flashcards, anki' },
   { activityKey: 'study', markers: ['past'], phrases: 'studied, revised' },
   {
     activityKey: 'other',
@@ -91,7 +91,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       ice skating, skateboarding, rollerblading, surfing, kayaking, canoeing, paddleboarding,
       rowing, sailing, diving, snorkeling, horse riding, horseback riding, dance, dancing, zumba,
       ballet class, aerobics, gymnastics, jump rope, skipping rope, archery, five a side, hoops,
-      pickup game, erg`,
+      pickup game, erg, lacrosse, softball game, ultimate, netball, racquetball, curling,
+      wrestling, snowshoeing, cross country skiing, sledding, track practice, line dancing,
+      salsa dancing, swing dancing, tango, paddleboard, disc golf`,
   },
   {
     activityKey: 'other',
@@ -100,14 +102,19 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       climbed, boxed, skied, snowboarded, skated, surfed, kayaked, rowed, sailed, danced, golfed,
       bouldered, practiced, practised, rehearsed, painted, sketched, drew, knitted, crocheted,
       sewed, gardened, journaled, journalled, volunteered, gamed, fished, jammed, sang, coded,
-      played, bowled, shoveled, mowed`,
+      played, bowled, shoveled, mowed, raked, weeded, quilted, doodled, composed, strummed,
+      jumped rope, sledded, sparred, paddled, biked around, shot hoops, did a puzzle,
+      did the crossword`,
   },
   {
     activityKey: 'other',
     phrases: `
       painting, drawing, sketching, knitting, crochet, sewing, pottery, gardening, journaling,
       volunteering, gaming, fishing, photography, singing, choir, chess, rehearsal,
-      band practice, practice, woodworking, birdwatching, camping, sightseeing, yard work`,
+      band practice, practice, woodworking, birdwatching, camping, sightseeing, yard work,
+      quilting, scrapbooking, calligraphy, embroidery, cross stitch, whittling, bird watching,
+      birding, stargazing, geocaching, bingo, mahjong, dnd, d&d, scrabble, jigsaw, jigsaw puzzle,
+      weeding, raking, composing, songwriting, improv`,
   },
   {
     activityKey: 'other',
@@ -131,7 +138,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       said, forgot, broke, began, kept, built, taught, thought, knew, became, fell, stood,
       threw out, held, went home, got home, came home, got back, got up, done, ran out,
       ran out of, ran late, ran till, ran until, ran over, ran long, ran errands,
-      ran some errands, ran a meeting, walked into, walked in, dropped off, turned out, worked`,
+      ran some errands, ran a meeting, walked in, dropped off, turned out, worked, hit, landed,
+      arrived, showed up, lost`,
   },
   {
     phrases: `
@@ -139,7 +147,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       apartment, airport, station, park, beach, library, downtown, town, city, river, lake,
       weather, rain, snow, email, package, call, commute home, place, time, money, sale, on sale,
       deal, presentation, interview, deadline, report, bed, chat, long story short, driving test,
-      round trip, one way, weekend, shift`,
+      round trip, one way, weekend, shift, needed, wanted`,
   },
   {
     markers: ['eat', 'past'],
@@ -153,7 +161,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     phrases: `
       hung out, met up, caught up, got together, hosted, had people over, had friends over,
       socialized, partied, facetimed, came over, came round, came by, came to visit, stayed over,
-      spent time, spent the day, spent the evening, spent the afternoon, spent the morning`,
+      spent time, spent the day, spent the evening, spent the afternoon, spent the morning,
+      had company, had guests, had visitors, went out with, popped over, popped in, popped round,
+      dropped in, came for dinner, came for lunch, stopped over, grabbed drinks`,
   },
   {
     markers: ['meet'],
@@ -162,14 +172,17 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       birthday party, dinner party, date night, first date, a date, game night, movie night,
       girls night, guys night, book club, reunion, potluck, playdate, sleepover, family dinner,
       family lunch, family time, team dinner, work drinks, baby shower, housewarming, facetime,
-      video call, phone call, quality time`,
+      video call, phone call, quality time, get-together, gathering, mixer, shindig, cookout,
+      tailgate, friendsgiving, office party, holiday party, christmas party, bridge club,
+      coffee date, lunch date, dinner date, double date, catchup, zoom call, family call,
+      bridal shower, bachelor party, bachelorette, send off, leaving do`,
   },
   {
     markers: ['encounter', 'past'],
     phrases: `
       saw, met, visited, called, phoned, rang, talked, spoke, chatted, ran into, bumped into,
-      invited, joined, helped, took, treated, dropped by, stopped by, swung by, went to see,
-      went over to, babysat, picked up`,
+      invited, joined, helped, dropped by, stopped by, swung by, went to see, went over to,
+      babysat`,
   },
   { markers: ['encounter'], phrases: 'seeing, visiting, visit, meeting up, meet' },
   {
@@ -184,7 +197,10 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       family, fam, friend, best friend, bestie, bff, buddy, pal, mate, roommate, roomie,
       flatmate, housemate, neighbor, neighbour, coworker, co-worker, colleague, teammate,
       classmate, boss, manager, team, the girls, the guys, the boys, the gang, the crew,
-      the lads, my ex, mentor`,
+      the lads, my ex, mentor, stepson, stepdaughter, stepsister, stepbrother, grandbaby,
+      grandchild, grandchildren, great grandson, twin, twins, kiddo, little one, old friend,
+      crush, lab partner, study group, squad, crew, coworkers, work friends, in laws, mil, fil,
+      sil, grammy, gramps, pops, momma`,
   },
   {
     markers: ['past', 'sleep'],
@@ -210,19 +226,30 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       shin splints, blister, sunburn, food poisoning, infection, asthma, eczema, panic attack,
       blood pressure, blood sugar, heart rate, resting heart rate, weighed, weighed in, weight,
       weigh in, sinus, strep, bronchitis, vertigo, fatigue, nosebleed, palpitations, sciatica,
-      took my meds, took my pills, jet lag, jet lagged`,
+      took my meds, took my pills, jet lag, jet lagged, sore, stomach flu, ear infection, uti,
+      pink eye, cold sore, canker sore, tinnitus, indigestion, gassy, queasy, woozy, faint,
+      fainted, wheezing, short of breath, shortness of breath, runny, stuffy, stuffed up,
+      arthritis, gout, back spasm, crick in my neck, concussion, bruise, cut my finger,
+      burned my hand, stubbed my toe, rolled my ankle, glucose, cholesterol, bp, pulse,
+      temperature, hot flashes, pms, period cramps, morning sickness, caught a cold,
+      coming down with, got a cold, came down with, scratchy throat, lost my voice, brain fog,
+      acne, breakout, dehydrated, low iron`,
   },
   {
     markers: ['ache'],
     phrases: `
       pain, ache, aching, achy, hurt, hurting, sore, stiff, throbbing, killing me, swollen,
-      acting up, tweaked, bruised, itchy, pounding`,
+      acting up, tweaked, bruised, itchy, pounding, bothering, bothering me, bugging me,
+      playing up, flared up, flaring up, giving me trouble, giving me grief, tight, tender,
+      twinge, spasm, cramping, burning, threw out`,
   },
   {
     markers: ['body_part'],
     phrases: `
       head, back, lower back, neck, shoulder, knee, ankle, wrist, hip, leg, foot, feet, stomach,
-      tummy, belly, throat, tooth, ear, eye, chest, arm, elbow, muscle, calf, hamstring, jaw`,
+      tummy, belly, throat, tooth, ear, eye, chest, arm, elbow, muscle, calf, hamstring, jaw,
+      joint, toe, finger, thumb, heel, shin, quad, thigh, glute, rib, spine, sinuses, skin, gum,
+      nose, hand, body, achilles`,
   },
   {
     markers: ['feel'],
@@ -244,14 +271,16 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       at peace, relieved, excited, motivated, energized, energetic, hopeful, optimistic,
       confident, inspired, refreshed, rested, satisfied, accomplished, upbeat, joyful, pleased,
       good mood, great mood, good day, great day, nice day, lovely day, productive day,
-      in good spirits, life is good, zen, psyched, chuffed, serene, in love`,
+      in good spirits, life is good, zen, psyched, chuffed, serene, in love, loving life,
+      in a good place, made my day, smiling, feeling myself, chipper, jolly, giddy, fulfilled,
+      recharged`,
   },
   {
     mood: 3,
     phrases: `
-      meh, blah, so-so, bored, tired, sleepy, groggy, restless, nostalgic, indifferent, numb,
+      meh, blah, so-so, bored, tired, sleepy, groggy, restless, nostalgic, indifferent,
       unmotivated, distracted, confused, mixed feelings, sluggish, emotional, okay day, ok day,
-      knackered, wiped, wiped out, low energy`,
+      knackered, wiped, wiped out, low energy, numb`,
   },
   {
     mood: 2,
@@ -263,7 +292,10 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       jealous, insecure, bummed, gutted, fed up, discouraged, bad mood, bad day, rough day,
       tough day, hard day, crappy day, not my day, in a funk, down in the dumps, cried, crying,
       pissed, sick of, sick and tired, uneasy, melancholy, frazzled, not in the mood,
-      not feeling it, not feeling great, not feeling good, not great, not okay`,
+      not feeling it, not feeling great, not feeling good, not great, not okay, sucked, sucks,
+      feel like crap, had enough, over it, in tears, panicking, dreading, freaking out,
+      stressing, worn out, shattered, sulky, heartsick, on the verge of tears, can't cope,
+      struggling`,
   },
   {
     mood: 1,
@@ -304,4 +336,13 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     markers: ['evaluation'],
     phrases: 'awful, terrible, horrible, like crap, like shit, like garbage, worthless',
   },
+  { activityKey: 'study', markers: ['pastime'], phrases: 'homework, coursework' },
+  {
+    activityKey: 'gym',
+    markers: ['label'],
+    phrases: `
+      bench, squat, deadlift, ohp, overhead press, leg press, curls, lunges, benched, squatted,
+      deadlifted`,
+  },
+  { markers: ['escort', 'past'], phrases: 'took, treated, brought' },
 ];

@@ -1,7 +1,11 @@
 import type { WordGroup } from '../../lexicon/vocabulary.js';
 
 export const ENGLISH_MONEY: WordGroup[] = [
-  { currency: 'USD', phrases: 'dollar, buck, us dollar, american dollar, dolar, dlls' },
+  {
+    currency: 'USD',
+    phrases: `
+      dollar, buck, us dollar, american dollar, dolar, dlls, bux, buckaroos, smackers, dollers`,
+  },
   { currency: 'CAD', phrases: 'canadian dollar, canadian, loonie' },
   { currency: 'AUD', phrases: 'australian dollar, aussie dollar' },
   {
@@ -34,14 +38,16 @@ export const ENGLISH_MONEY: WordGroup[] = [
       paid off, paid for, upgraded, had to pay, had to buy, ended up paying, ended up buying,
       ended up spending, did buy, did pay, did spend, went ahead, caved, pulled the trigger,
       swiped, prepaid, picked up the check, picked up the tab, picked up the bill, got the check,
-      got the bill, got the tab, covered, footed the bill, treated, grabbed the check`,
+      got the bill, got the tab, covered, footed the bill, treated, grabbed the check, thrifted,
+      copped, nabbed, scored a, grabbed myself, rebooked, reordered, refilled, gave in,
+      ponied up, sprang for, sank, burned through`,
   },
   { markers: ['spend'], phrases: 'pay, buy, spend, paying, buying, spending, purchase, payment' },
   {
     markers: ['obtain', 'past'],
     phrases: `
-      got, grabbed, picked up, took, dropped, put, lost, replaced, fixed, repaired, added,
-      loaded, ran me, did get, got myself, got me`,
+      got, grabbed, picked up, took, dropped, put, replaced, fixed, repaired, added, loaded,
+      ran me, did get, got myself, got me`,
   },
   {
     markers: ['cost'],
@@ -79,12 +85,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['generic', 'past', 'receive'],
     phrases: 'got paid, was paid, been paid',
   },
-  {
-    markers: ['arrive', 'past'],
-    phrases: `
-      came in, came through, hit, landed, arrived, dropped in, showed up, hit my account, is in,
-      made, found`,
-  },
+  { markers: ['arrive', 'past'], phrases: 'came in, came through, hit my account, made, found' },
   {
     category: 'other_income',
     markers: ['dominant', 'past', 'sell'],
@@ -167,11 +168,10 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       quoted, quote, estimate, estimated, costs, going up, goes up, gone up, went up, going down,
       increasing, increased, raised, raising, rising, jumped to, sells for, goes for, going for,
-      selling for, wants, offered, offer, charges, charging, a gallon, per gallon, a liter,
-      a litre, per litre, per liter, per pound, is now, are now, now costs, too expensive,
-      too pricey, too much, too steep, can't afford, afford, window shopping, browsed, browsing,
-      looked at, tried on, checked prices, prices, heard, advertised, starts at, starting at,
-      test drove, spotted, raise`,
+      selling for, wants, offered, offer, charges, charging, is now, are now, now costs,
+      too expensive, too pricey, too much, too steep, can't afford, afford, window shopping,
+      browsed, browsing, looked at, tried on, checked prices, prices, heard, advertised,
+      starts at, starting at, test drove, spotted, raise`,
   },
   {
     markers: ['abandoned'],
@@ -184,7 +184,11 @@ export const ENGLISH_MONEY: WordGroup[] = [
       holding off, said no, backed out, waived, declined, was free, for free, were free,
       free of charge, on the house, comped, haven't decided, can wait, will have to wait,
       not yet, haven't bought, bought nothing, didn't go through, turned it down,
-      covered by insurance, insurance covered it, under warranty`,
+      covered by insurance, insurance covered it, under warranty, sold out, out of stock,
+      passed on, hard no, talked out of it, closed the tab, didn't go for it, didn't end up,
+      never charged, no charge, didn't charge, let it go, resisted, maybe later, maybe next,
+      not happening, too rich for me, on second thought, left empty handed, came to my senses,
+      cancelled it, canceled it, cancelled the order, canceled the order`,
   },
   {
     markers: ['other_paid'],
@@ -193,7 +197,10 @@ export const ENGLISH_MONEY: WordGroup[] = [
       bought me, bought us, got me a, paid for me, paid for us, covered me, took me out,
       took us out, took me to, took us to, company paid, work paid, on the company, company card,
       corporate card, expensed, work covered, paid by, covered by, courtesy of,
-      wouldn't let me pay, insisted on paying`,
+      wouldn't let me pay, insisted on paying, wouldn't let me, refused to let me pay,
+      wouldn't take my money, company covered, work pays, employer paid, on expenses,
+      on the firm, gift from, present from, was a gift, gifted me, paid the bill for me,
+      spotted me`,
   },
   { markers: ['self_paid'], phrases: 'my treat, on me, my round, my shout' },
   {
@@ -214,14 +221,18 @@ export const ENGLISH_MONEY: WordGroup[] = [
       salary, paycheck, paycheque, pay check, payday, pay day, wage, payroll, bonus,
       direct deposit, overtime, overtime pay, my pay, commission, stipend, pension, payslip,
       christmas bonus, holiday bonus, year end bonus, severance, back pay, take home, in tips,
-      tips from, shift pay`,
+      tips from, shift pay, tips, social security, pay stub, paystub, direct dep, pay came,
+      pay hit, pay landed, my wages, annuity, 401k distribution, per diem, tip money, tip out,
+      tipout`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, freelancing, client, side gig, side hustle, side job, side project, consulting,
       contract work, upwork, fiverr, royalties, royalty, honorarium, freelance gig, design work,
-      photo shoot, photoshoot, commission piece`,
+      photo shoot, photoshoot, commission piece, retainer, stripe payout, gumroad, etsy payout,
+      etsy sale, adsense, sponsorship, sponsor, brand deal, gig pay, gig money, consulting fee,
+      speaking fee, tutoring money, babysitting money`,
   },
   { category: 'freelance', markers: ['generic'], phrases: 'invoice, gig, project' },
   {
@@ -237,7 +248,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
     category: 'investment',
     phrases: `
       dividend, interest, capital gain, savings interest, coupon payment, staking, yield,
-      stock sale, interest payment`,
+      stock sale, interest payment, cd matured, matured, distribution, interest earned, vanguard,
+      fidelity, robinhood, schwab, apy`,
   },
   {
     category: 'investment',
@@ -254,7 +266,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
     category: 'other_income',
     phrases: `
       income, lottery win, winnings, prize, prize money, scholarship, unemployment,
-      child benefit, rental income, tenant, garage sale, yard sale, stimulus, settlement, payout`,
+      child benefit, rental income, tenant, garage sale, yard sale, stimulus, settlement, payout,
+      child support came, tax credit, rent from, sublet income, bounty, jackpot, giveaway,
+      financial aid, grant, allowance from, benefit, benefits, disability check`,
   },
   { markers: ['measure'], phrases: 'pound' },
   { category: 'refund', markers: ['generic', 'past'], phrases: 'returned, sent back, took back' },
@@ -265,5 +279,22 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       credit card bill, credit card payment, card payment, card balance, credit card balance,
       card bill, visa bill, amex bill, paid my credit card, paid the credit card`,
+  },
+  {
+    markers: ['each', 'unit_rate'],
+    phrases: `
+      a gallon, per gallon, a liter, a litre, per litre, per liter, per pound, per lb, a lb,
+      a kilo, per kilo, per kg, /gal, /gallon, /lb, /kg, /l, per hour, /hr, /hour, /h`,
+  },
+  {
+    markers: ['buy'],
+    phrases: `
+      bought, purchased, ordered, picked up, grabbed, got, snagged, copped, splurged on,
+      treated myself`,
+  },
+  {
+    markers: ['give'],
+    phrases: `
+      venmo, zelle, paypal, cashapp, cash app, e-transfer, etransfer, interac, wire, revolut`,
   },
 ];

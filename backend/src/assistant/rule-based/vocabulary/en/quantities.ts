@@ -133,7 +133,6 @@ export const ENGLISH_QUANTITIES: WordGroup[] = [
       terminal, exit, highway, hwy, version, season, grade, size, age, aged, turns, turned,
       turning, scored, score, weigh, weighed, weight, weighed in at, page, chapter, episode,
       channel, pier, building, track, rated, heart rate, temperature, temp, fever of,
-      blood pressure, bp, pulse, benched, squatted, deadlifted, pr of, zone, order number, code,
-      formula`,
+      blood pressure, bp, pulse, benched, squatted, deadlifted, pr of, zone, order number, code`,
   },
 ];

@@ -55,7 +55,8 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
     phrases: `
       pas, jamais, rien, aucun, aucune, ni, zéro, annulé, annulée, raté, loupé, zappé, séché,
       oublié de, oublié d', flemme de, flemme d', la flemme, refusé de, évité, résisté,
-      renoncé à`,
+      renoncé à, reporté, décalé, sauté, esquivé, arrêté de, abandonné, impossible de, pas pu,
+      fini de`,
   },
   {
     markers: ['plan'],
@@ -69,7 +70,13 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
       achèterai, prendrai, coûtera, coûterait, recevrai, toucherai, passera, attendra,
       attendront, j'attends, espère, j'espère, rêve de, rêve d', rêvé, envie de, envie d', tenté,
       tentée, me tente, pourrais, pourrait, hâte de, hâte d', besoin de, besoin d',
-      économise pour, promis, en attente, censé, censée, projet de`,
+      économise pour, promis, en attente, censé, censée, projet de, essayé de, essayé d',
+      tenté de, comptais, pensais, hésité, hésitais, devait, prochainement, dès que, il faudra,
+      il faudrait, à venir, dans ma liste, dans mon panier, en vue, projette, me tâte,
+      à rembourser, à renouveler, à réserver, à commander, échéance, reste à payer, sans doute,
+      coûteront, augmentera, achèterais, prendrais, paierais, irais, ferais, devrons, devront,
+      viendra, arrivera, tombera, débitera, prélèvera, verra, verrai, pourrai, pourra, aurai,
+      aura, courrai, offrirai`,
   },
   {
     markers: ['intention', 'plan'],

@@ -13,7 +13,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     activityKey: 'walk',
     phrases: `
       marche, marcher, de marche, marche à pied, marche rapide, marche nordique, balade, ballade,
-      promenade, rando, randonnée, trek`,
+      promenade, rando, randonnée, trek, marché`,
   },
   {
     activityKey: 'walk',
@@ -65,7 +65,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       méditation, méditer, sophrologie, cohérence cardiaque, relaxation, pleine conscience`,
   },
   { activityKey: 'meditate', markers: ['past'], phrases: 'médité' },
-  { activityKey: 'study', phrases: 'révisions, devoirs, réviser, étudier' },
+  { activityKey: 'study', phrases: 'révisions, réviser, étudier' },
   { activityKey: 'study', markers: ['past'], phrases: 'révisé, étudié, potassé' },
   {
     activityKey: 'other',
@@ -75,7 +75,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       futsal, five, basket, volley, hand, handball, rugby, hockey, escalade, grimpe, bloc, boxe,
       judo, karaté, escrime, ski, ski de fond, snowboard, snow, patinage, patin, roller, skate,
       surf, kayak, canoë, paddle, aviron, voile, plongée, équitation, danse, zumba, salsa,
-      gymnastique, corde à sauter, tir à l'arc, pétanque, krav maga`,
+      gymnastique, corde à sauter, tir à l'arc, pétanque, krav maga, marche aquatique,
+      longe-côte, raquettes, luge, lutte, mma, taekwondo, aïkido, athlétisme, athlé, hip-hop,
+      pole dance, tango, rock, bachata, gym douce, trampoline, wakeboard, kitesurf,
+      planche à voile, via ferrata`,
   },
   {
     activityKey: 'other',
@@ -88,7 +91,9 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     activityKey: 'other',
     phrases: `
       peinture, dessin, aquarelle, tricot, crochet, couture, poterie, jardinage, bénévolat,
-      chant, chorale, échecs, répétition, répète, solfège`,
+      chant, chorale, échecs, répétition, répète, solfège, broderie, calligraphie, scrabble,
+      belote, tarot, bridge, mots fléchés, potager, désherbage, modélisme, impro, sculpture,
+      généalogie, cueillette, coloriage`,
   },
   {
     activityKey: 'other',
@@ -109,7 +114,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     phrases: `
       passé, parti, resté, venu, venue, réveillé, levé, dit, oublié, cassé, commencé, rangé,
       nettoyé, travaillé, bossé, conduit, appris, réussi, installé, signé, posé, fêté, bouclé,
-      raccompagné, couru après, ça a marché, dû`,
+      raccompagné, couru après, ça a marché, dû, perdu`,
   },
   {
     phrases: `
@@ -147,8 +152,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     markers: ['encounter', 'past'],
     phrases: `
       vu, vue, revu, rencontré, retrouvé, croisé, rejoint, appelé, téléphoné, parlé, discuté,
-      invité, rendu visite, passé voir, allé voir, emmené, accompagné, aidé, hébergé, accueilli,
-      gardé, tombé sur, venu, venue, eu au téléphone`,
+      invité, rendu visite, passé voir, allé voir, aidé, hébergé, accueilli, gardé, tombé sur,
+      venu, venue, eu au téléphone, passé à la maison, passé me voir, passé nous voir,
+      venu me voir, venu dîner, venu manger, venu déjeuner, venus, venues, passé chez,
+      passé dire bonjour, dormi chez, fêté`,
   },
   { markers: ['encounter'], phrases: 'voir, visite, appel' },
   {
@@ -161,7 +168,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       tata, tatie, oncle, tonton, cousin, cousine, nièce, neveu, belle-mère, beau-père,
       belle-sœur, beau-frère, beaux-parents, belle-famille, marraine, parrain, filleul, filleule,
       famille, ami, amie, pote, meilleur ami, meilleure amie, coloc, colocataire, voisin,
-      voisine, collègue, camarade, patron, patronne, chef, boss, équipe, mon ex, la bande`,
+      voisine, collègue, camarade, patron, patronne, chef, boss, équipe, mon ex, la bande,
+      petits enfants, arrière-petit-fils, gendre, belle-fille, bru, demi-frère, demi-sœur,
+      jumeau, jumelle, fiston, gamine, loulous, les petits, les gosses, les filles, les gars,
+      les copains, binôme, bestie, reuf, reus, sœurette, mamé, mamou, papou`,
   },
   {
     markers: ['past', 'sleep'],
@@ -187,19 +197,28 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       crise d'angoisse, tension, glycémie, pesée, pèse, poids, mal de tête, mal de dos,
       mal de gorge, mal de ventre, mal de crâne, mal de dents, maux, mal au, mal à la, mal aux,
       mal à l', mal partout, douleur, malaise, dos bloqué, dos en compote, palpitations,
-      de fièvre, de tension`,
+      de fièvre, de tension, rhino, rhinopharyngite, laryngite, conjonctivite, cystite, aphte,
+      acouphènes, indigestion, remontées acides, reflux, arthrose, rhumatismes, crise de foie,
+      essoufflé, étourdi, tête qui tourne, nez pris, gorge qui gratte, gorge en feu,
+      extinction de voix, aphone, pris froid, attrapé froid, chopé la crève, bouffées de chaleur,
+      contracture, claquage, élongation, hématome, coupure, brûlure, boutons, urticaire,
+      démangeaisons, cholestérol, pouls, température, céphalée, mal de bide, mal au bide,
+      nauséeux, nauséeuse, règles`,
   },
   {
     markers: ['ache'],
     phrases: `
       fait mal, me fait mal, douloureux, douloureuse, bloqué, coincé, enflé, gonflé, tordu,
-      qui gratte, en vrac, me lance`,
+      qui gratte, en vrac, me lance, souffrir, fait souffrir, me gêne, me tire, me brûle, raide,
+      endolori, en feu, en compote, me tue, fait des siennes, se réveille, sensible, irrité,
+      irritée, douloureuses, lancinant`,
   },
   {
     markers: ['body_part'],
     phrases: `
       tête, crâne, dos, cou, nuque, épaule, genou, cheville, poignet, hanche, jambe, pied,
-      ventre, estomac, gorge, dent, oreille, yeux, bras, coude, mollet`,
+      ventre, estomac, gorge, dent, oreille, yeux, bras, coude, mollet, articulation, orteil,
+      doigt, talon, cuisse, côte, lombaires, cervicales, reins, bide, nez, main, œil`,
   },
   {
     markers: ['feel'],
@@ -226,7 +245,8 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       reposé, en forme, pleine forme, la pêche, la patate, la forme, bonne humeur, bonne journée,
       belle journée, chouette journée, journée productive, bon moral, le moral, plein d'énergie,
       pleine d'énergie, inspiré, amoureux, amoureuse, de bonne humeur, bien dans ma peau, joie,
-      ça va mieux`,
+      ça va mieux, de bon poil, guilleret, gai, gaie, radieux, radieuse, enchanté, requinqué,
+      ressourcé, reboosté, rassuré, comblée, de belle humeur, en joie, pêchue, la banane, happy`,
   },
   {
     mood: 3,
@@ -247,7 +267,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       dure journée, journée pourrie, pas le moral, pas trop le moral, moral à zéro,
       moral dans les chaussettes, moral en berne, coup de mou, coup de blues, pas en forme,
       pas la forme, pas bien, ça va pas, pas top, pas dans mon assiette, sur les nerfs, solitude,
-      honte, culpabilise, peur, déprimé, déprime, j'en peux plus`,
+      honte, culpabilise, peur, déprimé, déprime, j'en peux plus, saoulée, gavé, gavée, flippé,
+      flippe, paniqué, stresse, sous pression, sous l'eau, au bord des larmes, le cafard,
+      pas le cœur, chagrin, peiné, vexé, ronchon, râleur, bougon, grincheux, aigri, éreinté,
+      exténué, sur les rotules, explosé de fatigue`,
   },
   {
     mood: 1,
@@ -276,4 +299,6 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       mal, bas, nul, nulle, perdu, perdue, seul, seule, lourd, coupable, mauvais, mauvaise`,
   },
   { mood: 1, markers: ['evaluation'], phrases: 'horrible, affreux, très mal, minable' },
+  { activityKey: 'study', markers: ['pastime'], phrases: 'devoirs' },
+  { markers: ['escort', 'past'], phrases: 'emmené, accompagné, amené' },
 ];

@@ -39,7 +39,7 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     markers: ['obtain', 'past'],
     phrases: `
-      pris, prise, repris, mis, remis, laissé, perdu, changé, remplacé, réparé, récupéré, trouvé,
+      pris, prise, repris, mis, remis, laissé, changé, remplacé, réparé, récupéré, trouvé,
       déniché, ramené, sorti, ai eu, l'ai eu`,
   },
   {
@@ -56,8 +56,8 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     markers: ['charge', 'past'],
     phrases: `
-      prélevé, débité, facturé, m'a pris, m'ont pris, m'a compté, ponctionné, m'a facturé,
-      m'a prélevé, m'a débité, m'ont prélevé, m'ont facturé, retenu`,
+      prélevé, débité, facturé, m'a pris, m'ont pris, m'a compté, ponctionné, m'a prélevé,
+      m'a débité, m'ont prélevé, m'ont facturé, retenu`,
   },
   { markers: ['charge'], phrases: 'prélèvement, prlv, prélèvement auto, débit' },
   {
@@ -142,10 +142,10 @@ export const FRENCH_MONEY: WordGroup[] = [
     markers: ['price_mention'],
     phrases: `
       devis, estimation, estimé, coûte, coûtent, vaut, valent, augmente, augmenté, augmentation,
-      passe à, monte à, grimpé, le litre, le kilo, du litre, demande, demandent, réclame,
-      propose, proposé, trop cher, trop chère, trop chers, c'est trop, hors de prix,
-      pas les moyens, repéré, essayé, en vitrine, à partir de, paraît, en ce moment, annoncé,
-      veut`,
+      monte à, grimpé, demande, demandent, réclame, propose, proposé, trop cher, trop chère,
+      trop chers, c'est trop, hors de prix, pas les moyens, repéré, essayé, en vitrine,
+      à partir de, paraît, en ce moment, annoncé, veut, passe à, passent à, chiffré, chiffre à,
+      tarif annoncé, facturent, affichent, vu en, vu un, vu une, vu des`,
   },
   {
     markers: ['abandoned'],
@@ -155,7 +155,11 @@ export const FRENCH_MONEY: WordGroup[] = [
       rien acheté, rien pris, rien payé, non merci, je réfléchis, c'était offert, était offert,
       c'était gratuit, gratuit, gratuite, gratos, j'ai dit non, j'ai refusé, j'ai résisté,
       me suis retenu, me suis retenue, me suis abstenu, pas question, pas encore, sous garantie,
-      pris en charge, prise en charge, ça attendra, je passe mon tour`,
+      pris en charge, prise en charge, ça attendra, je passe mon tour, rupture de stock,
+      en rupture, c'était complet, plus de place, reparti sans, repartie sans, j'ai abandonné,
+      j'ai renoncé, hors budget, une autre fois, plus tard peut-être, on verra, j'hésite encore,
+      pas débité, pas facturé, rien déboursé, rien coûté, j'ai annulé, tant pis, sans moi,
+      trop cher pour moi`,
   },
   {
     markers: ['other_paid'],
@@ -165,7 +169,10 @@ export const FRENCH_MONEY: WordGroup[] = [
       qui régale, qui a régalé, qui invitait, qui invite, qui a invité, qui payait, offert par,
       payé par, réglé par, invité par, aux frais de, note de frais, sa tournée, m'a payé le,
       m'a payé un, m'a payé une, m'a offert le, m'a offert un, m'a offert une, m'a offert des,
-      m'a acheté, a tout payé, a régalé`,
+      m'a acheté, a tout payé, a régalé, qui a offert, qui offre, qui offrait,
+      qui a tenu à payer, a tenu à payer, a insisté pour payer, pas voulu que je paie,
+      pas voulu que je paye, pas laissé payer, cadeau de ma, cadeau de mon, la boîte a payé,
+      la boîte qui paie, payé par la boîte, payé par le boulot, m'a offert, m'ont offert`,
   },
   {
     markers: ['self_paid'],
@@ -189,13 +196,17 @@ export const FRENCH_MONEY: WordGroup[] = [
     phrases: `
       salaire, paie, prime, treizième mois, 13e mois, 13ème mois, heures sup, heures supp,
       retraite, intéressement, acompte sur salaire, gratification, indemnité, prime de noël,
-      solde de tout compte, ma paye, la paye, paye reçue, paye tombée, paye du mois, paye de`,
+      solde de tout compte, ma paye, la paye, paye reçue, paye tombée, paye du mois, paye de,
+      pourboires, pension de retraite, ma pension, complémentaire retraite, agirc, carsat,
+      virement du salaire, prime de noel, congés payés, indemnités`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, client, cliente, mission, presta, prestation, pige, auto-entrepreneur,
-      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de`,
+      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de, acompte,
+      facture réglée par, facture encaissée, facture client, tjm, solde de la mission,
+      cours donné, cours donnés, extra, extras`,
   },
   {
     category: 'refund',
@@ -207,12 +218,17 @@ export const FRENCH_MONEY: WordGroup[] = [
   { category: 'refund', markers: ['generic'], phrases: 'retour' },
   { category: 'investment', phrases: 'intérêts, dividende, plus-value, coupons, rendement' },
   { category: 'investment', markers: ['generic'], phrases: 'actions, crypto, pea, placement' },
-  { category: 'gift_income', phrases: "étrennes, héritage, argent d'anniversaire" },
+  {
+    category: 'gift_income',
+    phrases: "héritage, argent d'anniversaire, pour mes étrennes, mes étrennes",
+  },
   {
     category: 'other_income',
     phrases: `
       revenu, caf, apl, allocation, alloc, allocs, chômage, pôle emploi, france travail, bourse,
-      gain, locataire, vide-grenier, prime d'activité, rsa`,
+      gain, locataire, vide-grenier, prime d'activité, rsa, bourse du crous, aide au logement,
+      allocations familiales, pension reçue, loyer perçu, loyer encaissé, chèque énergie,
+      prime de rentrée, indemnisation, parrainage, cagnotte reçue`,
   },
   { markers: ['measure'], phrases: 'livre, lire' },
   { category: 'refund', markers: ['generic', 'past'], phrases: 'retourné, renvoyé' },
@@ -222,4 +238,16 @@ export const FRENCH_MONEY: WordGroup[] = [
     markers: ['repayment'],
     phrases: 'remboursé ma carte, remboursé la carte, solde de la carte, encours carte',
   },
+  {
+    markers: ['each', 'unit_rate'],
+    phrases: "le litre, le kilo, du litre, du kilo, le kg, /l, /kg, par litre, de l'heure, /h",
+  },
+  {
+    markers: ['buy'],
+    phrases: `
+      acheté, racheté, commandé, pris, craqué pour, chopé, déniché, je me suis offert,
+      je me suis acheté, me suis offert`,
+  },
+  { markers: ['give'], phrases: 'lydia, wero, paylib, paypal, chèque' },
+  { category: 'gifts', markers: ['dominant'], phrases: 'étrennes' },
 ];

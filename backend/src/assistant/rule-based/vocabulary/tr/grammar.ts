@@ -29,7 +29,10 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       düşünüyorum, düşünüyoruz, planlıyorum, planlıyoruz, planım, plan, niyetim, niyetliyim,
       az kalsın, az daha, neredeyse, hatırlat, unutma, unutmayayım, yakında, bir gün, bekliyorum,
       biriktiriyorum, borcum var, borçluyum, son ödeme, son günü, istiyordum, istedim, hayalim,
-      rüyamda, gözüm, sepette, sepete, söz verdi, acaba`,
+      rüyamda, gözüm, sepette, sepete, söz verdi, acaba, almayı, gitmeyi, niyetindeyim,
+      planladım, planlamıştım, düşündüm, düşünüyordum, olursa, olsaydı, listemde, listede,
+      borcu var, alacağım var, alacaklıyım, ödenecek, yatacak, gelecekmiş, vadesi, ilk fırsatta,
+      hayal`,
   },
   {
     markers: ['intention', 'plan'],

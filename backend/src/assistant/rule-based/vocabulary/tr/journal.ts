@@ -7,7 +7,9 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   },
   {
     activityKey: 'walk',
-    phrases: 'yürüyüş, yürü-, doğa yürüyüşü, trekking, hiking, köpeği gezdir-, turla-',
+    phrases: `
+      yürüyüş, yürü-, doğa yürüyüşü, trekking, hiking, köpeği gezdir-, turla-, gezdir-,
+      volta at-, yürüyüşe çık-`,
   },
   { activityKey: 'walk', markers: ['pastime'], phrases: 'dolaş-, gez-' },
   {
@@ -35,7 +37,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   {
     activityKey: 'study',
     phrases: `
-      ders çalış-, ödev, soru çöz-, test çöz-, sınava çalış-, ingilizce çalış-, almanca çalış-,
+      ders çalış-, soru çöz-, test çöz-, sınava çalış-, ingilizce çalış-, almanca çalış-,
       kelime çalış-, tez yaz-`,
   },
   {
@@ -46,14 +48,16 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       halı saha maçı, basketbol, basket, voleybol, hentbol, tırmanış, boks, kickboks, kick boks,
       judo, karate, tekvando, güreş, eskrim, kayak, snowboard, paten, buz pateni, kaykay, sörf,
       kano, yelken, dalış, binicilik, dans, zumba, tango, jimnastik, okçuluk, ip atla-, maç yap-,
-      top oyna-`,
+      top oyna-, kürek çek-, aerobik, bale dersi, halk oyunları, halay, salsa, atletizm,
+      muay thai, aikido, kaya tırmanışı, su jimnastiği, bocce`,
   },
   {
     activityKey: 'other',
     phrases: `
       tırman-, dans et-, resim yap-, çiz-, örgü, ör-, dikiş, seramik, bahçe işi, bahçeyle uğraş-,
       gönüllü, şarkı söyle-, koro, satranç, prova, oyna-, balık tut-, balığa çık-, fotoğraf çek-,
-      günlük yaz-, kod yaz-, kamp, ata bin-, pratik`,
+      günlük yaz-, kod yaz-, kamp, ata bin-, pratik, nakış, dantel, hat sanatı, ahşap, maket,
+      mandala, boyama, bahçe sula-, çapa, budama, tığ işi, beste, doğaçlama, kuş gözlem`,
   },
   {
     activityKey: 'other',
@@ -70,12 +74,12 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   {
     phrases: `
       ol-, et-, kal-, dön-, kalk-, uyan-, bin-, in-, gir-, sür-, geç-, düş-, başla-, bit-, bak-,
-      bekle-, otur-, götür-, getir-, koy-, sok-, kaçır-, unut-, bozul-, kır-, aç-, topla-,
-      temizle-, yaz-, de-, iste-, düşün-, dinlen-, taşın-, öğren-, kullan-, seç-, çıkar-,
-      karar ver-, yorul-, iş, ofis, toplantı, ev, havalimanı, havaalanı, otogar, park, sahil,
-      plaj, kütüphane, şehir, orman, hava, kar, para, randevu, sunum, mülakat, trafik, mesai,
-      hafta sonu, haftasonu, yurt dışı, gidiş dönüş, zaman, vakit, yer, salon, kapı, bura, ora,
-      insan, durum, konu, yoğun`,
+      bekle-, otur-, getir-, koy-, sok-, kaçır-, unut-, bozul-, kır-, aç-, topla-, temizle-,
+      yaz-, de-, iste-, düşün-, dinlen-, taşın-, öğren-, kullan-, seç-, çıkar-, karar ver-, iş,
+      ofis, toplantı, ev, havalimanı, havaalanı, otogar, park, sahil, plaj, kütüphane, şehir,
+      orman, hava, kar, para, randevu, sunum, mülakat, trafik, mesai, hafta sonu, haftasonu,
+      yurt dışı, gidiş dönüş, zaman, vakit, yer, salon, kapı, bura, ora, insan, durum, konu,
+      yoğun, ön, kas, sağ, sol, kaybet-`,
   },
   {
     markers: ['eat'],
@@ -97,7 +101,9 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       buluş-, takıl-, görüş-, sohbet et-, muhabbet et-, lafla-, dertleş-, vakit geçir-,
       zaman geçir-, bir araya gel-, toplan-, misafir, misafirlik, ağırla-, buluşma, parti,
       doğum günü partisi, aile yemeği, ailecek, ailece, hasret gider-, bize gel-,
-      görüntülü konuş-, kına, sohbet, muhabbet`,
+      görüntülü konuş-, kına, sohbet, muhabbet, altın günü, gün toplantısı, kahveye gel-,
+      çaya gel-, yemeğe gel-, oturmaya git-, oturmaya gel-, ziyarete git-, ziyarete gel-,
+      misafirliğe git-, yılbaşı partisi, veda yemeği, ekip yemeği, mezunlar`,
   },
   {
     markers: ['encounter'],
@@ -113,7 +119,9 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       kız arkadaş, erkek arkadaş, nişanlım, anneanne, babaanne, nine, dede, torun, teyze, hala,
       halam, amca, dayı, yenge, enişte, kuzen, yeğen, kayınvalide, kaynana, kayınpeder, görümce,
       baldız, bacanak, elti, aile, akraba, arkadaş, dost, kanka, kanki, ev arkadaşı, iş arkadaşı,
-      komşu, patron, müdür, ekip, kızlar, bizimkiler, tayfa, valide, peder`,
+      komşu, patron, müdür, ekip, kızlar, bizimkiler, tayfa, valide, peder, bey, gelin, damat,
+      dünür, kayınço, kayınbirader, ikiz, ufaklık, torunlar, sınıf arkadaşı, oda arkadaşı,
+      eski dost, ortak, sevgilim, flört, manita, hatun, anneciğim, babacığım, cici anne, kirve`,
   },
   {
     markers: ['sleep'],
@@ -131,14 +139,21 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       hastalan-, halsiz, halsizlik, kırgınlık, rahatsız, akşamdan kalma, uykusuzluk, burk-,
       sakatlan-, incit-, tutul-, zehirlen-, enfeksiyon, panik atak, tansiyon, nabız, şekerim,
       kilom, tartıl-, tartı, çarpıntı, ağrı, ağrı-, sancı, zonkla-, sızla-, başım çatla-, hamlık,
-      kilo ver-, kilo al-, şifayı kap-, midem bozul-, midem kötü`,
+      kilo ver-, kilo al-, şifayı kap-, midem bozul-, midem kötü, baş ağrı-, diş ağrısı,
+      bel ağrısı, karın ağrısı, boğaz ağrısı, mide ağrısı, hazımsızlık, gaz sancısı, aft, uçuk,
+      çınlama, romatizma, kireçlenme, fıtık, nefes darlığı, sesim kısıl-, üşüme, ateşlen-,
+      ateşim çık-, soğuk al-, nevazil, kaşıntı, döküntü, sivilce, morar-, kolesterol, kan şekeri,
+      tansiyonum, adet sancısı, regl sancısı, mide kramp, kas ağrısı, uyuşma, ateş bas-,
+      keyifsizlik`,
   },
   { markers: ['ache'], phrases: 'acı-, şiş-, yan-, kaşın-, şişti' },
   {
     markers: ['body_part'],
     phrases: `
       başım, belim, sırtım, boynum, omzum, dizim, bileğim, bacağım, bacaklarım, ayağım,
-      ayaklarım, midem, karnım, boğazım, dişim, kulağım, gözlerim, kolum`,
+      ayaklarım, midem, karnım, boğazım, dişim, kulağım, gözlerim, kolum, dizlerim, eklemlerim,
+      parmağım, topuğum, omuzlarım, kalçam, gözüm, burnum, elim, kaslarım, her yerim, vücudum,
+      göğsüm`,
   },
   {
     markers: ['feel'],
@@ -158,13 +173,15 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       mutlu, mutluluk, huzurlu, huzur, keyifli, neşeli, sakin, rahatla-, gururlu, gurur duy-,
       heyecanlı, motive, enerjik, umutlu, minnettar, memnun, dinç, zinde, sevin-, sevinçli,
       iyiyim, keyfim yerinde, moralim yerinde, güzel bir gün, güzel gün, iyi bir gün,
-      verimli bir gün, içim rahat, eğlen-, pozitif, dingin, formumda`,
+      verimli bir gün, içim rahat, eğlen-, pozitif, dingin, formumda, keyiflen-, neşelen-,
+      ferahla-, içim açıl-, kuş gibi, yüzüm gül-, şen, hevesli, coşkulu, minnet, şükret-,
+      tazelen-, dinlenmiş, keyfim gıcır`,
   },
   {
     mood: 3,
     phrases: `
       idare eder, eh işte, şöyle böyle, yorgun, yorgunluk, sıkıl-, durgun, dalgın, kararsız,
-      duygusal, uykulu, isteksiz, orta şeker, fena değil, nostaljik, özle-`,
+      duygusal, uykulu, isteksiz, orta şeker, fena değil, nostaljik, özle-, yorul-`,
   },
   {
     mood: 2,
@@ -176,7 +193,10 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       canım sıkıl-, sıkkın, moralim bozuk, moralim bozul-, moralim sıfır, keyfim yok,
       keyfim kaç-, tadım yok, havamda değilim, iyi değilim, kötüyüm, kötü bir gün, zor bir gün,
       içim sıkıl-, içim daral-, enerjim yok, motivasyonum yok, pilim bit-, modum düşük,
-      halim yok, tedirgin`,
+      halim yok, tedirgin, bittim, bitiğim, bitik, canım çok sıkkın, kafam bozuk, sinir oldum,
+      gıcık ol-, delir-, çıldır-, darlan-, içim karar-, panikle-, telaşlı, evhamlı, efkarlı,
+      dertli, kederli, buruk, küskün, alıngan, asabi, bezgin, yıpran-, usan-,
+      tükenmiş hissediyorum, hevesim kaç-`,
   },
   {
     mood: 1,
@@ -201,4 +221,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
     phrases: 'kötü, bozuk, düşük, yalnız, fena, suçlu, yerlerde',
   },
   { mood: 1, markers: ['evaluation'], phrases: 'berbat, rezalet, korkunç' },
+  { activityKey: 'study', markers: ['pastime'], phrases: 'ödev' },
+  { markers: ['escort'], phrases: 'götür-, çıkar-' },
+  { activityKey: 'swim', category: 'fitness', markers: ['pastime'], phrases: 'yüzme kursu' },
 ];

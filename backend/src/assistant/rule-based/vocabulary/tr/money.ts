@@ -17,15 +17,16 @@ export const TURKISH_MONEY: WordGroup[] = [
       öde-, harca-, satın al-, bayıl-, sipariş et-, sipariş ver-, söyle-, kirala-, yenile-,
       yükle-, doldur-, abone ol-, masraf yap-, masraf et-, göm-, ısmarla-, ateşle-, sökül-,
       yaptır-, taktır-, değiştir-, yıkat-, kestir-, boyat-, ayırt-, rezervasyon yap-, ödeme yap-,
-      ödeme, harcama, masraf, sipariş, para ver-, kapat-, uzat-, yazıl-, hallet-`,
+      ödeme, harcama, masraf, sipariş, para ver-, kapat-, uzat-, yazıl-, hallet-, yatır-`,
   },
-  { markers: ['obtain'], phrases: 'al-, bırak-, kaybet-, kap-, getirt-' },
+  { markers: ['obtain'], phrases: 'al-, bırak-, kap-, getirt-' },
   { markers: ['cost'], phrases: 'tut-, mal ol-, patla-, tutar, fiyat, uç-' },
   { markers: ['charge'], phrases: 'kes-, tahsil et-, çekil-, otomatik ödeme, kesinti' },
   {
     markers: ['give'],
     phrases: `
-      ver-, gönder-, yolla-, at-, havale et-, havale yap-, eft yap-, tak-, sıkıştır-, borç ver-`,
+      ver-, gönder-, yolla-, at-, havale et-, havale yap-, eft yap-, tak-, sıkıştır-, borç ver-,
+      havale, eft, papara, fast`,
   },
   {
     markers: ['receive'],
@@ -85,23 +86,28 @@ export const TURKISH_MONEY: WordGroup[] = [
     markers: ['price_mention'],
     phrases: `
       istedi, istiyor, istiyorlar, istediler, istemiş, fiyat ver-, fiyat çek-, teklif, olmuş,
-      zam, zamlan-, kilosu, litresi, gramı, çok pahalı, pahalı, dedi, dediler, diyor, diyorlar,
-      satılıyor, vitrin, fiyatları, fiyatlar, fiyatı, baktım, denedim, beğendim, çıkmış, yüksel-,
-      fırla-, liraymış, tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi`,
+      zam, zamlan-, çok pahalı, pahalı, dedi, dediler, diyor, diyorlar, satılıyor, vitrin,
+      fiyatları, fiyatlar, fiyatı, baktım, denedim, beğendim, çıkmış, yüksel-, fırla-, liraymış,
+      tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi`,
   },
   {
     markers: ['abandoned'],
     phrases: `
       vazgeç-, almadım, almadık, alamadım, ödemedim, ödemedik, bedava, ücretsiz, beleş,
       karar vermedim, geri koy-, geri bırak-, cay-, kalsın, kendimi tut-, para almadı,
-      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-`,
+      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-, tükenmiş, kalmamış,
+      stokta yok, almadan çıktım, almadan döndüm, iptal ettim, iptal oldu, elim gitmedi,
+      kıyamadım, düşüneceğim, düşünücem, sonraya kaldı, başka zaman, almaktan vazgeçtim,
+      yerine koydum, ücret almadı, çekilmedi, para vermedim`,
   },
   {
     markers: ['other_paid'],
     phrases: `
       ısmarladı, ısmarladılar, ısmarlamış, o ödedi, onlar ödedi, o verdi, ondandı, şirket ödedi,
       şirket karşıladı, şirketten, karşıladı, ödetmedi, hesabı o, hesap ondan, bana aldı,
-      hediye etti, hediye aldı, hediye almış`,
+      hediye etti, hediye aldı, hediye almış, ödememe izin vermedi, bana ödetmedi,
+      şirket karşılıyor, şirket ödüyor, patron ödedi, ondan oldu, hesabı ödedi, hesabı çekti,
+      hesabı kapattı, hediye geldi`,
   },
   {
     markers: ['self_paid'],
@@ -118,13 +124,15 @@ export const TURKISH_MONEY: WordGroup[] = [
     category: 'salary',
     phrases: `
       maaş, ikramiye, prim, mesai ücreti, mesai parası, avans, emekli maaşı, yevmiye, haftalığım,
-      aylığım, promosyon, tazminat`,
+      aylığım, promosyon, tazminat, maaş farkı, emekli aylığı, bayram ikramiyesi,
+      yemek kartı yüklemesi, ek ders ücreti, nöbet parası, bahşişler`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, müşteri, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi,
-      hakediş, bionluk, logo işi`,
+      hakediş, bionluk, logo işi, ön ödeme, proje ödemesi, fatura tahsilatı, serbest meslek,
+      ders verdim, reklam geliri, sponsorluk`,
   },
   { category: 'freelance', markers: ['generic'], phrases: 'proje, işinden, çeviri, tasarım' },
   {
@@ -143,7 +151,13 @@ export const TURKISH_MONEY: WordGroup[] = [
   { category: 'gift_income', phrases: 'harçlık, bayram harçlığı, miras' },
   {
     category: 'other_income',
-    phrases: 'gelir, burs, kira geliri, kiracı, işsizlik maaşı, ödül, kyk',
+    phrases: `
+      gelir, burs, kira geliri, kiracı, işsizlik maaşı, ödül, kyk bursu, kyk kredisi,
+      öğrenim kredisi, çocuk parası, sosyal yardım, kira geldi, kira yattı, ikramiye çıktı,
+      amorti`,
   },
   { markers: ['repayment'], phrases: 'kart borcu, kredi kartı borcu, ekstre' },
+  { markers: ['each', 'unit_rate'], phrases: 'kilosu, litresi, saati, saatliği' },
+  { markers: ['buy'], phrases: 'al-, satın al-, sipariş et-, sipariş ver-' },
+  { category: 'investment', markers: ['sell'], phrases: 'bozdur-' },
 ];

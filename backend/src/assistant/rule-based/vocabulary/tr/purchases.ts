@@ -30,7 +30,13 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       ciğer, tatlı, baklava, künefe, sütlaç, kazandibi, profiterol, trileçe, dondurma, waffle,
       pasta, kek, cheesecake, kurabiye, kruvasan, lokma, helva, aşure, kestane, mısır,
       patlamış mısır, kumru, ıslak hamburger, lazanya, krep, pankek, kısır, mücver, sulu yemek,
-      ev yemeği, tabldot, katmer, tiramisu, sufle, magnolia`,
+      ev yemeği, tabldot, katmer, tiramisu, sufle, magnolia, cağ kebabı, beyti, ali nazik,
+      hünkar beğendi, tandır, çöp şiş, kaburga, kuzu şiş, tavuk şiş, tavuk döner, et döner,
+      içli köfte, inegöl, etli ekmek, kır pidesi, pişi, çılbır, kuymak, mıhlama, sahanda yumurta,
+      ezogelin, yayla çorbası, beyran, taze fasulye, imam bayıldı, zeytinyağlı, yaprak sarma,
+      erişte, şinitzel, nugget, sosisli, patso, goralı, kalamar, kumru sandviç, kadayıf, revani,
+      şekerpare, tulumba, güllaç, supangle, keşkül, muhallebi, tavuk göğsü, ekler, san sebastian,
+      brownie, donut, çörek, kete, su böreği, kol böreği, poke, falafel, burrito`,
   },
   {
     category: 'coffee',
@@ -39,7 +45,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       kahve, türk kahvesi, filtre kahve, latte, americano, espresso, cappuccino, kapuçino, mocha,
       flat white, çay, bitki çayı, ıhlamur, salep, sahlep, boza, sıcak çikolata, ayran, şalgam,
       limonata, kola, gazoz, soda, meyve suyu, portakal suyu, smoothie, milkshake, içecek,
-      nescafe, matcha`,
+      nescafe, matcha, cortado, frappe, soğuk kahve, buzlu kahve, ice tea, oralet, adaçayı,
+      kış çayı, menengiç, dibek, enerji içeceği, şerbet, sıkma portakal`,
   },
   {
     category: 'coffee',
@@ -63,7 +70,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       market alışverişi, mutfak alışverişi, pazar alışverişi, haftalık alışveriş, erzak, gıda,
       mutfak masrafı, tuvalet kağıdı, kağıt havlu, deterjan, çamaşır suyu, temizlik malzemesi,
       çöp poşeti, peçete, un, şeker, zeytinyağı, ayçiçek yağı, sıvı yağ, baharat, salça,
-      bakliyat, damacana, kahvaltılık, çekirdek kahve, yumuşatıcı, bulgur`,
+      bakliyat, damacana, kahvaltılık, çekirdek kahve, yumuşatıcı, bulgur, streç film, folyo,
+      bulaşık deterjanı, tablet deterjan, sünger, sirke, tuz, karabiber, pul biber, konserve,
+      dondurulmuş, hazır çorba, irmik, nişasta, kabartma tozu, şehriye, tarhana, turşu, margarin,
+      kuru gıda, mutfak, ev alışverişi, aylık alışveriş, içme suyu, çay şeker, temizlik ürünleri`,
   },
   {
     category: 'groceries',
@@ -83,7 +93,12 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       şeftali, karpuz, kavun, kiraz, nar, ayva, incir, avokado, domates, patates, soğan,
       sarımsak, havuç, biber, patlıcan, kabak, salatalık, ıspanak, marul, pırasa, brokoli,
       mantar, yeşillik, kuruyemiş, fındık, fıstık, ceviz, badem, çekirdek, cips, bisküvi,
-      çikolata, gofret, sakız, abur cubur, maden suyu, şarap, viski, votka, yufka, lokum`,
+      çikolata, gofret, sakız, abur cubur, maden suyu, şarap, viski, votka, yufka, lokum, lor,
+      labne, tulum peyniri, beyaz peynir, kefir, krema, lavaş, bazlama, galeta, kraker, leblebi,
+      hurma, kayısı, erik, vişne, dut, greyfurt, ananas, kivi, lahana, karnabahar, kereviz,
+      bamya, bezelye, barbunya, enginar, turp, pancar, maydanoz, roka, dereotu, nane, semizotu,
+      kuzu, dana, antrikot, but, hindi, palamut, lüfer, istavrit, karides, kavurma, nutella,
+      granola, müsli, jelibon, pişmaniye, cezerye`,
   },
   { category: 'groceries', markers: ['generic'], phrases: 'su' },
   {
@@ -102,7 +117,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: `
       otobüs, metro, tramvay, tren, hızlı tren, vapur, feribot, dolmuş, minibüs, deniz otobüsü,
       füniküler, teleferik, toplu taşıma, ulaşım kartı, yol parası, abonman, mavi kart,
-      otobüs bileti, tren bileti`,
+      otobüs bileti, tren bileti, halk otobüsü, şehirlerarası, otobüs kartı, öğrenci kartı,
+      kart dolum, dolum, banliyö, başkentray, ankaray, arabalı vapur, tren bilet, servis parası`,
   },
   { category: 'taxi', phrases: 'taksi, taksici' },
   { category: 'parking', phrases: 'otopark, park ücreti, park parası, vale, parkmetre' },
@@ -112,7 +128,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       köprü, otoyol, otoban, geçiş ücreti, tünel, avrasya tüneli, gişe, scooter, ulaşım,
       bisiklet tamiri`,
   },
-  { category: 'transport', markers: ['generic'], phrases: 'servis, yol' },
+  { category: 'transport', markers: ['generic'], phrases: 'servis, yol, dönüş, gidiş' },
   {
     category: 'car_maintenance',
     phrases: `
@@ -122,7 +138,11 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       araba muayenesi, egzoz muayenesi, rot balans, balans, çekici, kaporta, far, antifriz,
       cam suyu, tampon, sanayi, oto sanayi, oto servis, yetkili servis, oto tamir, ön cam,
       yedek parça, pasta cila, oto kuaför, jant, araba tamiri, arabanın muayenesi,
-      arabayı muayene`,
+      arabayı muayene, rot, rotil, jant düzeltme, marş motoru, enjektör, hava filtresi,
+      yağ filtresi, polen filtresi, fren diski, fren hidroliği, klima gazı, arıza tespit,
+      ekspertiz, kar zinciri, göçük, boyasız göçük, seramik kaplama, iç dış yıkama,
+      detaylı temizlik, conta, radyatör, devirdaim, şarj dinamosu, baskı balata, lastik değişimi,
+      lastik oteli, yan ayna, stop lambası, cam filmi, vize muayenesi, fenni muayene`,
   },
   {
     category: 'car_maintenance',
@@ -162,7 +182,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: `
       tesisat, kombi, kombi bakımı, şofben, petek, çatı, musluk, lavabo, klozet, sifon, boya,
       badana, matkap, vida, ampul, nalbur, hırdavat, tadilat, fayans, parke, kilit, klima bakımı,
-      priz, sineklik, duş başlığı`,
+      priz, sineklik, duş başlığı, termostat, silikon, alçı, derz, fırça, rulo, tornavida, çekiç,
+      testere, dübel, kapı kolu, menteşe, batarya değişimi, gider, tıkanıklık, rezervuar,
+      korkuluk, oluk, pencere, pimapen, yalıtım, mantolama, petek temizliği, baca,
+      sigorta kutusu, duvar kağıdı, laminat, duşakabin, panjur, su kaçağı, su arıtma`,
   },
   { category: 'home_repair', markers: ['generic'], phrases: 'tamir, tamirat, tamir et-, onarım' },
   {
@@ -171,7 +194,9 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       mobilya, koltuk, kanepe, koltuk takımı, sandalye, masa, sehpa, kitaplık, raf, yatak, baza,
       dolap, gardırop, komodin, halı, kilim, perde, lamba, avize, ayna, yastık, yorgan, nevresim,
       çarşaf, havlu, buzdolabı, çamaşır makinesi, bulaşık makinesi, beyaz eşya, klima,
-      çalışma masası`,
+      çalışma masası, puf, tabure, berjer, çekyat, ranza, şifonyer, vestiyer, ayakkabılık,
+      tv ünitesi, lambader, abajur, kırlent, pike, yatak örtüsü, masa örtüsü, derin dondurucu,
+      davlumbaz, kurutma makinesi, ankastre, stor`,
   },
   {
     category: 'utilities',
@@ -189,7 +214,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'insurance',
     markers: ['dominant'],
     phrases: `
-      sigorta, kasko, trafik sigortası, sağlık sigortası, poliçe, bes, bireysel emeklilik`,
+      sigorta, kasko, trafik sigortası, sağlık sigortası, poliçe, bes, bireysel emeklilik,
+      sigorta primi, kasko primi, bes ödemesi, tamamlayıcı sağlık`,
   },
   { category: 'bills', markers: ['generic'], phrases: 'fatura, kredi taksiti, kredi' },
   {
@@ -197,7 +223,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: `
       eczane, eczacı, ilaç, reçete, hap, antibiyotik, ağrı kesici, parol, aspirin, majezik,
       arveles, nurofen, şurup, pastil, vitamin, takviye, magnezyum, merhem, yara bandı,
-      göz damlası, burun spreyi, ateş ölçer, grip ilacı, serum`,
+      göz damlası, burun spreyi, ateş ölçer, grip ilacı, serum, alerji ilacı, mide ilacı,
+      tansiyon ilacı, öksürük şurubu, gargara, boğaz spreyi, gripin, aferin, tylol, theraflu,
+      calpol, dolorex, apranax, talcid, rennie, bepanthen, batikon, sargı bezi, dizlik, korse,
+      gebelik testi, balık yağı, omega, probiyotik, demir hapı, d vitamini, b12, fitil, medikal`,
   },
   {
     category: 'doctor',
@@ -212,7 +241,11 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: `
       muayene, muayene ücreti, katılım payı, acil servis, terapi, fizik tedavi, tahlil,
       kan tahlili, röntgen, mr, emar, ultrason, tomografi, dolgu, kanal tedavisi, diş taşı,
-      diş çekimi, implant, diş teli, aşı, ameliyat, tedavi, check-up, iğne`,
+      diş çekimi, implant, diş teli, aşı, ameliyat, tedavi, check-up, iğne, mamografi,
+      kolonoskopi, endoskopi, efor testi, ekg, kaplama, protez, diş beyazlatma, yirmilik diş,
+      nöroloji, üroloji, kardiyoloji, göz muayenesi, diş muayenesi, pansuman, dikiş attır-,
+      ambulans, muayenehane, aile hekimi, pedagog, dil terapisti, osteopat, akupunktur,
+      fark ücreti, kontrol`,
   },
   { category: 'doctor', markers: ['venue'], phrases: 'hastane, klinik, poliklinik, sağlık ocağı' },
   { category: 'health', phrases: 'gözlük, lens, numaralı gözlük, sağlık' },
@@ -220,7 +253,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'fitness',
     phrases: `
       salon üyeliği, spor üyeliği, kort, kort ücreti, saha ücreti, skipass, yarış kaydı,
-      yoga matı, dambıl, raket, protein tozu`,
+      yoga matı, dambıl, raket, protein tozu, spor okulu, turnuva, havuz bileti, havuz girişi,
+      bone, yüzücü gözlüğü, direnç bandı, kreatin, whey, saha`,
   },
   { category: 'fitness', markers: ['provider'], phrases: 'antrenör, özel hoca, pt' },
   {
@@ -230,7 +264,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       ceket, mont, kaban, palto, yağmurluk, yelek, takım elbise, elbise, etek, kot, pantolon,
       şort, tayt, eşofman, çorap, iç çamaşırı, sütyen, pijama, mayo, ayakkabı, spor ayakkabı,
       koşu ayakkabısı, bot, çizme, terlik, sandalet, atkı, şal, eşarp, eldiven, bere, şapka,
-      kemer, kravat, polar, forma, krampon, mavi`,
+      kemer, kravat, polar, forma, krampon, mavi, içlik, termal, tulum, atlet, boğazlı,
+      rüzgarlık, anorak, bornoz, sabahlık, boxer, külot, bikini, önlük, üniforma, abiye,
+      damatlık, gelinlik, tunik, ferace, başörtüsü, babet, topuklu, panduf, sneaker, kar botu,
+      jean, kapüşonlu, trençkot, süveter, boyunluk`,
   },
   {
     category: 'electronics',
@@ -248,7 +285,13 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       su ısıtıcı, mikrodalga, süpürge, robot süpürge, kahve makinesi, çay makinesi, çaydanlık,
       tava, tencere, bıçak, tabak, ütü, ısıtıcı, vantilatör, battaniye, saksı, bitki, çerçeve,
       defter, kalem, kırtasiye, ajanda, çadır, kask, yılbaşı ağacı, süs, saç kurutma makinesi,
-      züccaciye`,
+      züccaciye, hortum, el feneri, uzatma kablosu, üçlü priz, saklama kabı, askı,
+      çamaşır sepeti, çöp kovası, kesme tahtası, düdüklü, çatal kaşık, bardak takımı,
+      yemek takımı, cezve, semaver, fritöz, mikser, rondo, dikiş makinesi, kumaş, yün, iplik,
+      yapıştırıcı, makas, dosya, hesap makinesi, zarf, takvim, anahtarlık, çakmak, dürbün,
+      tripod, çalar saat, baskül, düzleştirici, tıraş makinesi, tohum, toprak, gübre, orkide,
+      yılbaşı süsü, biblo, sıcak su torbası, kurutmalık, paspas, vileda, tespih, seccade, çeyiz,
+      gümüş, bijuteri, toka`,
   },
   {
     category: 'shopping',
@@ -274,14 +317,17 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'entertainment',
     phrases: `
       plak, albüm, piyango, milli piyango, piyango bileti, loto, iddaa, kazı kazan, çizgi roman,
-      dergi, eğlence, kombine, maç bileti`,
+      dergi, eğlence, kombine, maç bileti, vizyon, gala, tombala, bahis, sayısal, jeton,
+      vestiyer ücreti, dönme dolap, panayır, fuar, trambolin, oyun salonu, ören yeri, saray,
+      sesli rehber, resital, kabare, skin, oyun içi, gazete, mizah dergisi, fasıl`,
   },
   { category: 'entertainment', markers: ['generic'], phrases: 'bilet, giriş, giriş ücreti' },
   {
     category: 'subscriptions',
     phrases: `
       bulut depolama, depolama, yazılım, alan adı, domain, hosting, antivirüs, gain,
-      dijital platform`,
+      dijital platform, sunucu, lisans, yedekleme, tod, s sport, d-smart, tv+, gazete aboneliği,
+      amazon üyeliği, hepsiburada premium`,
   },
   {
     category: 'subscriptions',
@@ -299,7 +345,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'travel',
     phrases: `
       araç kiralama, kiralık araba, kiralık araç, araba kirala-, araç kirala-, vize, pasaport,
-      hediyelik eşya, tekne turu, balon turu`,
+      hediyelik eşya, tekne turu, balon turu, seyahat sigortası, rehber, tur ücreti, karavan,
+      kaplıca, termal otel, devremülk, gemi turu, mavi tur, magnet`,
   },
   { category: 'travel', markers: ['generic'], phrases: 'tatil, seyahat, gezi, tur' },
   {
@@ -308,7 +355,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       kitap, roman, ders kitabı, test kitabı, kitapçı, sahaf, kurs, eğitim, atölye, seminer,
       sertifika, sınav ücreti, özel ders, dershane, okul taksiti, okul ücreti, üniversite harcı,
       dönem harcı, ehliyet kursu, sürücü kursu, direksiyon dersi, ingilizce kursu,
-      ingilizce dersi, gitar dersi, piyano dersi, sözlük`,
+      ingilizce dersi, gitar dersi, piyano dersi, sözlük, deneme sınavı, soru bankası,
+      kaynak kitap, ders notu, yks, kpss, ales, yds, lgs, açıköğretim, yüksek lisans, dil kursu,
+      online kurs, müzik kursu, resim kursu, kolej, eğitim seti, kayıt ücreti, ansiklopedi,
+      öykü kitabı, şiir kitabı`,
   },
   { category: 'education', markers: ['generic'], phrases: 'ders, okul, üniversite, sınav, hoca' },
   {
@@ -318,7 +368,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       tırnak, kalıcı oje, oje, ağda, epilasyon, lazer, kaş, kirpik, cilt bakımı, masaj, makyaj,
       kozmetik, rimel, maskara, ruj, fondöten, krem, nemlendirici, güneş kremi, şampuan,
       duş jeli, sabun, deodorant, diş macunu, diş fırçası, jilet, parfüm, kolonya, ped, dövme,
-      kişisel bakım, kese`,
+      kişisel bakım, kese, dip boya, ombre, balyaj, keratin, perma, saç bakımı, protez tırnak,
+      ipek kirpik, kaş alımı, peeling, yüz maskesi, saç kremi, jöle, wax, tıraş köpüğü, losyon,
+      ağız suyu, diş ipi, pamuk, tonik, dudak kremi, el kremi, allık, far paleti, kapatıcı,
+      eyeliner, tarak, hijyenik ped, makyaj malzemesi, bakım ürünü`,
   },
   { category: 'personal_care', markers: ['provider'], phrases: 'berber, kuaför, güzellik uzmanı' },
   {
@@ -331,7 +384,9 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     markers: ['dominant'],
     phrases: `
       hediye, hediyelik, bağış, bağışla-, sadaka, zekat, fitre, yardım kampanyası, vakıf,
-      çeyrek altın, çeyrek, gram altın tak-, düğün takısı, çekiliş hediyesi, kızılay bağışı`,
+      çeyrek altın, çeyrek, gram altın tak-, düğün takısı, çekiliş hediyesi, kızılay bağışı,
+      kurban bağışı, mevlit, askıda, yardım kolisi, barınak, mama bağışı, fidan bağışı,
+      hediye çeki, hediye kartı, düğün hediyesi, ev hediyesi, öğretmenler günü, camiye`,
   },
   { category: 'gifts', phrases: 'çiçek, buket, çiçekçi, dernek' },
   {
@@ -347,7 +402,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       kreş, anaokulu, ana okulu, yuva, bebek bezi, çocuk bezi, bez, ıslak mendil, bebek maması,
       bebek arabası, puset, oto koltuğu, oyuncak, okul servisi, servis ücreti, okul gezisi,
       okul malzemesi, okul çantası, okul forması, beslenme, biberon, emzik, nafaka,
-      boyama kitabı, etüt, oyun parkı`,
+      boyama kitabı, etüt, oyun parkı, mama sandalyesi, bebek telsizi, ana kucağı, beşik, zıbın,
+      devam sütü, pişik kremi, oyun hamuru, pastel boya, kalem kutusu, okul kıyafeti,
+      sınıf aidatı, okul aidatı, okul aile birliği, yaz okulu, kantin parası, okul harçlığı,
+      çocuk kitabı, çocuk ayakkabısı, peluş, oyun grubu, prima, sleepy`,
   },
   { category: 'children', markers: ['provider'], phrases: 'bakıcı, dadı' },
   { category: 'children', markers: ['generic'], phrases: 'çocuk, bebek, oğlan' },
@@ -357,7 +415,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: `
       kedi maması, köpek maması, kedi kumu, kuru mama, yaş mama, tasma, pet shop, petshop,
       pet kuaför, kuş yemi, balık yemi, iç parazit, dış parazit, tırmalama tahtası, kediye,
-      kedime, köpeğe, köpeğime, kedinin, kedimin, köpeğin, köpeğimin, kedilere`,
+      kedime, köpeğe, köpeğime, kedinin, kedimin, köpeğin, köpeğimin, kedilere, ödül maması,
+      kemik, mama kabı, kedi evi, taşıma çantası, kum kabı, pire damlası, parazit aşısı,
+      kuduz aşısı, karma aşı, kısırlaştırma, çip, köpek eğitimi, pet otel, akvaryum filtresi,
+      kafes, yem, malt macunu`,
   },
   { category: 'pets', markers: ['dominant', 'provider'], phrases: 'veteriner, vet' },
   { category: 'pets', phrases: 'mama, kum' },
@@ -367,7 +428,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     markers: ['dominant'],
     phrases: `
       vergi, emlak vergisi, gelir vergisi, mtv, motorlu taşıtlar vergisi, kdv, ötv,
-      damga vergisi, stopaj, gümrük, yurt dışı çıkış harcı, harç pulu, sgk primi, çöp vergisi`,
+      damga vergisi, stopaj, gümrük, yurt dışı çıkış harcı, harç pulu, sgk primi, çöp vergisi,
+      bağkur primi, bağ-kur primi, geçici vergi, muhtasar, vergi borcu, bandrol, taşıt vergisi`,
   },
   {
     category: 'fees',
@@ -376,14 +438,19 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       ceza, trafik cezası, park cezası, hız cezası, radar, gecikme faizi, gecikme bedeli,
       gecikme zammı, eft ücreti, havale ücreti, işlem ücreti, hesap işletim ücreti, kart aidatı,
       kart ücreti, kredi kartı aidatı, komisyon, banka masrafı, dosya masrafı, noter, harç,
-      iptal ücreti, kart faizi, eft masrafı`,
+      iptal ücreti, kart faizi, eft masrafı, ekstre faizi, hesap ücreti, işletim ücreti,
+      nakit avans ücreti, çekim ücreti, kur farkı, cayma bedeli, açma kapama, yediemin,
+      otopark cezası, hgs cezası, kaçak geçiş, tapu harcı, pasaport harcı, ehliyet harcı,
+      vekalet, icra, bsmv`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'ücret, bedel' },
   {
     category: 'other_expense',
     phrases: `
       kuru temizleme, çamaşırhane, kargo, kargo ücreti, posta, sigara, tütün, fotokopi, çıktı,
-      anahtar, vesikalık, paça, lostra, ıvır zıvır`,
+      anahtar, vesikalık, lostra, ıvır zıvır, paça, kartvizit, broşür, reklam, ortak ofis,
+      ciltleme, biyometrik, saat pili, ayakkabı boyası, cenaze, sendika aidatı, puro,
+      elektronik sigara`,
   },
   {
     category: 'other_expense',

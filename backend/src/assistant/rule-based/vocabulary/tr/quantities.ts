@@ -95,7 +95,7 @@ export const TURKISH_QUANTITIES: WordGroup[] = [
       tane, adet, litre, paket, koli, düzine, porsiyon, dilim, şişe, bardak, fincan, kutu, çift,
       sayfa, bölüm, tur, set, tekrar, kat, derece, kalori, yaş, puan, yıldız, saniye, soru,
       seans, doz, nolu, no'lu, numara, numaralı, sınıf, beden, taksit, parça, gecelik, durak,
-      kadeh, duble, top, demet`,
+      kadeh, duble, top, demet, gece`,
   },
   { markers: ['times'], phrases: 'kez, kere, defa, sefer' },
   { markers: ['party_size'], phrases: 'kişi' },
