@@ -58,7 +58,7 @@ export function TotalBalanceCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs },
+  card: { gap: spacing.xxs, marginTop: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
