@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { accounts, budgets, settings } from '@/lib/database/schema';
 import type { Locale } from '@/lib/i18n/languages';
+import { createHealthSource } from '@/test/data-sources';
 import { renderScreen } from '@/test/render-screen';
 
 import { OnboardingScreen } from './onboarding-screen';
@@ -55,4 +56,15 @@ it('refuses decimals in a currency that has none', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Set budget' }));
 
   expect(await screen.findByText(/too many decimals/)).toBeOnTheScreen();
+});
+
+it('stays on the health step with a note when the permission is denied', async () => {
+  await renderScreen(OnboardingScreen, {
+    params: { stepIndex: 3, answers: {} },
+    services: { health: createHealthSource({ isGranted: false }) },
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on health sync' }));
+
+  expect(await screen.findByText('Health access is off')).toBeOnTheScreen();
 });

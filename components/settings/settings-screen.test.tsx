@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { settings } from '@/lib/database/schema';
 import { renderScreen } from '@/test/render-screen';
 
 import { SettingsScreen } from './settings-screen';
@@ -30,4 +31,16 @@ it('warns about unsent changes before signing out', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(await screen.findByText(/changes haven’t synced/)).toBeOnTheScreen();
+});
+
+it('stores the permission to share health with the AI', async () => {
+  const { store } = await renderScreen(SettingsScreen);
+
+  fireEvent(screen.getByLabelText('Share health with AI'), 'valueChange', true);
+
+  await waitFor(async () =>
+    expect(await store.database.reader.select().from(settings)).toMatchObject([
+      { shareHealthWithAI: true, shareLocationWithAI: false },
+    ]),
+  );
 });
