@@ -7,7 +7,11 @@ import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import type { WeeklySummary } from '@/lib/insights/insight-types';
-import { FIGURE_APPEARANCES, formatFigure, type JournalFigure } from '@/lib/insights/week-figures';
+import {
+  FIGURE_APPEARANCES,
+  formatFigureValue,
+  type JournalFigure,
+} from '@/lib/insights/week-figures';
 
 const FIGURES = Object.keys(FIGURE_APPEARANCES) as JournalFigure[];
 
@@ -25,13 +29,16 @@ export function FigureGrid({ summary }: { summary: WeeklySummary }): ReactElemen
     <View style={styles.grid}>
       {shownFigures.map((figure) => (
         <Card key={figure} accessible style={styles.cell}>
-          <IconTile {...FIGURE_APPEARANCES[figure]} size={sizes.smallTile} />
-          <Text tabular variant="heading" style={styles.value}>
-            {formatFigure(figure, figures[figure], locale)}
-          </Text>
+          <View style={styles.header}>
+            <IconTile {...FIGURE_APPEARANCES[figure]} size={sizes.smallTile} />
+            <Text variant="small" weight="medium" style={styles.name}>
+              {t(`figures.${figure}`)}
+            </Text>
+          </View>
+          <Text variant="title">{formatFigureValue(figure, figures[figure], locale)}</Text>
           <Text variant="label" tone="secondary">
             {t(summary.isInProgress ? 'week.sameDaysBefore' : 'week.before', {
-              value: formatFigure(figure, previousFigures[figure], locale),
+              value: formatFigureValue(figure, previousFigures[figure], locale),
             })}
           </Text>
         </Card>
@@ -43,5 +50,6 @@ export function FigureGrid({ summary }: { summary: WeeklySummary }): ReactElemen
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
   cell: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
-  value: { marginTop: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  name: { flex: 1 },
 });

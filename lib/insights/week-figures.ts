@@ -2,6 +2,7 @@ import { ENTRY_KIND_APPEARANCES, type Appearance } from '@/lib/entries/entry-app
 import { formatQuantity } from '@/lib/entries/format-quantity';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
+import { formatNumber } from '@/lib/money/format-money';
 import type { WeekFigures } from './insight-types';
 
 export type JournalFigure = Exclude<keyof WeekFigures, 'spentMinor' | 'unconvertedCount'>;
@@ -34,4 +35,11 @@ export function formatFigure(figure: JournalFigure, value: number, locale: Local
     return formatQuantity(value, figure === 'distanceKm' ? 'km' : 'min', locale);
   }
   return i18n.t(`insights:counts.${figure}`, { count: value });
+}
+
+/** Like `formatFigure`, but a count is a bare number, for use beside the figure's name. */
+export function formatFigureValue(figure: JournalFigure, value: number, locale: Locale): string {
+  return figure === 'distanceKm' || figure === 'activeMinutes'
+    ? formatFigure(figure, value, locale)
+    : formatNumber(value, locale);
 }

@@ -16,6 +16,8 @@ interface CardHeadlineProps {
 const MAX_LARGE_HEADLINE_LENGTH = 14;
 
 export function CardHeadline({ caption, children }: CardHeadlineProps): ReactElement {
+  const styles = useStyles();
+
   return (
     <View>
       <Text variant="section" tone="onGradient">
@@ -26,6 +28,7 @@ export function CardHeadline({ caption, children }: CardHeadlineProps): ReactEle
           variant={children.length > MAX_LARGE_HEADLINE_LENGTH ? 'display' : 'number'}
           tone="onGradient"
           numberOfLines={2}
+          style={styles.headline}
         >
           {children}
         </Text>
@@ -124,6 +127,8 @@ export function CardMessage({ icon, title, message }: CardMessageProps): ReactEl
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Keeps descenders inside the clipped line box.
+  headline: { paddingBottom: spacing.xxs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { SeededRandom } from '../../../dev/demo/seeded-random.js';
-import type { Comparison } from './comparisons.js';
-import { selectCorrelations } from './correlations.js';
-import { runRankSumTest } from './rank-sum-test.js';
+import { SeededRandom } from '../../dev/demo/seeded-random.js';
+import type { Comparison } from '../../src/insights/discoveries/comparisons.js';
+import { selectCorrelations } from '../../src/insights/discoveries/correlations.js';
+import { runRankSumTest } from '../../src/insights/discoveries/rank-sum-test.js';
 
 const JOURNAL_COUNT = 1000;
 const DAY_COUNT = 84;
