@@ -70,7 +70,7 @@ export function PersonSummaryCard({ person }: { person: PersonSummary }): ReactE
           title={t('remind')}
           subtitle={t('remindHint')}
           value={!person.remindersMuted}
-          onValueChange={(isOn) => muting.mutate(!isOn)}
+          onChange={(isOn) => muting.mutate(!isOn)}
         />
       </Card>
       <MissingRateBanner count={spending?.unconvertedCount ?? 0} />

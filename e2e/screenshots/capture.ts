@@ -57,7 +57,12 @@ function captureFeature(
       await scene.prepare?.(context);
       await openApp(page, scene.user === 'none' ? undefined : context.user);
       await expect(page.getByRole('button').first()).toBeVisible();
+      await page.waitForLoadState('networkidle');
+      await expect(page.getByText(t('sync:download.title'))).toHaveCount(0);
       await scene.show(context);
+      if (!scene.name.includes('loading')) {
+        await expect(page.getByLabel(t('common:loading'), { exact: true })).toHaveCount(0);
+      }
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `screenshots/${name}/${feature}-${scene.name}.png` });
     });

@@ -12,6 +12,7 @@ export interface SceneContext {
 }
 
 export interface Scene {
+  /** The capture waits until no skeleton shows, unless this contains "loading". */
   name: string;
   /** `demo` is a Pro user with 14 months of records, whom scenes share. `new` is free and empty. */
   user: 'demo' | 'new' | 'none';
