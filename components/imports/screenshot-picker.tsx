@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AccountField } from '@/components/accounts/account-picker';
 import { Banner } from '@/components/ui/banner';
@@ -10,6 +11,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { useServerAccount } from '@/hooks/use-server-account';
 import { getErrorCode } from '@/lib/api/api-error';
 import type { Account } from '@/lib/database/schema';
@@ -105,6 +107,7 @@ export function ScreenshotPicker({
           label={t(error ? 'pick.another' : 'pick.submit')}
           disabled={!account}
           onPress={onPick}
+          style={styles.submit}
         />
         <Text variant="label" tone="secondary" align="center">
           {t('pick.remaining', { count: remainingCount })}
@@ -118,3 +121,7 @@ export function ScreenshotPicker({
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({
+  submit: { marginTop: spacing.sm },
+});

@@ -57,9 +57,12 @@ export function PlanChoice({ offers, defaultOffer, purchase }: PlanChoiceProps):
           onPress={() => purchase.purchasePlan(planId)}
         />
       )}
-      <Text variant="label" tone="secondary" align="center">
-        {t('renewal')}
-      </Text>
+      <View style={styles.terms}>
+        <Text variant="label" tone="secondary" align="center">
+          {t('renewal')}
+        </Text>
+        <LegalLinks />
+      </View>
     </>
   );
 
@@ -75,7 +78,6 @@ export function PlanChoice({ offers, defaultOffer, purchase }: PlanChoiceProps):
             onPress={() => setSelectedOffer(offer)}
           />
         ))}
-        <LegalLinks />
       </View>
     </PaywallBody>
   );
@@ -83,4 +85,5 @@ export function PlanChoice({ offers, defaultOffer, purchase }: PlanChoiceProps):
 
 const styles = StyleSheet.create({
   plans: { gap: spacing.sm },
+  terms: { marginBottom: -spacing.sm },
 });

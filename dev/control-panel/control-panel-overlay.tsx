@@ -15,7 +15,7 @@ function isHandleVisible(): boolean {
 }
 
 /** Wraps the app, and adds a handle on the right edge that opens the control panel. */
-export function ControlPanelOverlay({ children }: { children?: ReactNode }): ReactElement {
+export function ControlPanelOverlay({ children }: { children: ReactNode }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
