@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -46,7 +47,7 @@ export function WeekDetailSections({ summary, details }: WeekDetailSectionsProps
                 chevron
                 title={name}
                 value={t('counts.times', { count: entryCount })}
-                leading={<IconTile round text={[...name][0]} hue="purple" />}
+                leading={<PersonAvatar name={name} />}
                 onPress={() => navigation.navigate('Person', { personId: id })}
               />
             ))}

@@ -25,11 +25,15 @@ interface ActiveDayContentProps {
 export function ActiveDayContent({ day, loggedDays }: ActiveDayContentProps): ReactElement {
   const { t } = useTranslation('insights');
   const locale = useLocale();
+  const dayName = t('cards.mostActiveDay.day', {
+    weekday: formatDate(day.date, locale, 'weekday'),
+    date: formatDate(day.date, locale, 'dayMonth'),
+  });
 
   return (
     <>
       <CardHeadline caption={t('cards.mostActiveDay.caption')}>
-        {capitalize(formatDate(day.date, locale, 'weekdayDayMonth'), locale)}
+        {capitalize(dayName, locale)}
       </CardHeadline>
       <CardPill
         gradient="mostActive"

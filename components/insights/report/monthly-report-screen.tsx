@@ -43,11 +43,21 @@ export function MonthlyReportScreen(): ReactElement {
         gap={spacing.lg}
         footer={
           report && (
-            <ShareControls
-              report={report}
-              selectedKind={selectedKind}
-              hidesAmounts={hidesAmounts}
-            />
+            <>
+              <ListGroup>
+                <SwitchRow
+                  title={t('report.hideAmounts')}
+                  leading={<Icon name="visibility-off" />}
+                  value={hidesAmounts}
+                  onChange={setHidesAmounts}
+                />
+              </ListGroup>
+              <ShareControls
+                report={report}
+                selectedKind={selectedKind}
+                hidesAmounts={hidesAmounts}
+              />
+            </>
           )
         }
       >
@@ -62,14 +72,6 @@ export function MonthlyReportScreen(): ReactElement {
               hidesAmounts={hidesAmounts}
               onSelect={setSelectedKind}
             />
-            <ListGroup>
-              <SwitchRow
-                title={t('report.hideAmounts')}
-                leading={<Icon name="visibility-off" />}
-                value={hidesAmounts}
-                onChange={setHidesAmounts}
-              />
-            </ListGroup>
             <MissingRateBanner count={report?.cards.spending.unconvertedCount ?? 0} />
           </>
         )}

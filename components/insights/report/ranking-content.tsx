@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { RankingCard } from '@/lib/insights/insight-types';
 import { CardHeadline, CardPill, CardRows } from './card-parts';
@@ -44,7 +45,7 @@ export function PeopleContent({ card }: { card: RankingCard }): ReactElement {
       <CardRows
         rows={card.topItems.map(({ id, name, entryCount }) => ({
           id,
-          tile: <IconTile round text={[...name][0]} hue="purple" />,
+          tile: <PersonAvatar name={name} />,
           title: name,
           value: entryCount,
           valueLabel: t('counts.times', { count: entryCount }),

@@ -16,7 +16,8 @@ import {
   REPORT_CARD_KINDS,
   type ReportCardKind,
 } from '@/lib/insights/report-cards';
-import { formatMoney, splitAtDecimals } from '@/lib/money/format-money';
+import { formatMoney } from '@/lib/money/format-money';
+import { getMinorDigits } from '@/lib/money/money';
 
 const HIDDEN_AMOUNT = '•••';
 
@@ -41,8 +42,11 @@ export function ReportThumbnails({
   function getFigure({ cards, currency }: MonthlyReport, kind: ReportCardKind): string {
     switch (kind) {
       case 'spending': {
-        const amount = formatMoney({ amountMinor: cards.spending.spentMinor, currency }, locale);
-        return hidesAmounts ? HIDDEN_AMOUNT : splitAtDecimals(amount, locale)[0];
+        const minorPerUnit = 10 ** getMinorDigits(currency);
+        const amountMinor = Math.round(cards.spending.spentMinor / minorPerUnit) * minorPerUnit;
+        return hidesAmounts
+          ? HIDDEN_AMOUNT
+          : formatMoney({ amountMinor, currency }, locale, { trimsZeroDecimals: true });
       }
       case 'mostActiveDay': {
         const date = cards.mostActiveDay?.day?.date;
