@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DateRangeSheet } from '@/components/ui/date-range-sheet';
 import { useToday } from '@/hooks/use-local-clock';
 import { getPresetPeriod, PRESET_UNITS, type StatsPeriod } from '@/lib/stats/stats-period';
-
-import { RangeSheet } from './range-sheet';
 
 interface PeriodChipsProps {
   period: StatsPeriod;
@@ -36,13 +35,10 @@ export function PeriodChips({ period, onChange }: PeriodChipsProps): ReactElemen
         />
       </ChipRow>
       {isRangeOpen && (
-        <RangeSheet
-          initialRange={period}
+        <DateRangeSheet
+          range={period}
+          onChange={({ from, to }) => onChange({ unit: 'custom', from, to })}
           onClose={() => setIsRangeOpen(false)}
-          onSubmit={(range) => {
-            setIsRangeOpen(false);
-            onChange({ unit: 'custom', ...range });
-          }}
         />
       )}
     </>

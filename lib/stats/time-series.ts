@@ -10,7 +10,7 @@ export interface Bucket extends DateRange {
 
 export interface TimeSeries {
   unit: BucketUnit;
-  /** They cover the period exactly, so the first and the last may be part of a month or a year. */
+  /** The first and the last may be part of a month or a year. */
   buckets: Bucket[];
   /** Over the buckets that have started, or over all of them for a future period. */
   averageMinor: number;
@@ -40,6 +40,14 @@ function splitRange(range: DateRange, unit: BucketUnit): DateRange[] {
   return ranges;
 }
 
+/** A custom range may reach centuries beyond the records. */
+function trimEmptyBuckets(buckets: Bucket[]): Bucket[] {
+  const usedIndexes = buckets.flatMap(({ amountMinor }, index) => (amountMinor > 0 ? index : []));
+  return usedIndexes.length === 0
+    ? buckets
+    : buckets.slice(Math.min(...usedIndexes), Math.max(...usedIndexes) + 1);
+}
+
 function getAverage(buckets: readonly Bucket[]): number {
   return Math.round(
     buckets.reduce((sum, { amountMinor }) => sum + amountMinor, 0) / buckets.length,
@@ -59,10 +67,11 @@ export async function getTimeSeries(
     amountsByKey.set(getKey(date), (amountsByKey.get(getKey(date)) ?? 0) + amountMinor);
   }
 
-  const buckets = splitRange(filter, unit).map((range) => ({
+  const allBuckets = splitRange(filter, unit).map((range) => ({
     ...range,
     amountMinor: amountsByKey.get(getKey(range.from)) ?? 0,
   }));
+  const buckets = unit === 'year' ? trimEmptyBuckets(allBuckets) : allBuckets;
   const startedBuckets = buckets.filter(({ from }) => from <= today);
   return {
     unit,

@@ -24,7 +24,7 @@ function pressControl(key: string, role: 'button' | 'radio' = 'button'): Step {
 function pickStartDate(date: string): Step {
   return async (context) => {
     const { page, t } = context;
-    await page.getByRole('button', { name: new RegExp(`^${t('stats:range.from')},`) }).click();
+    await page.getByRole('button', { name: new RegExp(`^${t('common:dateRange.from')},`) }).click();
     await page.getByTestId('date-picker').fill(date);
     await pressControl('common:actions.done')(context);
   };
@@ -138,7 +138,7 @@ export const planningScenes: Scene[] = [
     'demo',
     ...customPeriod,
     pickStartDate('2017-01-01'),
-    pressControl('stats:range.submit'),
+    pressControl('common:dateRange.apply'),
   ),
   createScene('currency-picker', 'demo', ...mainCurrency),
   createScene(
