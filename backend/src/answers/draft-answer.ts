@@ -25,8 +25,12 @@ export async function draftAnswer(
   switch (query.metric) {
     case 'total':
     case 'count':
-    case 'average':
-      return answerTotal(await createQuestion());
+    case 'average': {
+      const question = await createQuestion();
+      const draft = await answerTotal(question);
+      // Moods with no score have no average, but their titles still answer the question.
+      return subject.measure === 'mood' && !draft.card ? answerList(question) : draft;
+    }
     case 'largest':
     case 'smallest':
       return answerExtreme(await createQuestion(), query.metric);

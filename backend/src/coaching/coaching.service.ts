@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createAnswerContext, type Answer, type AnswerOptions } from '../answers/answer.js';
-import { draftAnswer } from '../answers/draft-answer.js';
+import { answerTotal } from '../answers/metrics/answer-total.js';
+import { createSource } from '../answers/sources/create-source.js';
 import { joinSentences } from '../answers/wording/sentences.js';
 import type { OperationOf } from '../assistant/operations.js';
 import type { Query } from '../assistant/query.js';
@@ -88,11 +89,10 @@ export class CoachingService {
       memoryNotes: memoryNotes.toReversed(),
     };
     const { query, advisers } = TOPICS[topic];
-    const summary = await draftAnswer(
-      context,
-      { ...query, period: getCalendarRange(options.today, 'month') },
-      { type: query.subject, entryKind: query.entryKind, measure: query.measure },
-    );
+    const monthQuery = { ...query, period: getCalendarRange(options.today, 'month') };
+    const subject = { type: query.subject, entryKind: query.entryKind, measure: query.measure };
+    const source = await createSource(context, subject, monthQuery);
+    const summary = await answerTotal({ context, query: monthQuery, subject, source });
     const card = summary.card?.sources ? summary.card : null;
 
     // The summary's further sentences hold the breakdown and the trend.

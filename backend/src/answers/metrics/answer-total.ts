@@ -1,4 +1,5 @@
 import type { DateRange } from '../../common/dates.js';
+import { formatNumber } from '../../i18n/format.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
 import type { AnswerDraft } from '../answer.js';
 import { countUnits, findCalendarUnit, getElapsedPeriod, getTrendPeriod } from '../period-math.js';
@@ -8,7 +9,7 @@ import { createFigure, describeExactQuantity, describeQuantity } from '../wordin
 import { finishSentence } from '../wording/sentences.js';
 import { describeMeasurement } from '../wording/subjects.js';
 import { describeBudget } from './answer-budget.js';
-import { answerList } from './answer-records.js';
+
 import { describeGroups } from './answer-top.js';
 import { createBar, createTimeBars } from './charts.js';
 import { answerNoRecords, createQuestionCard, loadSources, type Question } from './question.js';
@@ -27,11 +28,12 @@ interface Measurement {
 export async function answerTotal(question: Question): Promise<AnswerDraft> {
   const { context, query, subject, source } = question;
   const { days, total, value } = await measurePeriod(question, query.period);
-  if (source.unit === 'mood' && total.valueCount === 0) {
-    return answerList(question);
-  }
-  // A zero would claim that the search text was understood.
-  if (subject.searchText && total.recordCount === 0) {
+
+  // A zero would claim that the search text was understood, or that the mood was rated.
+  if (
+    (subject.searchText && total.recordCount === 0) ||
+    (source.unit === 'mood' && total.valueCount === 0)
+  ) {
     return answerNoRecords(question);
   }
   const sentences = [describeValue(question, value), ...describeCoverage(question, total)];
@@ -150,8 +152,13 @@ function describeDifference(
   otherPeriod: DateRange,
 ): string {
   const direction = value > otherValue ? 'more' : 'less';
+  const difference = Math.abs(value - otherValue);
+  // "2 times more" would read as a multiple.
+  const isBareNumber = source.unit === 'times' || source.unit === 'mood';
   const sentence = context.t(`comparison.${value === otherValue ? 'same' : direction}`, {
-    difference: describeQuantity(context, Math.abs(value - otherValue), source.unit),
+    difference: isBareNumber
+      ? formatNumber(difference, context.locale)
+      : describeQuantity(context, difference, source.unit),
     quantity: describeQuantity(context, otherValue, source.unit),
     period: describePeriod(context, otherPeriod),
   });

@@ -83,7 +83,14 @@ function isFigureName(words: Word[], language: Locale, reportsEvent: boolean): b
     return language === 'tr' ? !reportsEvent : isType(words[0], 'last', 'past');
   }
   if (containsType(words, 'largest', 'smallest', 'most', 'compare')) {
-    return spansDays || containsType(words, 'spending', 'earnings', 'categories', 'streak');
+    // "Best run ever" and "longest run today" are logs.
+    const isTimeless =
+      !reportsEvent &&
+      !containsType(words, 'ever', 'period', 'compare') &&
+      containsType(words, 'activity', 'category');
+    return (
+      spansDays || isTimeless || containsType(words, 'spending', 'earnings', 'categories', 'streak')
+    );
   }
   if (containsType(words, 'goal')) {
     // "My goal is a marathon in April" states a goal.
@@ -153,4 +160,14 @@ export function isUnsupportedQuestion(
   );
   const isOpenQuestion = isType(words[0], ...INTERROGATIVES) || isType(words[1], ...INTERROGATIVES);
   return asksForFigure || (!isCommand && (!hasAmount || isOpenQuestion));
+}
+
+/** Decides for a coaching phrase with no question mark. Turkish may end with it, as with any verb. */
+export function requestsAdvice(words: Word[], language: Locale): boolean {
+  const edgeWords = language === 'tr' ? [words[0], words.at(-1)] : [words[0]];
+  return (
+    isType(words[0], 'opener', 'request') ||
+    edgeWords.some((word) => isType(word, 'advice', 'overview')) ||
+    (language === 'tr' && containsType(words, 'advice') && isType(words.at(-1), 'saving'))
+  );
 }

@@ -4,7 +4,7 @@ import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation } from '../../operations.js';
 import { tokenize } from '../lexicon/tokenize.js';
 import { buildQuery } from './build-query.js';
-import { isUnsupportedQuestion, readsAsQuestion } from './detect-question.js';
+import { isUnsupportedQuestion, readsAsQuestion, requestsAdvice } from './detect-question.js';
 import { readCoachingTopic } from './read-coaching-topic.js';
 import { reducePeriods } from './read-periods.js';
 import { readUnknownWords } from './read-unknown-words.js';
@@ -38,18 +38,7 @@ export function interpretQuestion(
   }
 
   const topic = readCoachingTopic(words);
-  if (
-    topic &&
-    (hasQuestionMark ||
-      isType(
-        language === 'tr' ? words.at(-1) : words[0],
-        'advice',
-        'overview',
-        'opener',
-        'request',
-        'saving',
-      ))
-  ) {
+  if (topic && (hasQuestionMark || requestsAdvice(words, language))) {
     return [{ operation: 'give_coaching', topic }];
   }
   const query =

@@ -182,8 +182,8 @@ export const TURKISH_QUESTION_VOCABULARY: QuestionVocabulary = {
     [
       ['advice'],
       `ne yapmalı*, ne yapabilirim, ne yapsam, ne önerir*, önerin*, öneri ver*, önerir misin,
-      tavsiye*, ipucu*, ipuçları*, yardım et, yardımcı ol*, nasıl daha, olabilirim, yapabilirim,
-      edebilirim, ulaşabilirim, ulaşırım, motive et, koçluk*`,
+      tavsiye*, ipucu*, ipuçları*, yardım et, yardımcı ol*, olabilirim, yapabilirim, edebilirim,
+      ulaşabilirim, ulaşırım, motive et, koçluk*`,
     ],
     [
       ['advice', 'saving'],
@@ -244,12 +244,15 @@ export const TURKISH_QUESTION_VOCABULARY: QuestionVocabulary = {
     ],
     [
       ['advice', 'see'],
-      'kimi görmedim, kimleri görmedim, kiminle görüşmedim, kimi aramalıyım, kimi ihmal*',
+      `kimi görmedim, kimleri görmedim, kiminle görüşmedim, kimi aramalıyım, kimi ihmal*,
+      görüşebilirim, sosyalleşebilirim`,
     ],
     [['have', 'money'], 'param*'],
     [['how_many', 'unsupported'], 'kaç kitap, kaç sayfa'],
     [['request'], 'öğrenmek istiyorum, hatırlat*, rica etsem, merak ediyorum, acaba'],
     [['command'], 'kaydeder*, kaydedebilir*, ekler*, ekleyebilir*, not eder*, yazar mısın'],
+    [['advice', 'sleep'], 'uyuyabilirim, uyurum'],
+    [['advice', 'mood'], 'hissedebilirim, hissederim'],
   ],
   categories: [
     [
