@@ -30,6 +30,15 @@ it('opens code entry when a code was sent moments ago', async () => {
   await waitFor(() => expect(listNavigations()).toMatchObject([CODE_ENTRY]));
 });
 
+it('stays on the form when the address is locked and no code was sent', async () => {
+  const { listNavigations } = await submitEmail('alex@example.com', {
+    'POST /auth/code': () => createErrorResponse(429, 'sign_in_locked'),
+  });
+
+  expect(await screen.findByText(/Too many sign-in attempts/)).toBeOnTheScreen();
+  expect(listNavigations()).toEqual([]);
+});
+
 it('explains a malformed address', async () => {
   await submitEmail('alex@');
 

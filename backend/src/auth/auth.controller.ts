@@ -12,6 +12,7 @@ import {
 } from './auth.dto.js';
 import { getBearerToken } from './auth.guard.js';
 import { AuthService } from './auth.service.js';
+import { ClientAddress } from './client-address.decorator.js';
 import { Public } from './public.decorator.js';
 import { RateLimited } from './rate-limited.decorator.js';
 import { SessionsService } from './sessions.service.js';
@@ -30,8 +31,11 @@ export class AuthController {
   @RateLimited()
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
-  sendCode(@Body({ schema: codeRequestSchema }) { email, locale }: CodeRequest): Promise<void> {
-    return this.signInCodes.sendCode(email, locale);
+  sendCode(
+    @Body({ schema: codeRequestSchema }) request: CodeRequest,
+    @ClientAddress() clientAddress: string,
+  ): Promise<void> {
+    return this.signInCodes.sendCode(request, clientAddress);
   }
 
   @Post('verify')
@@ -40,8 +44,9 @@ export class AuthController {
   @JsonResponse(verifyResponseSchema)
   verifyCode(
     @Body({ schema: verifyRequestSchema }) request: VerifyRequest,
+    @ClientAddress() clientAddress: string,
   ): Promise<VerifyResponse> {
-    return this.authService.signIn(request);
+    return this.authService.signIn(request, clientAddress);
   }
 
   @Post('sign-out')

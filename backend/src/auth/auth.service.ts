@@ -17,8 +17,8 @@ export class AuthService {
     private readonly accountService: AccountService,
   ) {}
 
-  async signIn({ email, code }: VerifyRequest): Promise<VerifyResponse> {
-    const locale = await this.signInCodes.consumeCode(email, code);
+  async signIn({ email, code }: VerifyRequest, clientAddress: string): Promise<VerifyResponse> {
+    const locale = await this.signInCodes.consumeCode({ email, code }, clientAddress);
     const userId = await findOrCreateUser(this.database, { email, locale, now: this.clock.now() });
     return {
       token: await this.sessions.createSession(userId),

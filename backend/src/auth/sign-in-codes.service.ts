@@ -1,26 +1,36 @@
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { and, eq, lt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common/durations.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '../common/durations.js';
 import type { Locale } from '../common/enums.js';
 import { InjectDatabase, type Database } from '../database/database.js';
-import { signInCodes } from '../database/schema/auth.js';
+import { signInAttempts, signInCodes } from '../database/schema/auth.js';
 import { MailService } from '../mail/mail.service.js';
+import type { CodeRequest, VerifyRequest } from './auth.dto.js';
+import { checkCodeRequestLimits, checkGuessLimits } from './sign-in-limits.js';
 
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const RESEND_COOLDOWN_MS = 30 * SECOND_MS;
-/** After this many unused codes the cooldown grows, which bounds the guesses for one address. */
-const MAX_SHORT_COOLDOWN_SEND_COUNT = 10;
-const LONG_COOLDOWN_MS = HOUR_MS;
 
 /** A fast hash of six digits could be reversed before the code expires. */
 async function hashCode(email: string, code: string): Promise<string> {
   const hash = await promisify<string, string, number, Buffer>(scrypt)(code, email, 32);
   return hash.toString('hex');
+}
+
+function isCode(email: string, codeHash: string): SQL | undefined {
+  return and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash));
+}
+
+function listAttempts(
+  database: Database,
+  email: string,
+): Promise<(typeof signInAttempts.$inferSelect)[]> {
+  return database.select().from(signInAttempts).where(eq(signInAttempts.email, email));
 }
 
 @Injectable()
@@ -31,10 +41,14 @@ export class SignInCodesService {
     private readonly mailService: MailService,
   ) {}
 
-  async sendCode(email: string, locale: Locale): Promise<void> {
+  async sendCode({ email, locale }: CodeRequest, clientAddress: string): Promise<void> {
+    const now = this.clock.now();
+    const attempts = await listAttempts(this.database, email);
+    checkCodeRequestLimits({ attempts, clientAddress, now });
+
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const codeHash = await hashCode(email, code);
-    await this.storeCode(email, codeHash, locale);
+    await this.storeCode({ email, codeHash, locale, sentAt: now }, clientAddress);
     try {
       await this.mailService.sendSignInCode({
         email,
@@ -43,74 +57,80 @@ export class SignInCodesService {
         minuteCount: CODE_LIFETIME_MINUTES,
       });
     } catch (error) {
-      // A code that was never sent must not start a cooldown.
-      await this.deleteCode(email, codeHash);
+      // A code that was never sent must not start a cooldown. Deleting it would reset the limits.
+      await this.database
+        .update(signInCodes)
+        .set({ sentAt: addMilliseconds(now, -CODE_LIFETIME_MS) })
+        .where(isCode(email, codeHash));
       throw error;
     }
   }
 
-  /** Returns the locale that the code was requested in. */
-  async consumeCode(email: string, code: string): Promise<Locale> {
-    // Counting before comparing limits concurrent guesses too.
-    const [stored] = await this.database
-      .update(signInCodes)
-      .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-      .where(eq(signInCodes.email, email))
-      .returning();
-    if (!stored) {
-      throw new ApiError('invalid_code', 'No code is pending for this email');
-    }
-    if (this.clock.now() >= addMilliseconds(stored.sentAt, CODE_LIFETIME_MINUTES * MINUTE_MS)) {
-      throw new ApiError('code_expired', `The code is older than ${CODE_LIFETIME_MINUTES} minutes`);
-    }
-    if (stored.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new ApiError('too_many_attempts', `A code allows ${MAX_ATTEMPT_COUNT} attempts`);
-    }
-    if (!(await this.deleteCode(email, await hashCode(email, code)))) {
+  /** Returns the locale that the code was requested in. Of concurrent calls, only one succeeds. */
+  async consumeCode({ email, code }: VerifyRequest, clientAddress: string): Promise<Locale> {
+    await this.recordGuess(email, clientAddress);
+    const [consumed] = await this.database
+      .delete(signInCodes)
+      .where(isCode(email, await hashCode(email, code)))
+      .returning({ locale: signInCodes.locale });
+    if (!consumed) {
       throw new ApiError('invalid_code', 'The code does not match');
     }
-    return stored.locale;
+    return consumed.locale;
   }
 
   async deleteExpiredCodes(): Promise<void> {
-    await this.database
-      .delete(signInCodes)
-      .where(lte(signInCodes.sentAt, addMilliseconds(this.clock.now(), -DAY_MS)));
+    const dayAgo = addMilliseconds(this.clock.now(), -DAY_MS);
+    await this.database.delete(signInCodes).where(lte(signInCodes.sentAt, dayAgo));
+    await this.database.delete(signInAttempts).where(lte(signInAttempts.attemptedAt, dayAgo));
   }
 
-  private async storeCode(email: string, codeHash: string, locale: Locale): Promise<void> {
-    const sentAt = this.clock.now();
-    const stored = await this.database
-      .insert(signInCodes)
-      .values({ email, codeHash, locale, sentAt })
-      .onConflictDoUpdate({
-        target: signInCodes.email,
-        set: {
-          codeHash,
-          locale,
-          sentAt,
-          attemptCount: 0,
-          sendCount: sql`${signInCodes.sendCount} + 1`,
-        },
-        setWhere: or(
-          lte(signInCodes.sentAt, addMilliseconds(sentAt, -LONG_COOLDOWN_MS)),
-          and(
-            lte(signInCodes.sentAt, addMilliseconds(sentAt, -RESEND_COOLDOWN_MS)),
-            lt(signInCodes.sendCount, MAX_SHORT_COOLDOWN_SEND_COUNT),
-          ),
-        ),
-      })
-      .returning({ email: signInCodes.email });
-    if (stored.length === 0) {
-      throw new ApiError('resend_cooldown', 'The cooldown of the previous code has not ended');
-    }
+  private async storeCode(
+    code: typeof signInCodes.$inferInsert,
+    clientAddress: string,
+  ): Promise<void> {
+    const { email, sentAt } = code;
+    await this.database.transaction(async (transaction) => {
+      const { rowCount } = await transaction
+        .insert(signInCodes)
+        .values(code)
+        .onConflictDoUpdate({
+          target: signInCodes.email,
+          set: code,
+          setWhere: lte(signInCodes.sentAt, addMilliseconds(sentAt, -RESEND_COOLDOWN_MS)),
+        });
+      if (rowCount === 0) {
+        throw new ApiError('resend_cooldown', 'The cooldown of the previous code has not ended');
+      }
+      await transaction
+        .insert(signInAttempts)
+        .values({ email, clientAddress, kind: 'request', attemptedAt: sentAt });
+    });
   }
 
-  /** Returns whether a code matched. Of concurrent calls, only one succeeds. */
-  private async deleteCode(email: string, codeHash: string): Promise<boolean> {
-    const { rowCount } = await this.database
-      .delete(signInCodes)
-      .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash)));
-    return rowCount === 1;
+  /** Counting under the code's lock, and before comparing, limits concurrent guesses too. */
+  private async recordGuess(email: string, clientAddress: string): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      const [stored] = await transaction
+        .select()
+        .from(signInCodes)
+        .where(eq(signInCodes.email, email))
+        .for('update');
+      if (!stored) {
+        throw new ApiError('invalid_code', 'No code is pending for this email');
+      }
+      const now = this.clock.now();
+      if (now >= addMilliseconds(stored.sentAt, CODE_LIFETIME_MS)) {
+        throw new ApiError(
+          'code_expired',
+          `The code is older than ${CODE_LIFETIME_MINUTES} minutes`,
+        );
+      }
+      const attempts = await listAttempts(transaction, email);
+      checkGuessLimits({ attempts, clientAddress, now }, stored.sentAt);
+      await transaction
+        .insert(signInAttempts)
+        .values({ email, clientAddress, kind: 'guess', attemptedAt: now });
+    });
   }
 }

@@ -18,6 +18,7 @@ const STATUS_BY_ERROR_CODE = {
   code_expired: HttpStatus.BAD_REQUEST,
   too_many_attempts: HttpStatus.TOO_MANY_REQUESTS,
   resend_cooldown: HttpStatus.TOO_MANY_REQUESTS,
+  sign_in_locked: HttpStatus.TOO_MANY_REQUESTS,
   mail_unavailable: HttpStatus.SERVICE_UNAVAILABLE,
 
   too_many_changes: HttpStatus.PAYLOAD_TOO_LARGE,

@@ -7,6 +7,7 @@ const positiveInteger = z.coerce.number().int().positive();
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: positiveInteger.default(10),
+  DATABASE_TIMEOUT_MS: positiveInteger.default(30_000),
 });
 
 export const environmentSchema = databaseEnvironmentSchema.extend({

@@ -17,6 +17,15 @@ import type { PullQuery, PullResponse } from './sync.dto.js';
 /** The first page holds these in full, so that a new device is usable before the download ends. */
 const FIRST_PAGE_TABLES: SyncTableName[] = ['settings', 'accounts', 'categories', 'budgets'];
 
+/**
+ * Changes when the data moves to another table, cluster or timeline, as it does in a restore.
+ * Versions are then issued a second time, so an earlier cursor would skip rows.
+ */
+const EPOCH = sql<string>`md5(concat_ws('/',
+  ${users}.tableoid,
+  (pg_control_system()).system_identifier,
+  (pg_control_checkpoint()).timeline_id))`;
+
 /** The versions above `since`, up to and including `until`. */
 interface VersionRange {
   userId: string;
@@ -93,20 +102,20 @@ export class PullService {
     return this.database.transaction(
       async (transaction) => {
         const [user] = await transaction
-          .select({ latestCursor: users.syncCounter })
+          .select({ latestCursor: users.syncCounter, epoch: EPOCH })
           .from(users)
           .where(eq(users.id, userId));
         if (!user) {
           throw createAccountDeletedError();
         }
-        const { latestCursor } = user;
+        const { latestCursor, epoch } = user;
         if (since === latestCursor) {
-          return { changes: [], cursor: since, latestCursor, hasMore: false };
+          return { changes: [], cursor: since, latestCursor, epoch, hasMore: false };
         }
         // A cursor above the counter dates from before a restore, so the download starts again.
         const range = { userId, since: since > latestCursor ? 0 : since, until: latestCursor };
         const { changes, cursor } = await readPage(transaction, range, limit);
-        return { changes, cursor, latestCursor, hasMore: cursor < latestCursor };
+        return { changes, cursor, latestCursor, epoch, hasMore: cursor < latestCursor };
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

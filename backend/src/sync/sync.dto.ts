@@ -87,6 +87,8 @@ export const pullResponseSchema = z
     changes: z.array(syncChangeSchema),
     cursor: z.int(),
     latestCursor: z.int(),
+    /** A cursor is valid only within the epoch that issued it. */
+    epoch: z.string(),
     hasMore: z.boolean(),
   })
   .meta({ id: 'PullResponse' });

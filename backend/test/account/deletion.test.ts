@@ -4,7 +4,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { findOrCreateUser } from '../../src/auth/find-or-create-user.js';
 import { SessionsService } from '../../src/auth/sessions.service.js';
 import { DAY_MS } from '../../src/common/durations.js';
-import { signInCodes } from '../../src/database/schema/auth.js';
+import { signInAttempts, signInCodes } from '../../src/database/schema/auth.js';
 import { subscriptions } from '../../src/database/schema/subscriptions.js';
 import { populateSyncTables } from '../support/populate-tables.js';
 import { createTestApplication } from '../support/test-application.js';
@@ -49,6 +49,9 @@ async function createUserWithData(): Promise<TestUser> {
     .insert(signInCodes)
     .values({ email: user.email, codeHash: 'hash', locale: 'en', sentAt: now });
   await database
+    .insert(signInAttempts)
+    .values({ email: user.email, clientAddress: '127.0.0.1', kind: 'request', attemptedAt: now });
+  await database
     .insert(subscriptions)
     .values({ purchaseId: randomUUID(), userId: user.id, expiresAt: now });
   const invitee = await createTestUser(application);
@@ -81,6 +84,7 @@ describe('DELETE /account', () => {
     expect(tablesWithoutCascade).toEqual([
       'deleted_account_tokens',
       'fx_rates',
+      'sign_in_attempts',
       'sign_in_codes',
       'users',
     ]);

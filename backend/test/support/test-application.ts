@@ -18,6 +18,7 @@ export interface TestApplication {
   /** Sends requests with no token. */
   api: supertest.Agent;
   database: Database;
+  databaseUrl: string;
   clock: TestClock;
   close(): Promise<void>;
 }
@@ -59,6 +60,7 @@ export async function createTestApplication({
       url,
       api: supertest.agent(url),
       database: nest.get<Database>(DATABASE),
+      databaseUrl: testDatabase.url,
       clock,
       close: async () => {
         await nest.close();

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { LOCALES } from '../../common/enums.js';
 import { ownerColumns } from './users.js';
 
@@ -7,11 +7,22 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text().notNull(),
   /** The language of the request, which becomes a new user's first setting. */
   locale: text({ enum: LOCALES }).notNull(),
-  attemptCount: integer().notNull().default(0),
-  /** The codes sent since the last successful sign-in. */
-  sendCount: integer().notNull().default(1),
   sentAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** The code requests and guesses for an email. A successful sign-in deletes them with the code. */
+export const signInAttempts = pgTable(
+  'sign_in_attempts',
+  {
+    email: text()
+      .notNull()
+      .references(() => signInCodes.email, { onDelete: 'cascade' }),
+    clientAddress: text().notNull(),
+    kind: text({ enum: ['request', 'guess'] }).notNull(),
+    attemptedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.email)],
+);
 
 export const sessions = pgTable(
   'sessions',
