@@ -24,10 +24,10 @@ function fetchWithTimeout(request: Request): Promise<Response> {
   });
 }
 
-/** A proxy in front of a stopped server answers with a page that is not the API's JSON. */
+/** A proxy answers for a stopped server, or past its own size limit, with a page that is not JSON. */
 async function readErrorCode(response: Response): Promise<string> {
   const body: { code?: string } | null = await response.json().catch(() => null);
-  return body?.code ?? 'network_error';
+  return body?.code ?? (response.status === 413 ? 'payload_too_large' : 'network_error');
 }
 
 /** Every call of the returned client throws an `ApiError` unless the server answers 2xx. */
@@ -55,7 +55,10 @@ export function createApiClient(baseUrl: string, session?: ApiSession): ApiClien
 
 /** Returns the body of a call that has one. */
 export async function getResponseBody<Body>(call: Promise<{ data?: Body }>): Promise<Body> {
-  const { data } = await call;
+  const { data } = await call.catch((error: unknown) => {
+    // The client reads the body after its middleware has run, so a failed read is not yet converted.
+    throw error instanceof ApiError ? error : new ApiError('network_error', { cause: error });
+  });
   if (data === undefined) {
     throw new ApiError('network_error');
   }

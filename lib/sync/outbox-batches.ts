@@ -1,18 +1,22 @@
-import { asc, eq, sql } from 'drizzle-orm';
-import { isInList } from '@/lib/database/bulk-statements';
+import { asc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
 import { defineLocalValue } from '@/lib/database/local-values';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
-import { dependsOnAny, selectReadyChanges } from './ready-changes';
-import type { Rejection } from './sync-transport';
+import { selectReadyChanges } from './ready-changes';
 
 const MAX_BATCH_CHANGE_COUNT = 1000;
 /** The server takes 2 MB, and one UTF-16 unit is at most 3 bytes of UTF-8. */
 const MAX_BATCH_TEXT_LENGTH = 550_000;
 
 const lastSequenceValue = defineLocalValue('sync.lastSequence', 0);
+const deviceIdValue = defineLocalValue('sync.deviceId', '');
 
 export type SequencedChange = OutboxChange & { sequence: number };
+
+export interface Batch {
+  deviceId: string;
+  changes: SequencedChange[];
+}
 
 function limitBatchSize(changes: readonly OutboxChange[]): OutboxChange[] {
   let textLength = 0;
@@ -22,16 +26,29 @@ function limitBatchSize(changes: readonly OutboxChange[]): OutboxChange[] {
   });
 }
 
-/** Returns the batch whose response never arrived, or else numbers the changes that are ready at `now`. */
-export async function prepareBatch(transaction: Database, now: number): Promise<SequencedChange[]> {
+/** Returns the batch whose response never arrived, if there is one. */
+export async function findUnconfirmedBatch(database: Database): Promise<Batch | null> {
+  const rows = await database
+    .select()
+    .from(outbox)
+    .where(isNotNull(outbox.sequence))
+    .orderBy(asc(outbox.id));
+  const changes = rows.filter((change): change is SequencedChange => change.sequence !== null);
+  return changes.length > 0 ? { deviceId: await deviceIdValue.read(database), changes } : null;
+}
+
+/** Numbers the changes that are ready at `now`. Returns null when there are none. */
+export async function prepareBatch(
+  transaction: Database,
+  deviceId: string,
+  now: number,
+): Promise<Batch | null> {
   const changes = await transaction.select().from(outbox).orderBy(asc(outbox.id));
-  const unconfirmedBatch = changes.filter(
-    (change): change is SequencedChange => change.sequence !== null,
-  );
   const batch = limitBatchSize(selectReadyChanges(changes, now));
-  if (unconfirmedBatch.length > 0 || batch.length === 0) {
-    return unconfirmedBatch;
+  if (batch.length === 0) {
+    return null;
   }
+  await deviceIdValue.write(transaction, deviceId);
   const firstSequence = (await lastSequenceValue.read(transaction)) + 1;
   await lastSequenceValue.write(transaction, firstSequence + batch.length - 1);
   await transaction
@@ -39,32 +56,8 @@ export async function prepareBatch(transaction: Database, now: number): Promise<
     .set({ sequence: sql`${firstSequence} + batch.key` })
     .from(sql`json_each(${JSON.stringify(batch.map(({ id }) => id))}) as batch`)
     .where(eq(outbox.id, sql`batch.value`));
-  return batch.map((change, index) => ({ ...change, sequence: firstSequence + index }));
-}
-
-/** Removes the accepted changes. A change rejected only through an earlier one waits for that one. */
-export async function settleBatch(
-  transaction: Database,
-  batch: readonly SequencedChange[],
-  rejections: readonly Rejection[],
-): Promise<void> {
-  const rejectionsBySequence = new Map(
-    rejections.map((rejection) => [rejection.sequence, rejection]),
-  );
-  const acceptedIds: number[] = [];
-  const rejectedChanges: OutboxChange[] = [];
-  for (const change of batch) {
-    const rejection = rejectionsBySequence.get(change.sequence);
-    if (!rejection) {
-      acceptedIds.push(change.id);
-      continue;
-    }
-    const rejectionCode = dependsOnAny(change, rejectedChanges) ? null : rejection.code;
-    rejectedChanges.push(change);
-    await transaction
-      .update(outbox)
-      .set({ sequence: null, rejectionCode, restorableRow: rejection.currentRow })
-      .where(eq(outbox.id, change.id));
-  }
-  await transaction.delete(outbox).where(isInList(outbox.id, acceptedIds));
+  return {
+    deviceId,
+    changes: batch.map((change, index) => ({ ...change, sequence: firstSequence + index })),
+  };
 }

@@ -1,6 +1,8 @@
-import { asc, count, eq, isNotNull } from 'drizzle-orm';
+import { asc, count, isNotNull } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
+import { dropRowChanges } from './drop-row-changes';
+import { resetCursor } from './pull-cursor';
 import { removeRows, storeRows } from './stored-rows';
 
 export interface OutboxCounts {
@@ -29,7 +31,11 @@ export async function discardRejectedChange(
   transaction: Database,
   change: OutboxChange,
 ): Promise<void> {
-  await transaction.delete(outbox).where(eq(outbox.rowId, change.rowId));
+  await dropRowChanges(transaction, change.rowId);
+  if (change.fields.replacedById) {
+    // The phone moved the row's references, and only the server knows which rows held them.
+    await resetCursor(transaction);
+  }
   if (change.restorableRow) {
     await storeRows(transaction, change.table, [{ ...change.restorableRow, id: change.rowId }]);
   } else {

@@ -1,12 +1,12 @@
 import type { OutboxChange } from '@/lib/database/schema';
 
-function refersToAny(change: OutboxChange, rowIds: ReadonlySet<unknown>): boolean {
+export function refersToAny(change: OutboxChange, rowIds: ReadonlySet<unknown>): boolean {
   return Object.values(change.fields)
     .flat()
     .some((value) => rowIds.has(value));
 }
 
-/** A change depends on an earlier change of its row, and on the insert of a row that it refers to. */
+/** A change depends on the insert of a row that it refers to, and an upsert on its row's changes. */
 export function dependsOnAny(
   change: OutboxChange,
   earlierChanges: readonly OutboxChange[],
@@ -15,7 +15,7 @@ export function dependsOnAny(
     .filter(({ action }) => action === 'insert')
     .map(({ rowId }) => rowId);
   return (
-    earlierChanges.some(({ rowId }) => rowId === change.rowId) ||
+    (change.action !== 'delete' && earlierChanges.some(({ rowId }) => rowId === change.rowId)) ||
     refersToAny(change, new Set(insertedIds))
   );
 }
@@ -31,13 +31,15 @@ export function selectReadyChanges(changes: readonly OutboxChange[], now: number
     const isBlocked =
       change.rejectionCode !== null ||
       (change.holdUntil ?? 0) > now ||
-      blockedRowIds.has(change.rowId) ||
+      (change.action !== 'delete' && blockedRowIds.has(change.rowId)) ||
       refersToAny(change, unsentInsertIds);
     if (isBlocked) {
       blockedRowIds.add(change.rowId);
-    } else {
+      continue;
+    }
+    readyChanges.push(change);
+    if (change.action === 'insert') {
       unsentInsertIds.delete(change.rowId);
-      readyChanges.push(change);
     }
   }
   return readyChanges;

@@ -130,6 +130,18 @@ describe('pull', () => {
     expect(pullChanges.mock.calls).toEqual([[0], [4]]);
   });
 
+  it('downloads everything again after the server restores a backup', async () => {
+    const { store, pullChanges } = await createSyncedStore();
+    const page = { changes: [], cursor: 9, latestCursor: 9, hasMore: false };
+    pullChanges.mockResolvedValueOnce({ ...page, epoch: 'original' });
+    await store.pullChanges();
+    pullChanges.mockResolvedValue({ ...page, epoch: 'restored' });
+
+    await store.pullChanges();
+
+    expect(pullChanges.mock.calls).toEqual([[0], [9], [0]]);
+  });
+
   it('repeats a pull that finished while another response was under way', async () => {
     const { store, serverRow, pullChanges, pullTransaction } = await createSyncedStore();
     await store.applyRequest(async () => {

@@ -1,16 +1,19 @@
 import { max } from 'drizzle-orm';
 import { replaceRows } from '@/lib/database/bulk-statements';
 import type { Database, LocalDatabase } from '@/lib/database/local-database';
-import { defineLocalValue } from '@/lib/database/local-values';
 import { fxRates } from '@/lib/database/schema';
 import { TaskQueue } from '@/lib/database/task-queue';
 import { applyServerChanges } from './apply-server-changes';
-import { prepareBatch, settleBatch, type SequencedChange } from './outbox-batches';
+import {
+  findUnconfirmedBatch,
+  prepareBatch,
+  type Batch,
+  type SequencedChange,
+} from './outbox-batches';
+import { cursorValue, epochValue, resetCursor } from './pull-cursor';
 import { RecordWriter } from './record-writer';
+import { settleBatch } from './settle-batch';
 import type { PulledPage, PushedChange, ServerChange, SyncTransport } from './sync-transport';
-
-const cursorValue = defineLocalValue('sync.cursor', 0);
-const deviceIdValue = defineLocalValue<string | null>('sync.deviceId', null);
 
 function convertToPushedChange({
   sequence,
@@ -26,12 +29,19 @@ function convertToPushedChange({
 export class RecordStore {
   /** A page pulled during a push could hold older values of the fields that the push confirms. */
   private readonly requestQueue = new TaskQueue();
+  /**
+   * New at each launch. A file from a phone backup repeats sequences that the server has seen, and
+   * under the same id the server would drop those changes as replays.
+   */
+  private readonly deviceId: string;
 
   constructor(
     readonly database: LocalDatabase,
     private readonly transport: SyncTransport,
     private readonly createId: () => string,
-  ) {}
+  ) {
+    this.deviceId = createId();
+  }
 
   /** Runs `work` in one transaction. Screens refresh after the commit. */
   write<Result>(work: (writer: RecordWriter) => Promise<Result>): Promise<Result> {
@@ -92,30 +102,56 @@ export class RecordStore {
   }
 
   private async pushChangesReadyAt(now: number): Promise<void> {
-    let sentCount: number;
+    let hasSentBatch: boolean;
     do {
-      sentCount = await this.requestQueue.run(() => this.pushBatch(now));
-    } while (sentCount > 0);
+      hasSentBatch = await this.requestQueue.run(() => this.pushNextBatch(now));
+    } while (hasSentBatch);
   }
 
-  private async pushBatch(now: number): Promise<number> {
-    const batch = await this.database.transact((transaction) => prepareBatch(transaction, now));
-    if (batch.length > 0) {
-      const rejections = await this.transport.pushChanges(
-        await this.getDeviceId(),
-        batch.map(convertToPushedChange),
-      );
-      await this.database.transact(
-        (transaction) => settleBatch(transaction, batch, rejections),
-        'outbox',
-      );
+  /** Returns whether any change was ready. */
+  private async pushNextBatch(now: number): Promise<boolean> {
+    await this.resendUnconfirmedBatch();
+    const batch = await this.database.transact((transaction) =>
+      prepareBatch(transaction, this.deviceId, now),
+    );
+    if (batch) {
+      await this.sendBatch(batch);
     }
-    return batch.length;
+    return batch !== null;
+  }
+
+  private async resendUnconfirmedBatch(): Promise<void> {
+    const batch = await findUnconfirmedBatch(this.database.reader);
+    if (batch) {
+      await this.sendBatch(batch);
+    }
+  }
+
+  private async sendBatch({ deviceId, changes }: Batch): Promise<void> {
+    const rejections = await this.transport.pushChanges(
+      deviceId,
+      changes.map(convertToPushedChange),
+    );
+    await this.database.transact(
+      (transaction) => settleBatch(transaction, changes, rejections),
+      'outbox',
+    );
   }
 
   private async pullPage(): Promise<PulledPage> {
+    // The server may have applied that batch, and its fields would then hide newer pulled values.
+    await this.resendUnconfirmedBatch();
     const cursor = await cursorValue.read(this.database.reader);
     const page = await this.transport.pullChanges(cursor);
+    if (page.epoch !== (await epochValue.read(this.database.reader))) {
+      await this.database.transact(async (transaction) => {
+        await epochValue.write(transaction, page.epoch);
+        await resetCursor(transaction);
+      });
+      if (cursor > 0) {
+        return { ...page, cursor: 0, hasMore: true };
+      }
+    }
     if (page.cursor !== cursor) {
       await this.database.transact(async (transaction) => {
         await applyServerChanges(transaction, page.changes);
@@ -126,13 +162,5 @@ export class RecordStore {
       }, 'records');
     }
     return page;
-  }
-
-  private getDeviceId(): Promise<string> {
-    return this.database.transact(async (transaction) => {
-      const deviceId = (await deviceIdValue.read(transaction)) ?? this.createId();
-      await deviceIdValue.write(transaction, deviceId);
-      return deviceId;
-    });
   }
 }

@@ -24,7 +24,7 @@ export interface DeletedRow {
   changeId: number;
 }
 
-type NewChange = Pick<OutboxChange, 'table' | 'rowId' | 'action' | 'fields'>;
+type NewChange = Pick<OutboxChange, 'table' | 'rowId' | 'action' | 'fields' | 'restorableRow'>;
 
 /** Writes synced rows and their outbox changes inside one open transaction. */
 export class RecordWriter {
@@ -47,7 +47,13 @@ export class RecordWriter {
     const currentRow = await this.getRowFields(table, id);
     const fields = getChangedFields(table, currentRow, edits);
     await storeRows(this.transaction, table, [{ ...currentRow, ...fields, id }]);
-    const change = await this.absorbRejectedChanges({ table, rowId: id, action: 'update', fields });
+    const change = await this.absorbRejectedChanges({
+      table,
+      rowId: id,
+      action: 'update',
+      fields,
+      restorableRow: currentRow,
+    });
     if (Object.keys(change.fields).length > 0) {
       await this.transaction.insert(outbox).values(change);
     }
@@ -57,21 +63,26 @@ export class RecordWriter {
   async delete(table: SyncedTableName, id: string): Promise<DeletedRow> {
     const fields = await this.getRowFields(table, id);
     await removeRows(this.transaction, table, [id]);
-    const change = await this.absorbRejectedChanges({
-      table,
-      rowId: id,
-      action: 'delete',
-      fields: {},
-    });
     const { changeId } = await this.transaction
       .insert(outbox)
-      .values({ ...change, holdUntil: Date.now() + UNDO_WINDOW_MS, restorableRow: fields })
+      .values({
+        table,
+        rowId: id,
+        action: 'delete',
+        fields: {},
+        holdUntil: Date.now() + UNDO_WINDOW_MS,
+        restorableRow: fields,
+      })
       .returning({ changeId: outbox.id })
       .get();
     return { table, id, fields, changeId };
   }
 
   async restore({ table, id, fields, changeId }: DeletedRow): Promise<void> {
+    if (await readRowFields(this.transaction, table, id)) {
+      // Discarding a rejected change of the row has already put it back.
+      return;
+    }
     const change = await this.transaction
       .select()
       .from(outbox)
@@ -88,13 +99,14 @@ export class RecordWriter {
 
   /** Deletes a category or a person, and moves everything that refers to it to `replacedById`. */
   async replace(table: 'categories' | 'people', id: string, replacedById: string): Promise<void> {
+    const restorableRow = await this.getRowFields(table, id);
     const replaceReferences =
       table === 'categories' ? replaceCategoryReferences : replacePersonReferences;
     await replaceReferences(this.transaction, id, replacedById);
     await removeRows(this.transaction, table, [id]);
     await this.transaction
       .insert(outbox)
-      .values({ table, rowId: id, action: 'delete', fields: { replacedById } });
+      .values({ table, rowId: id, action: 'delete', fields: { replacedById }, restorableRow });
   }
 
   private async insertFields(table: SyncedTableName, fields: RowFields): Promise<string> {
@@ -125,13 +137,11 @@ export class RecordWriter {
       return change;
     }
     await this.transaction.delete(outbox).where(isSameRow);
-    if (change.action === 'delete') {
-      return change;
-    }
     return {
       ...change,
       action: rejectedChange.action === 'insert' ? 'insert' : 'update',
       fields: Object.assign({}, ...earlierChanges.map(({ fields }) => fields), change.fields),
+      restorableRow: rejectedChange.restorableRow,
     };
   }
 }

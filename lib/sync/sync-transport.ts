@@ -12,7 +12,8 @@ export interface PushedChange {
 export interface Rejection {
   sequence: number;
   code: string;
-  currentRow: RowFields | null;
+  /** Null when the server has no such row, and absent when it did not read the change. */
+  currentRow?: RowFields | null;
 }
 
 export interface ServerChange {
@@ -26,6 +27,7 @@ export interface PulledPage {
   changes: ServerChange[];
   cursor: number;
   latestCursor: number;
+  epoch: string;
   hasMore: boolean;
 }
 
