@@ -1,14 +1,8 @@
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import {
-  containsReading,
-  findGovernor,
-  hasCategory,
-  isContentWord,
-  isPerson,
-  type Span,
-} from '../readers/span.js';
+import { containsReading, hasCategory, isContentWord, type Span } from '../readers/span.js';
 import { isIncomeKey } from '../records/category-keys.js';
 import { type Clause, isAmount } from './clause.js';
+import { isPaidByOther } from './is-paid-by-other.js';
 
 /** Whether a clause reports something that the user did or paid. */
 export type Modality =
@@ -124,75 +118,6 @@ function isCompletedAction(span: Span): boolean {
       'sleep',
     );
   return isAction && hasMarker(span, 'past');
-}
-
-/** "My sister paid", "Abim masraf yapmış". A client or a shop that pays, pays the user. */
-function isPaidByOther({ spans, language }: Clause): boolean {
-  const verbIndex = spans.findIndex(
-    (span) =>
-      hasMarker(span, 'spend', 'obtain', 'give', 'receive', 'sell') && hasMarker(span, 'past'),
-  );
-  const verb = spans[verbIndex];
-  if (
-    verb === undefined ||
-    hasMarker(verb, 'self') ||
-    containsMarker(spans, 'self_object', 'back')
-  ) {
-    return false;
-  }
-  const before = spans.slice(0, verbIndex);
-  const hasOtherSubject = before.some((_, index) => isOtherSubject(before, index));
-  if (language === 'tr') {
-    const isForOther =
-      before.some((span) => isPerson(span) && hasMarker(span, 'dative')) ||
-      containsMarker(before, 'possessor');
-    const paysUser =
-      (hasMarker(verb, 'give') && !isForOther && !before.some(isPricedThing)) ||
-      spans.some((span) => isIncomeKey(span.category) && !hasMarker(span, 'sell'));
-    return (
-      hasMarker(verb, 'third_person') && !paysUser && (hasOtherSubject || hasMarker(verb, 'spend'))
-    );
-  }
-  const paysUser =
-    verb.category === 'refund' ||
-    /\b(?:me|us|m')/.test(verb.normalized) ||
-    (hasMarker(verb, 'give') &&
-      spans.slice(verbIndex).every((span) => !isPerson(span) && !hasCategory(span)));
-  return hasOtherSubject && !paysUser && !containsMarker(before, 'self');
-}
-
-function isPricedThing(span: Span): boolean {
-  return (
-    hasCategory(span) &&
-    hasMarker(span, 'dative') &&
-    !isIncomeKey(span.category) &&
-    span.category !== 'gifts'
-  );
-}
-
-function isOtherSubject(spans: readonly Span[], index: number): boolean {
-  const span = spans[index];
-  const governor = findGovernor(spans, index);
-  const isGoverned =
-    hasMarker(governor, 'with', 'for', 'of', 'to', 'at', 'from') ||
-    hasMarker(spans[index + 1], 'for');
-  const hasCase = hasMarker(
-    span,
-    'dative',
-    'ablative',
-    'locative',
-    'comitative',
-    'accusative',
-    'possessor',
-  );
-  const isLastNoun =
-    span?.language === 'tr' ||
-    span?.personName !== undefined ||
-    !spans.slice(index + 1).some((other) => isContentWord(other) && !isPerson(other));
-  return (
-    hasMarker(span, 'other_subject') ||
-    (isPerson(span) && !span?.isCompanion && !isGoverned && !hasCase && isLastNoun)
-  );
 }
 
 /** "Rent is 1950", "le gazole est à 1,79". */

@@ -140,7 +140,7 @@ function selectCandidate(
     ) {
       return true;
     }
-    const isLanguagePresent = votes[candidate.inflection] > 0;
+    const isLanguagePresent = candidate.language === 'en' || votes[candidate.inflection] > 0;
     return candidate.stem.length >= MIN_FOREIGN_STEM_LENGTH - Number(isLanguagePresent);
   };
   const getScore = (candidate: Candidate): number => {
@@ -159,7 +159,13 @@ function isShortLoanword(
   { text }: Token,
 ): boolean {
   const isShort = /^[a-z]+$/i.test(text) && text.length <= (meaning.category ? 3 : 4);
-  return language !== 'en' && tokenCount === 1 && isShort && !markers.includes('function_word');
+  return (
+    language !== 'en' &&
+    tokenCount === 1 &&
+    isShort &&
+    meaning.number === undefined &&
+    !markers.includes('function_word')
+  );
 }
 
 function createKnownTerm(first: Token, tokens: Token[], match: Candidate): Term {

@@ -81,6 +81,7 @@ type CategoryMarker = 'merchant' | 'venue' | 'provider' | 'generic' | 'dominant'
 type NumberMarker =
   | 'multiplier'
   | 'half'
+  | 'quarter'
   | 'decimal_point'
   | 'approximation'
   | 'label' // precedes an identifier: "room 12"

@@ -31,7 +31,8 @@ const NOUN_MARKERS = [
   'comitative',
 ] as const;
 
-const PAST_SELF = '[dt][iu][mk]|m[iu]s(?:[iu][mz]|t[iu][mk])';
+// Fast typing drops the vowel: "verdm".
+const PAST_SELF = '[dt][iu]?m|[dt][iu]k|m[iu]s(?:[iu][mz]|t[iu][mk])';
 const PAST_OTHER = '(?:[dt][iu]|m[iu]s(?:t[iu])?)(?:l[ae]r)?';
 const NEGATIVE = '(?:y?[ae])?m';
 const FUTURE = '(?:m[aei])?y?[aeiu]?c[ae](?:g[iu][mz]|[mz]|k(?:l[ae]r|t[iu][mk]?|m[iu]s)?)';

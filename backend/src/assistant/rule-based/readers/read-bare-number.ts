@@ -46,27 +46,51 @@ export function readBareNumber(
   }
   const { value, isAmbiguous } = resolveSeparator(span, number, undefined, context);
   return {
-    reading: { type: 'amount', value: value * scale + (cents ?? 0) / 100, isExplicit, isAmbiguous },
-    spanCount: scale > 1 || cents !== null ? 2 : 1,
+    reading: {
+      type: 'amount',
+      value: value * scale + (cents?.value ?? 0) / 100,
+      isExplicit,
+      isAmbiguous,
+    },
+    spanCount: scale > 1 ? 2 : 1 + (cents?.spanCount ?? 0),
   };
 }
 
-/** "Twelve fifty" is 12.50. */
-function readSpokenCents(spans: readonly Span[], index: number): number | null {
-  const [span, next] = [spans[index], spans[index + 1]];
-  const cents = getNumber(next);
-  const isSpoken = span?.language === 'en' && next?.language === 'en' && !next.reading;
-  return isSpoken && isIntegerBetween(cents, 10, 99) ? cents : null;
+/** "Twelve fifty" and "dix-huit et cinquante" end in cents. */
+function readSpokenCents(
+  spans: readonly Span[],
+  index: number,
+): { value: number; spanCount: number } | null {
+  const isFrench = spans[index + 1]?.language === 'fr' && hasMarker(spans[index + 1], 'and');
+  const spanCount = isFrench ? 2 : 1;
+  const [span, centsSpan, next] = [
+    spans[index],
+    spans[index + spanCount],
+    spans[index + spanCount + 1],
+  ];
+  const value = getNumber(centsSpan);
+  const isWords =
+    span?.language !== undefined && span.language !== 'tr' && span.language === centsSpan?.language;
+  const isSpoken = isFrench ? !isContentWord(next) && !hasMarker(next, 'of') : isWords;
+  return isSpoken &&
+    Number.isInteger(span?.number) &&
+    !centsSpan?.reading &&
+    isIntegerBetween(value, 10, 99)
+    ? { value, spanCount }
+    : null;
 }
 
 function isMeasured(spans: readonly Span[], index: number): boolean {
   const [previous, next] = [spans[index - 1], spans[index + 1]];
+  // "3 at 8 apiece".
+  const precedesUnitPrice = hasMarker(next, 'at') && hasMarker(spans[index + 3], 'each');
   const isFactor =
     previous?.normalized === 'x' &&
     isAttached(spans[index]) &&
     getNumber(spans[index - 2]) === undefined;
   return (
     isFactor ||
+    precedesUnitPrice ||
     hasMarker(next, 'measure', 'times', 'party_size') ||
     (next?.calendarUnit !== undefined && !hasMarker(next, 'per'))
   );
@@ -77,7 +101,10 @@ function isPartySize(spans: readonly Span[], index: number, number: number): boo
   const before = spans.slice(Math.max(0, index - 3), index);
   const previous = spans[index - 1];
   const isFrenchParty =
-    previous?.language === 'fr' && hasMarker(previous, 'clock') && !hasCategory(spans[index - 2]);
+    previous?.language === 'fr' &&
+    hasMarker(previous, 'clock') &&
+    !hasCategory(spans[index - 2]) &&
+    !hasMarker(spans[index + 1], 'each');
   const isValue = (span: Span | undefined): boolean =>
     span?.kind === 'number' || hasReading(span, 'amount');
   const isTableSize =
@@ -114,7 +141,12 @@ function isIdentifier(spans: readonly Span[], index: number, number: number): bo
     hasMarker(previous, 'at', 'since') &&
     !hasMarker(previous, 'clock');
   return (
-    hasMarker(previous, 'label') ||
+    hasMarker(
+      hasMarker(previous, 'of', 'copula', 'at') || previous?.text === ':'
+        ? spans[index - 2]
+        : previous,
+      'label',
+    ) ||
     (hasMarker(previous, 'determiner') &&
       !hasMarker(previous, 'indefinite', 'of') &&
       isContentWord(next) &&

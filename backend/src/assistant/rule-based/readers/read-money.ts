@@ -22,6 +22,14 @@ export function readMoney(
   index: number,
   context: ReaderContext,
 ): ReaderMatch | null {
+  const { number: noteValue, currency: noteCurrency } = spans[index] ?? {};
+  // The name of a banknote is a whole amount: "a fiver".
+  if (noteValue !== undefined && noteCurrency !== undefined) {
+    return {
+      reading: { type: 'amount', value: noteValue, currency: noteCurrency, isExplicit: true },
+      spanCount: 1,
+    };
+  }
   const hasPrefix = isCurrencyPrefix(spans, index);
   const numberIndex = index + Number(hasPrefix);
   const numberSpan = spans[numberIndex];
@@ -101,7 +109,7 @@ function findCurrency(span: Span | undefined): string | undefined {
 
 function isCurrencyPrefix(spans: readonly Span[], index: number): boolean {
   const span = spans[index];
-  const isSymbolOrCode = /\p{Sc}|^(?:[A-Z]{2,3}|usd|eur|gbp|chf)$/u.test(span?.text ?? '');
+  const isSymbolOrCode = /\p{Sc}|^(?:[A-Z]{2,3}|usd|eur|gbp|chf|[Rr]s\.?)$/u.test(span?.text ?? '');
   return isSymbolOrCode && findCurrency(span) !== undefined && spans[index + 1]?.kind === 'number';
 }
 
@@ -158,7 +166,9 @@ function readCents(
   const startsNextValue =
     next !== undefined && (findCurrency(next) ?? next.unit ?? next.month) !== undefined;
   const countsNoun = isContentWord(next) && hasMarker(next, 'plural', 'measure');
-  return connectorCount === 0 && value >= 10 && !startsNextValue && !countsNoun
+  const isSpoken =
+    connectorCount === 0 || (spans[index]?.language === 'fr' && !isContentWord(next));
+  return isSpoken && value >= 10 && !startsNextValue && !countsNoun
     ? { value, spanCount: 1 }
     : null;
 }

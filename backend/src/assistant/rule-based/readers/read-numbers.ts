@@ -72,10 +72,10 @@ function readDigits(terms: readonly Term[], index: number, language: Locale): Nu
   return { value, termCount, decimalReading: mayBeDecimal ? parseDecimal(digits) : undefined };
 }
 
-/** French groups thousands with a space. The other languages do so only in round numbers. */
+/** French and Turkish group thousands with a space. English does so only in round numbers. */
 function isDigitGroup(terms: readonly Term[], index: number, language: Locale): boolean {
   const [label, previous, term] = [terms[index - 2], terms[index - 1], terms[index]];
-  const pattern = language === 'fr' ? /^[0-9]{3}(?:[.,][0-9]{1,2})?$/ : /^0[0-9]{2}$/;
+  const pattern = language !== 'en' ? /^[0-9]{3}(?:[.,][0-9]{1,2})?$/ : /^0[0-9]{2}$/;
   return (
     term?.gap === ' ' &&
     pattern.test(term.stem) &&
@@ -91,7 +91,11 @@ function parseDecimal(digits: string): number {
 
 function isNumberWord(term: Term | undefined): term is Term & { number: number } {
   return (
-    term?.kind === 'word' && term.number !== undefined && !term.unit && !hasMarker(term, 'times')
+    term?.kind === 'word' &&
+    term.number !== undefined &&
+    !term.unit &&
+    !term.currency &&
+    !hasMarker(term, 'times')
   );
 }
 

@@ -126,6 +126,9 @@ function precedesCue(spans: readonly Span[], index: number): boolean {
   if (next?.language === 'tr' && hasMarker(next, 'with')) {
     return true;
   }
+  if (index === 0 && hasMarker(next, 'meet') && hasMarker(next, 'past')) {
+    return true;
+  }
   if (afterNext === undefined || !isListSeparator(next)) {
     return false;
   }

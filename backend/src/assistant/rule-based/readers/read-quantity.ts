@@ -65,8 +65,8 @@ function readRemainder(
   start: number,
   factor: number,
 ): { value: number; spanCount: number } {
-  if (hasMarker(spans[start], 'half')) {
-    return { value: factor / 2, spanCount: 1 };
+  if (hasMarker(spans[start], 'half', 'quarter')) {
+    return { value: factor / (hasMarker(spans[start], 'half') ? 2 : 4), spanCount: 1 };
   }
   const connectorCount = Number(hasMarker(spans[start], 'and'));
   const [span, next] = spans.slice(start + connectorCount, start + connectorCount + 2);

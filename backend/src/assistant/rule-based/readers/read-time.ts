@@ -72,7 +72,8 @@ function isTimeOfDay(
   { language }: ReaderContext,
 ): boolean {
   const [previous, span, next] = [spans[index - 1], spans[index], spans[index + face.spanCount]];
-  if (next?.unit || hasMarker(next, 'each', 'per', 'party_size', 'plural')) {
+  const isHourlyRate = hasMarker(next, 'indefinite') && spans[index + 2]?.unit !== undefined;
+  if (next?.unit || isHourlyRate || hasMarker(next, 'each', 'per', 'party_size', 'plural')) {
     return false;
   }
   const isIntroduced = hasMarker(previous, 'clock') || isRangeBound(spans, index, face);

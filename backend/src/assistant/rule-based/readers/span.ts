@@ -78,7 +78,7 @@ export function getNumber(span: Span | undefined): number | undefined {
 
 /** As `getNumber`, and an article counts as one: "an hour", "un euro". */
 export function getNumberOrArticle(span: Span | undefined): number | undefined {
-  return getNumber(span) ?? (hasMarker(span, 'indefinite') ? 1 : undefined);
+  return getNumber(span) ?? (hasMarker(span, 'indefinite') ? span?.number : undefined);
 }
 
 export function isIntegerBetween(

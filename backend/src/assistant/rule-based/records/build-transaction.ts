@@ -18,14 +18,7 @@ export type Transaction = OperationOf<'create_transaction'>;
 export type PaymentFields = Omit<Transaction, 'operation' | 'date' | 'entryIndex'>;
 
 /** An unnamed extra usually belongs to the purchase before it: "museum 12, locker 2". */
-const INHERITED_CATEGORIES = new Set([
-  'entertainment',
-  'fitness',
-  'travel',
-  'car_maintenance',
-  'eating_out',
-  'groceries',
-]);
+const INHERITED_CATEGORIES = new Set(['entertainment', 'fitness', 'travel', 'car_maintenance']);
 
 /**
  * Returns a transaction, a transfer, a request for the amount, or null when no money moved.
@@ -112,7 +105,8 @@ function isPrice(
     hasMarker(span, 'dative');
   const isPayment =
     containsMarker(spans, 'give') ||
-    (containsMarker(spans, 'obtain') && (isExchange || isExplicit));
+    (containsMarker(spans, 'obtain') && (isExchange || isExplicit)) ||
+    (!spans.some(isContentWord) && containsMarker(statement.head.spans, 'spend', 'buy', 'give'));
   if (isExplicit) {
     const isNarrated =
       spans.some((other) => isContentWord(other) && isVerb(other)) ||

@@ -1,7 +1,7 @@
 import { type Clause, isAmount } from '../clauses/clause.js';
 import type { Marker } from '../lexicon/markers.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import { containsReading, type Span } from '../readers/span.js';
+import { containsReading, hasReading, type Span } from '../readers/span.js';
 
 /** What an amount is, judged by the words beside it. */
 export type AmountRole =
@@ -36,7 +36,8 @@ export function classifyAmountRole({ spans, language }: Clause, index: number): 
   if (isNear('share') || (isOnlyAmount && containsMarker(spans, 'share'))) {
     return 'share';
   }
-  if (language === 'tr' ? hasMarker(before[0], 'unit_rate') : hasMarker(after[0], 'unit_rate')) {
+  const isHourly = hasReading(after[0], 'quantity') && /^an? h/i.test(after[0]?.text ?? '');
+  if (isHourly || hasMarker(language === 'tr' ? before[0] : after[0], 'unit_rate')) {
     return 'unit_rate';
   }
   const isAblative =

@@ -71,6 +71,10 @@ function classifyHealth(
   if (steps !== undefined && modality !== 'negated') {
     return { kind: 'health', quantity: steps, unit: 'steps' };
   }
+  const subject = spans.find(isContentWord);
+  if (isPerson(subject) && !subject?.isCompanion && !containsMarker(spans, 'self', 'self_object')) {
+    return null;
+  }
   if (containsMarker(spans, 'sleep')) {
     const minutes = findQuantity(statementSpans, 'min') ?? inferSleepMinutes(statementSpans);
     return { kind: 'health', ...(minutes && { quantity: minutes, unit: 'min' }) };
@@ -87,11 +91,9 @@ function classifyHealth(
     ) &&
     modality === 'actual' &&
     !containsMarker(spans, 'spend', 'possessor');
-  const isAboutOther = isPerson(spans.find(isContentWord)) && !containsMarker(spans, 'self');
+
   const isRemedy = isPriced && spans.some(isSpecificPurchase);
-  return !isAboutOther && !isRemedy && (hasSymptom || (isVisit && !isPriced))
-    ? { kind: 'health' }
-    : null;
+  return !isRemedy && (hasSymptom || (isVisit && !isPriced)) ? { kind: 'health' } : null;
 }
 
 /** "Slept 7" and "slept from 11 to 7". */
@@ -252,8 +254,17 @@ function isMeal({ spans }: Clause, statementSpans: Span[]): boolean {
   if (statementSpans.some(isAmount)) {
     return spans.some((span) => span.stem === 'had');
   }
+  const isOtherEvent = spans.some(
+    (span) =>
+      isVerb(span) &&
+      isContentWord(span) &&
+      !hasMarker(span, 'obtain', 'spend', 'perform', 'arrive') &&
+      !/^(?:had|stopped|stopped by)$/.test(span.stem),
+  );
   const isBought =
     containsMarker(spans, 'spend', 'obtain') &&
     !spans.some((span) => isInCategory(span, 'eating_out'));
-  return !isCircumstance && !isBought;
+  return (
+    !isCircumstance && !isBought && !isOtherEvent && !containsMarker(spans, 'body_part', 'symptom')
+  );
 }

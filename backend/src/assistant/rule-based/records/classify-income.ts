@@ -18,7 +18,10 @@ export function classifyIncome(
     sources.find((span) => hasMarker(span, 'dominant')) ??
     sources.find((span) => !hasMarker(span, 'generic'));
   const verbClause = amount.clause.spans.some(isVerb) ? amount.clause : statement.head;
-  if (isPaidByUser(verbClause)) {
+  const isRefund =
+    namedSource?.category === 'refund' &&
+    verbClause.spans.every((span) => !hasMarker(span, 'self'));
+  if (!isRefund && isPaidByUser(verbClause)) {
     return null;
   }
   const isReturn = sources.some((span) => span.category === 'refund' && hasMarker(span, 'past'));
@@ -100,6 +103,8 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
   const takesAmount = hasMarker(previous, 'arrive', 'receive') || previous?.normalized === 'got';
   return (
     previous?.text === '+' ||
+    (/^(?:got|j'ai eu)$/i.test(spans[spans.indexOf(span) - 1]?.text ?? '') &&
+      hasMarker(spans[spans.indexOf(span) + 1], 'for', 'from')) ||
     (isFromPerson && containsMarker(spans, 'give', 'transfer')) ||
     (statementSpans.some((other) => other.category === 'freelance') &&
       !namesPurchase &&
@@ -135,5 +140,6 @@ function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
     // Money from someone for a purchase repays it.
     return spans.some(isSpecificPurchase) ? 'refund' : 'gift_income';
   }
-  return 'other_income';
+  const isEarned = containsMarker(spans, 'for') && containsMarker(spans, 'obtain', 'arrive');
+  return isEarned ? 'freelance' : 'other_income';
 }

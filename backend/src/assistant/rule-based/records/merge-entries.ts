@@ -46,7 +46,9 @@ function continuesEntry(previous: EntryOperation, entry: EntryOperation, head: C
       );
     case 'health':
       return (
-        previous.quantity === undefined && entry.quantity === undefined && head.boundary === 'comma'
+        previous.quantity === undefined &&
+        (entry.quantity === undefined || entry.unit === 'min') &&
+        head.boundary !== 'sequence'
       );
     case 'meal':
       return false;

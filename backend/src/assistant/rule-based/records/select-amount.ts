@@ -5,6 +5,7 @@ import {
   type AmountReading,
   hasCategory,
   isContentWord,
+  isPerson,
   listReadings,
   type Span,
 } from '../readers/span.js';
@@ -60,7 +61,7 @@ export function listAmounts(clause: ClassifiedClause): SelectedAmount[] {
 
 function listPaidAmounts({ clauses }: Statement): SelectedAmount[] {
   const isCancelled =
-    clauses.some(cancelsPayment) &&
+    clauses.some((clause) => cancelsPayment(clause, clauses)) &&
     !clauses.some(({ spans }) => containsMarker(spans, 'self_paid'));
   const isConfirmedAfter = (index: number): boolean =>
     clauses
@@ -92,14 +93,26 @@ function confirmsPayment({ spans, modality }: ClassifiedClause): boolean {
 }
 
 /** "Changed my mind", "he paid", "will pay tomorrow". */
-function cancelsPayment({ spans, modality }: ClassifiedClause): boolean {
+function cancelsPayment(
+  { spans, modality }: ClassifiedClause,
+  clauses: readonly ClassifiedClause[],
+): boolean {
+  const pricedStems = new Set(
+    clauses.flatMap((clause) =>
+      clause.spans.some(isAmount) ? clause.spans.map(({ stem }) => stem) : [],
+    ),
+  );
+  // In "dentist 70, kids were free" something else was free.
+  const hasOwnSubject = spans.some(
+    (span) => (isPerson(span) || hasCategory(span)) && !pricedStems.has(span.stem),
+  );
   const isUnpaid = modality !== 'actual' && containsMarker(spans, 'spend', 'obtain', 'give');
   const isElliptical =
     modality === 'negated' &&
     !spans.some(isContentWord) &&
     spans.some((span) => span.stem.startsWith('did'));
   return (
-    containsMarker(spans, 'abandoned') ||
+    (containsMarker(spans, 'abandoned') && !hasOwnSubject) ||
     ((modality === 'paid_by_other' || isUnpaid || isElliptical) && !spans.some(isAmount))
   );
 }
@@ -143,7 +156,12 @@ function multiplyUnitPrice(
   if (unitPrice === undefined) {
     return undefined;
   }
-  const minutes = listReadings(spans, 'quantity').find(({ unit }) => unit === 'min')?.value;
+  // The duration after an hourly rate is part of that rate: "15 an hour".
+  const rateUnit = spans[spans.indexOf(unitPrice.span) + 1];
+  const minutes = listReadings(
+    spans.filter((span) => span !== rateUnit),
+    'quantity',
+  ).find(({ unit }) => unit === 'min')?.value;
   const count = countUnits(spans) ?? (minutes && minutes / MINUTES_PER_HOUR);
   if (count === undefined) {
     return unitPrice.role === 'unit_rate' ? undefined : 'unclear';
@@ -157,7 +175,7 @@ function countUnits(spans: readonly Span[]): number | undefined {
     const isPartySize =
       hasMarker(next, 'party_size', 'relative', 'split') ||
       (hasMarker(spans[index - 1], 'clock', 'for') && !isContentWord(next));
-    return !isPartySize && (hasCategory(next) || next?.calendarUnit === undefined);
+    return !isPartySize && next?.calendarUnit !== 'year';
   });
   return listReadings(counts, 'count')[0]?.value;
 }

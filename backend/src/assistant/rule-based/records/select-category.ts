@@ -30,8 +30,12 @@ const PRICED_CLAUSE_BONUS = 3;
 export function selectExpenseCategory(clauses: readonly Clause[]): CategoryChoice | undefined {
   const choices = clauses.flatMap(listChoices).sort((left, right) => right.score - left.score);
   const [best] = choices;
-  if (best === undefined || !isInCategory(best.span, 'eating_out', 'groceries')) {
-    return best;
+  if (best === undefined) {
+    return undefined;
+  }
+  const category = findRecipientCategory(best, choices);
+  if (category !== undefined || !isInCategory(best.span, 'eating_out', 'groceries')) {
+    return { ...best, category: category ?? best.category };
   }
   // Where food is bought decides between groceries and eating out.
   const seller = choices.find(
@@ -50,6 +54,27 @@ export function selectExpenseCategory(clauses: readonly Clause[]): CategoryChoic
     hasMarker(best.span, 'food') &&
     (spans.some((span) => span.isCompanion) || containsMarker(spans, 'eat'));
   return isEatenOut ? { ...best, category: 'eating_out' } : best;
+}
+
+/** A purchase for a pet or for school belongs there, and gas beside electricity is a utility. */
+function findRecipientCategory(
+  best: CategoryChoice,
+  choices: readonly ScoredChoice[],
+): BuiltInCategoryKey | undefined {
+  const isNamed = (category: BuiltInCategoryKey): boolean =>
+    choices.some(
+      (choice) => choice.category === category && choice.clause === best.clause && choice.score > 0,
+    );
+  if (
+    isNamed('pets') &&
+    isInCategory(best.span, 'shopping', 'housing', 'groceries', 'health', 'personal_care')
+  ) {
+    return 'pets';
+  }
+  if (isNamed('education') && best.category === 'shopping') {
+    return 'education';
+  }
+  return isNamed('utilities') && best.category === 'fuel' ? 'utilities' : undefined;
 }
 
 /** What the verb and the company suggest when no word names the purchase. */

@@ -5,12 +5,16 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     activityKey: 'run',
     phrases: `
       run, running, jog, jogging, trail run, treadmill, parkrun, marathon, sprints, intervals,
-      long run, tempo run, half marathon`,
+      long run, tempo run, half marathon, couch to 5k, c25k, park run, cross country,
+      hill repeats, hill sprints, fartlek, track session, ultra, shakeout`,
   },
   { activityKey: 'run', markers: ['past'], phrases: 'ran, jogged, sprinted' },
   {
     activityKey: 'walk',
-    phrases: 'walk, walking, hike, hiking, stroll, trek, trekking, dog walk, ramble',
+    phrases: `
+      walk, walking, hike, hiking, stroll, trek, trekking, dog walk, ramble, bushwalk, bush walk,
+      tramp, fell walk, hill walk, power walk, nordic walking, walkies, constitutional, wander,
+      morning walk, evening walk, ruck, rucking`,
   },
   {
     activityKey: 'walk',
@@ -31,12 +35,16 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
   {
     activityKey: 'cycle',
     category: 'fitness',
-    phrases: 'spin, spinning, spin class, cycling class',
+    phrases: `
+      spin, spinning, spin class, cycling class, zwift, turbo trainer, gravel ride, mtb,
+      spin bike`,
   },
   {
     activityKey: 'swim',
     category: 'fitness',
-    phrases: 'swim, swimming, pool, swimming pool, aqua aerobics',
+    phrases: `
+      swim, swimming, pool, swimming pool, aqua aerobics, lengths of the pool, lido, sea swim,
+      wild swim, cold dip, open water, ocean swim, aquafit, aqua fit`,
   },
   { activityKey: 'swim', category: 'fitness', markers: ['past'], phrases: 'swam' },
   {
@@ -93,7 +101,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       ballet class, aerobics, gymnastics, jump rope, skipping rope, archery, five a side, hoops,
       pickup game, erg, lacrosse, softball game, ultimate, netball, racquetball, curling,
       wrestling, snowshoeing, cross country skiing, sledding, track practice, line dancing,
-      salsa dancing, swing dancing, tango, paddleboard, disc golf`,
+      salsa dancing, swing dancing, tango, paddleboard, disc golf, footy, footie, afl, gaa,
+      hurling, camogie, bowls, lawn bowls, kabaddi, touch rugby, nets, kickabout, kickball,
+      dodgeball, handball, rounders, surf, bodyboarding, triathlon, brick session, keep fit`,
   },
   {
     activityKey: 'other',
@@ -114,7 +124,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       band practice, practice, woodworking, birdwatching, camping, sightseeing, yard work,
       quilting, scrapbooking, calligraphy, embroidery, cross stitch, whittling, bird watching,
       birding, stargazing, geocaching, bingo, mahjong, dnd, d&d, scrabble, jigsaw, jigsaw puzzle,
-      weeding, raking, composing, songwriting, improv`,
+      weeding, raking, composing, songwriting, improv, allotment, pottering, tinkering,
+      model railway, cribbage, dominoes, canasta, wordle, bell ringing, bible study`,
   },
   {
     activityKey: 'other',
@@ -139,7 +150,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       threw out, held, went home, got home, came home, got back, got up, done, ran out,
       ran out of, ran late, ran till, ran until, ran over, ran long, ran errands,
       ran some errands, ran a meeting, walked in, dropped off, turned out, worked, hit, landed,
-      arrived, showed up, lost`,
+      arrived, showed up, lost, walked into, walked out of`,
   },
   {
     phrases: `
@@ -147,7 +158,12 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       apartment, airport, station, park, beach, library, downtown, town, city, river, lake,
       weather, rain, snow, email, package, call, commute home, place, time, money, sale, on sale,
       deal, presentation, interview, deadline, report, bed, chat, long story short, driving test,
-      round trip, one way, weekend, shift, needed, wanted`,
+      round trip, one way, weekend, shift, needed, wanted, school run, nursery run, tip run,
+      dump run, chemist run, beer run, snack run, dry run, test run, trial run, home run,
+      ran the numbers, ran a workshop, ran a bath, in the long run, walk in, walk-in,
+      read the meter, reading week, poor lamb, people, nativity, half term, bank holiday,
+      boxing day, sports day, parents evening, open day, site visit, night shift, day shift,
+      double shift, day off`,
   },
   {
     markers: ['eat', 'past'],
@@ -163,7 +179,10 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       socialized, partied, facetimed, came over, came round, came by, came to visit, stayed over,
       spent time, spent the day, spent the evening, spent the afternoon, spent the morning,
       had company, had guests, had visitors, went out with, popped over, popped in, popped round,
-      dropped in, came for dinner, came for lunch, stopped over, grabbed drinks`,
+      dropped in, came for dinner, came for lunch, stopped over, grabbed drinks, had a natter,
+      had a chinwag, had a yarn, called round, called in on, looked in on, went round to,
+      nipped round, swung round, came round for, had round, linked up, kicked it, chilled with,
+      hung with`,
   },
   {
     markers: ['meet'],
@@ -175,7 +194,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       video call, phone call, quality time, get-together, gathering, mixer, shindig, cookout,
       tailgate, friendsgiving, office party, holiday party, christmas party, bridge club,
       coffee date, lunch date, dinner date, double date, catchup, zoom call, family call,
-      bridal shower, bachelor party, bachelorette, send off, leaving do`,
+      bridal shower, bachelor party, bachelorette, send off, leaving do, natter, chinwag,
+      coffee morning, playgroup, toddler group, braai, hen do, stag do, works do, work do,
+      knees up, ceilidh, quiz night, church social, fellowship`,
   },
   {
     markers: ['encounter', 'past'],
@@ -200,18 +221,26 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       the lads, my ex, mentor, stepson, stepdaughter, stepsister, stepbrother, grandbaby,
       grandchild, grandchildren, great grandson, twin, twins, kiddo, little one, old friend,
       crush, lab partner, study group, squad, crew, coworkers, work friends, in laws, mil, fil,
-      sil, grammy, gramps, pops, momma`,
+      sil, grammy, gramps, pops, momma, mam, mammy, mummy, nan, nanna, grandpop, papaw, mamaw,
+      meemaw, oma, opa, nonna, abuela, abuelo, tia, tio, amma, appa, didi, bhai, chacha, mausi,
+      missus, the wife, other half, better half, hubs, dh, fella, old man, lad, lass, little man,
+      littlest, eldest, youngest, bub, bubs, teen, teenager, rellies, relatives, mates, pals,
+      gaffer, foreman, apprentice, workmate, homie, the fam, ladies, the ladies, the kids`,
   },
   {
     markers: ['past', 'sleep'],
     phrases: `
       slept, napped, overslept, dozed, slept in, fell asleep, went to bed, took a nap,
       didn't sleep, couldn't sleep, barely slept, did not sleep, could not sleep,
-      tossed and turned`,
+      tossed and turned, kipped, crashed out, nodded off, conked out, passed out,
+      was up all night, up all night, up half the night`,
   },
   {
     markers: ['sleep'],
-    phrases: "sleep, nap, sleeping, asleep, power nap, shut eye, no sleep, can't sleep",
+    phrases: `
+      sleep, nap, sleeping, asleep, power nap, shut eye, no sleep, can't sleep, kip, lie in,
+      snooze, siesta, forty winks, zzz, early night, broken night, restless night, rough night,
+      sleepless, all nighter`,
   },
   {
     markers: ['symptom'],
@@ -233,7 +262,15 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       burned my hand, stubbed my toe, rolled my ankle, glucose, cholesterol, bp, pulse,
       temperature, hot flashes, pms, period cramps, morning sickness, caught a cold,
       coming down with, got a cold, came down with, scratchy throat, lost my voice, brain fog,
-      acne, breakout, dehydrated, low iron`,
+      acne, breakout, dehydrated, low iron, bunged up, throat's, poorly, off colour, off color,
+      crook, run down, rundown, lurgy, man flu, tummy bug, the runs, the sniffles, snotty,
+      phlegm, chesty, chest infection, tonsillitis, norovirus, shingles, chickenpox, dodgy tummy,
+      dodgy knee, dodgy stomach, gippy tummy, did my back in, done my back in, put my back out,
+      pulled my back, blocked nose, streaming nose, sore head, splitting head, banging head,
+      loose motions, acidity, giddy spell, dizzy spell, funny turn, had a fall, seasick, carsick,
+      altitude sickness, heat stroke, mosquito bites, delhi belly, peaky, grotty, ropey,
+      rotten cold, temp of, sugar level, sugars, doms, achey, plantar fasciitis, tendonitis,
+      tendinitis, it band, carpal tunnel, eye strain`,
   },
   {
     markers: ['ache'],
@@ -262,7 +299,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       ecstatic, thrilled, elated, overjoyed, over the moon, on top of the world, on cloud nine,
       euphoric, so happy, really happy, very happy, super happy, best day, amazing day,
       fantastic day, wonderful day, perfect day, awesome day, stoked, delighted, buzzing, pumped,
-      blessed, never been better`,
+      blessed, never been better, chuffed to bits, cock a hoop, tickled pink, walking on air,
+      rapt, living my best life, best mood, couldn't be happier, on a high, full of beans`,
   },
   {
     mood: 4,
@@ -273,14 +311,18 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       good mood, great mood, good day, great day, nice day, lovely day, productive day,
       in good spirits, life is good, zen, psyched, chuffed, serene, in love, loving life,
       in a good place, made my day, smiling, feeling myself, chipper, jolly, giddy, fulfilled,
-      recharged`,
+      recharged, in good form, in great form, happy as larry, pleased as punch, mellow,
+      contented, counting my blessings, heart is full, light hearted, vibing, hyped, amped,
+      good headspace`,
   },
   {
     mood: 3,
     phrases: `
       meh, blah, so-so, bored, tired, sleepy, groggy, restless, nostalgic, indifferent,
       unmotivated, distracted, confused, mixed feelings, sluggish, emotional, okay day, ok day,
-      knackered, wiped, wiped out, low energy, numb`,
+      knackered, wiped, wiped out, low energy, numb, cream crackered, zonked, pooped, bushed,
+      weary, dozy, bleh, flat as a pancake, out of sorts, listless, wistful, pensive,
+      running on fumes, running on empty, dead on my feet, zoned out`,
   },
   {
     mood: 2,
@@ -295,7 +337,12 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       not feeling it, not feeling great, not feeling good, not great, not okay, sucked, sucks,
       feel like crap, had enough, over it, in tears, panicking, dreading, freaking out,
       stressing, worn out, shattered, sulky, heartsick, on the verge of tears, can't cope,
-      struggling`,
+      struggling, narked, miffed, peeved, cheesed off, hacked off, ticked off, fuming, raging,
+      ratty, snappy, teary, tearful, weepy, glum, blue today, down in the mouth, at my wits end,
+      end of my tether, end of my rope, wound up, het up, antsy, jittery, panicky, salty, bitter,
+      resentful, lonesome, forlorn, deflated, demoralised, demoralized, disheartened, despondent,
+      mardy, cross, in a mood, in a strop, in a slump, mum guilt, mom guilt, touched out,
+      losing it, losing my mind, doing my head in, had it up to here, sick to death`,
   },
   {
     mood: 1,
@@ -345,4 +392,12 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       deadlifted`,
   },
   { markers: ['escort', 'past'], phrases: 'took, treated, brought' },
+  {
+    activityKey: 'walk',
+    markers: ['past', 'pastime'],
+    phrases: `
+      pushed the buggy, pushed the pram, pushed the stroller, trudged, took the dog out,
+      did laps`,
+  },
+  { markers: ['label'], phrases: 'temp of' },
 ];

@@ -1,23 +1,23 @@
 import type { WordGroup } from '../../lexicon/vocabulary.js';
 
 export const FRENCH_MONEY: WordGroup[] = [
-  { currency: 'EUR', phrases: 'e, eu, eurs, boule, balle' },
+  { currency: 'EUR', phrases: 'e, eu, eurs, boule, balle, roro, eus, uros' },
   { currency: 'USD', phrases: 'dollar, dollar américain, dollars américains, dollars us' },
-  { currency: 'CAD', phrases: 'dollar canadien, piasse, piastre' },
+  { currency: 'CAD', phrases: 'dollar canadien, piasse, piastre, $ ca, $ can, $ cad' },
   { currency: 'GBP', phrases: 'livre sterling, livres sterling, livre, pound' },
   { currency: 'TRY', phrases: 'livre turque, livres turques, lire turque, lire' },
-  { currency: 'CHF', phrases: 'franc, franc suisse, francs suisses' },
+  { currency: 'CHF', phrases: 'franc, franc suisse, francs suisses, frs, fr, balles suisses' },
   { currency: 'MAD', phrases: 'dirham, dh, dhs' },
   { currency: 'TND', phrases: 'dinar tunisien' },
   { currency: 'DZD', phrases: 'dinar algérien' },
-  { currency: 'XOF', phrases: 'fcfa, franc cfa, cfa' },
+  { currency: 'XOF', phrases: 'fcfa, franc cfa, cfa, f cfa, francs cfa' },
   { currency: 'MXN', phrases: 'peso' },
   { currency: 'INR', phrases: 'roupie' },
   { currency: 'SEK', phrases: 'couronne suédoise' },
   { currency: 'DKK', phrases: 'couronne danoise' },
   { currency: 'NOK', phrases: 'couronne norvégienne' },
   { currency: 'CZK', phrases: 'couronne tchèque' },
-  { markers: ['subunit'], phrases: 'centime, ct, cts' },
+  { markers: ['subunit'], phrases: 'centime, ct, cts, cenne, cennes' },
   {
     markers: ['past', 'spend'],
     phrases: `
@@ -25,7 +25,9 @@ export const FRENCH_MONEY: WordGroup[] = [
       lâché, craqué, craqué pour, craqué sur, cramé, raqué, casqué, loué, souscrit, rechargé,
       flambé, chopé, cotisé, participé, avancé, me suis offert, me suis payé,
       me suis fait plaisir, dû payer, dû acheter, dû racheter, fini par acheter,
-      fini par prendre, investi dans, douillé`,
+      fini par prendre, investi dans, douillé, gazé, ressorti avec, ressortie avec, reparti avec,
+      repartie avec, flaubé, garroché, aligné, craché, balancé, banqué, pécho, acquitté,
+      y ai laissé, j'y ai laissé, tanké`,
   },
   {
     markers: ['past', 'self', 'spend'],
@@ -51,7 +53,8 @@ export const FRENCH_MONEY: WordGroup[] = [
     markers: ['cost', 'past'],
     phrases: `
       coûté, m'a coûté, nous a coûté, m'ont coûté, j'en ai eu pour, on en a eu pour,
-      en ai eu pour, revenu à, m'est revenu à, ça m'a fait, ça a fait, partis, envolés`,
+      en ai eu pour, revenu à, m'est revenu à, ça m'a fait, ça a fait, partis, envolés,
+      m'est revenu, est revenu à, s'est élevé à, monté à, y sont passés`,
   },
   {
     markers: ['charge', 'past'],
@@ -71,7 +74,8 @@ export const FRENCH_MONEY: WordGroup[] = [
     phrases: `
       reçu, reçue, touché, gagné, encaissé, perçu, empoché, crédité, hérité, m'a payé,
       m'ont payé, m'a réglé, été payé, rapporté, virement reçu, virement de la part de,
-      rentrée d'argent`,
+      rentrée d'argent, récolté, ramassé, palpé, rentré sur le compte, rentrés,
+      déposé dans mon compte, m'a rapporté, me suis fait payer`,
   },
   { markers: ['arrive', 'past'], phrases: 'tombé, arrivé, rentré, est là' },
   {
@@ -109,7 +113,7 @@ export const FRENCH_MONEY: WordGroup[] = [
     markers: ['each'],
     phrases: `
       chacun, chacune, par personne, par tête, pièce, l'unité, la place, par pers, la nuit, l'un,
-      l'une`,
+      l'une, par nuit, par séance, la pièce`,
   },
   {
     markers: ['share'],
@@ -145,7 +149,11 @@ export const FRENCH_MONEY: WordGroup[] = [
       monte à, grimpé, demande, demandent, réclame, propose, proposé, trop cher, trop chère,
       trop chers, c'est trop, hors de prix, pas les moyens, repéré, essayé, en vitrine,
       à partir de, paraît, en ce moment, annoncé, veut, passe à, passent à, chiffré, chiffre à,
-      tarif annoncé, facturent, affichent, vu en, vu un, vu une, vu des`,
+      tarif annoncé, facturent, affichent, vu en, vu un, vu une, vu des, est rendu à, rendu à,
+      rendue à, rendus à, sont rendus à, soumission, ils veulent, ils demandent, en demande,
+      en veut, flambe, flambent, a doublé, se vend, se vendent, coté, facture envoyée,
+      envoyé la facture, envoyé ma facture, envoyé une facture, impayé, impayée, de nos jours,
+      à l'époque, dans le temps`,
   },
   {
     markers: ['abandoned'],
@@ -159,7 +167,11 @@ export const FRENCH_MONEY: WordGroup[] = [
       en rupture, c'était complet, plus de place, reparti sans, repartie sans, j'ai abandonné,
       j'ai renoncé, hors budget, une autre fois, plus tard peut-être, on verra, j'hésite encore,
       pas débité, pas facturé, rien déboursé, rien coûté, j'ai annulé, tant pis, sans moi,
-      trop cher pour moi`,
+      trop cher pour moi, sont malades, ils sont fous, ils sont malades, ça va pas la tête,
+      non mais oh, faut pas pousser, faut pas abuser, ils rêvent, même pas en rêve,
+      jamais de la vie, laisse faire, oublie ça, pas pour moi, j'ai passé mon tour,
+      laissé en rayon, laissé là, remis en rayon, sans façon, très peu pour moi,
+      hors de question, c'est mort`,
   },
   {
     markers: ['other_paid'],
@@ -172,7 +184,10 @@ export const FRENCH_MONEY: WordGroup[] = [
       m'a acheté, a tout payé, a régalé, qui a offert, qui offre, qui offrait,
       qui a tenu à payer, a tenu à payer, a insisté pour payer, pas voulu que je paie,
       pas voulu que je paye, pas laissé payer, cadeau de ma, cadeau de mon, la boîte a payé,
-      la boîte qui paie, payé par la boîte, payé par le boulot, m'a offert, m'ont offert`,
+      la boîte qui paie, payé par la boîte, payé par le boulot, m'a offert, m'ont offert,
+      a payé la traite, payé la traite, sur son bras, sur le bras, aux frais du, aux frais de la,
+      offert par la maison, m'a régalé, nous a régalés, m'a rincé, a rincé, qui rince,
+      qui a rincé, a réglé la note, a pris l'addition`,
   },
   {
     markers: ['self_paid'],
@@ -198,22 +213,26 @@ export const FRENCH_MONEY: WordGroup[] = [
       retraite, intéressement, acompte sur salaire, gratification, indemnité, prime de noël,
       solde de tout compte, ma paye, la paye, paye reçue, paye tombée, paye du mois, paye de,
       pourboires, pension de retraite, ma pension, complémentaire retraite, agirc, carsat,
-      virement du salaire, prime de noel, congés payés, indemnités`,
+      virement du salaire, prime de noel, congés payés, indemnités, boni, bonus, chèque de paie,
+      chèque de paye, paye rentrée, paye déposée, pécule, pécule de vacances, avs, rente,
+      ma rente, treizième, 13e salaire, recette du jour`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, client, cliente, mission, presta, prestation, pige, auto-entrepreneur,
-      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de, acompte,
+      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de,
       facture réglée par, facture encaissée, facture client, tjm, solde de la mission,
-      cours donné, cours donnés, extra, extras`,
+      cours donné, cours donnés`,
   },
   {
     category: 'refund',
     markers: ['dominant'],
     phrases: `
       remboursement, remboursé, rembourse, remb, trop-perçu, m'a rendu, m'ont rendu,
-      caution rendue, caution récupérée, récupéré ma caution, crédit d'impôt, dédommagement`,
+      caution rendue, caution récupérée, récupéré ma caution, crédit d'impôt, dédommagement,
+      retour d'impôt, retour d'impôts, notes de frais remboursées, régularisation en ma faveur,
+      recrédité, geste commercial`,
   },
   { category: 'refund', markers: ['generic'], phrases: 'retour' },
   { category: 'investment', phrases: 'intérêts, dividende, plus-value, coupons, rendement' },
@@ -228,7 +247,9 @@ export const FRENCH_MONEY: WordGroup[] = [
       revenu, caf, apl, allocation, alloc, allocs, chômage, pôle emploi, france travail, bourse,
       gain, locataire, vide-grenier, prime d'activité, rsa, bourse du crous, aide au logement,
       allocations familiales, pension reçue, loyer perçu, loyer encaissé, chèque énergie,
-      prime de rentrée, indemnisation, parrainage, cagnotte reçue`,
+      prime de rentrée, indemnisation, parrainage, cagnotte reçue, allocation canadienne,
+      allocation famille, crédit tps, chèque du gouvernement, vente de garage, prime pac,
+      subvention, tontine reçue, indemnités journalières`,
   },
   { markers: ['measure'], phrases: 'livre, lire' },
   { category: 'refund', markers: ['generic', 'past'], phrases: 'retourné, renvoyé' },
@@ -240,7 +261,9 @@ export const FRENCH_MONEY: WordGroup[] = [
   },
   {
     markers: ['each', 'unit_rate'],
-    phrases: "le litre, le kilo, du litre, du kilo, le kg, /l, /kg, par litre, de l'heure, /h",
+    phrases: `
+      le litre, le kilo, du litre, du kilo, le kg, /l, /kg, par litre, de l'heure, /h, la livre,
+      le stère, la tonne, le mètre, le m2`,
   },
   {
     markers: ['buy'],
@@ -250,4 +273,20 @@ export const FRENCH_MONEY: WordGroup[] = [
   },
   { markers: ['give'], phrases: 'lydia, wero, paylib, paypal, chèque' },
   { category: 'gifts', markers: ['dominant'], phrases: 'étrennes' },
+  { currency: 'XPF', phrases: 'francs pacifique, francs cfp' },
+  { currency: 'MGA', phrases: 'ariary' },
+  { currency: 'MUR', phrases: 'roupies mauriciennes' },
+  { markers: ['buy', 'past'], phrases: 'magasiné' },
+  {
+    category: 'fuel',
+    markers: ['past', 'spend'],
+    phrases: 'gazé, tanké, fait le plein, refait le plein',
+  },
+  {
+    category: 'freelance',
+    markers: ['generic'],
+    phrases: `
+      contrat, acompte, traduction, chantier, site, logo, article, shooting, graphiste,
+      commande client`,
+  },
 ];

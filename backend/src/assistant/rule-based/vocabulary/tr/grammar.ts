@@ -32,7 +32,9 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       rüyamda, gözüm, sepette, sepete, söz verdi, acaba, almayı, gitmeyi, niyetindeyim,
       planladım, planlamıştım, düşündüm, düşünüyordum, olursa, olsaydı, listemde, listede,
       borcu var, alacağım var, alacaklıyım, ödenecek, yatacak, gelecekmiş, vadesi, ilk fırsatta,
-      hayal`,
+      hayal, nasipse, kısmetse, kısmet olursa, allah izin verirse, niyet ettim, niyetlendim,
+      aklımda, aklım kaldı, göz koydum, gözüme kestirdim, heves ettim, canım çekti, ramak kaldı,
+      alsam mı, mı alsam, gerekiyormuş, lazımmış, gerekecekmiş, şart`,
   },
   {
     markers: ['intention', 'plan'],
@@ -101,7 +103,9 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       yazmayı unutmuşum, yazmayı unuttum, eklemeyi unuttum, eklemeyi unutmuşum, girmeyi unuttum,
       girmeyi unutmuşum, söylemeyi unuttum, kaydetmeyi unuttum, unutmuşum, unutmadan, yazmamışım,
       dayanamadım, dayanamayıp, her zamanki gibi, maalesef, çok şükür, şükür, galiba, sanırım,
-      genel olarak, bugünlük, inanamıyorum`,
+      genel olarak, bugünlük, inanamıyorum, yahu, yav, aga, vay be, eh, ayol, hayırlısı,
+      elhamdülillah, maşallah, allaha şükür, hamdolsun, ne gündü, aman, ah, vah, üf, öf, puf,
+      hele, gari, gali, işte böyle, ha bu arada`,
   },
   {
     phrases: `
@@ -113,7 +117,8 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       bütün gün, tüm gün, gün boyu, boyunca, evde, eve, evden, dönüşte, yolda, dışarıda,
       internetten, online, sen, sana, beni, bende, benden, burada, orada, olarak, olan, arada,
       ara, son, ilk, başka, karşı, doğru, günü, an, ad, at, it, hat, mal, not ettim, pas,
-      sana da, kara`,
+      sana da, kara, bi tık, bayaa, çook, şimdiden, hepten, iyice, epeyce, azıcık, birazcık,
+      accık, gine, habire`,
   },
   { markers: ['or'], phrases: 'veya, ya da' },
   { markers: ['dative'], phrases: 'e, a, ye' },

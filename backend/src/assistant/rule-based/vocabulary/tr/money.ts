@@ -17,7 +17,10 @@ export const TURKISH_MONEY: WordGroup[] = [
       öde-, harca-, satın al-, bayıl-, sipariş et-, sipariş ver-, söyle-, kirala-, yenile-,
       yükle-, doldur-, abone ol-, masraf yap-, masraf et-, göm-, ısmarla-, ateşle-, sökül-,
       yaptır-, taktır-, değiştir-, yıkat-, kestir-, boyat-, ayırt-, rezervasyon yap-, ödeme yap-,
-      ödeme, harcama, masraf, sipariş, para ver-, kapat-, uzat-, yazıl-, hallet-, yatır-`,
+      ödeme, harcama, masraf, sipariş, para ver-, kapat-, uzat-, yazıl-, hallet-, yatır-,
+      toka et-, kaptır-, tosla-, gözden çıkar-, cepten çık-, cebimden çık-, cepten git-,
+      para git-, masraf çık-, masraf ol-, kıy-, paraya kıy-, tazele-, yazdır-, diktir-, çektir-,
+      döşet-, sildir-, baktır-`,
   },
   { markers: ['obtain'], phrases: 'al-, bırak-, kap-, getirt-' },
   { markers: ['cost'], phrases: 'tut-, mal ol-, patla-, tutar, fiyat, uç-' },
@@ -33,9 +36,9 @@ export const TURKISH_MONEY: WordGroup[] = [
     phrases: `
       kazan-, tahsilat, hesaba geç-, hesabıma geç-, hesaba yat-, hesabıma yat-, elime geç-,
       ödeme al-, ödeme gel-, para gel-, ödemesi gel-, parası gel-, ödemesini al-, parasını al-,
-      kazanç, kâr et-`,
+      kazanç, kâr et-, yat-, cebe gir-, kasaya gir-, hasılat, ciro, siftah`,
   },
-  { markers: ['arrive'], phrases: 'gel-, yat-, çık-, bul-' },
+  { markers: ['arrive'], phrases: 'gel-, çık-, bul-' },
   { category: 'other_income', markers: ['dominant', 'sell'], phrases: 'sat-, satış, elden çıkar-' },
   { markers: ['withdraw'], phrases: 'çek-, atm, bankamatik, para çek-' },
   { markers: ['deposit'], phrases: 'yatır-' },
@@ -51,7 +54,7 @@ export const TURKISH_MONEY: WordGroup[] = [
   },
   {
     accountKind: 'bank',
-    phrases: 'banka, banka hesabı, vadesiz, vadesiz hesap, maaş hesabı, hesaptan, hesabımdan',
+    phrases: 'banka, banka hesabı, vadesiz, vadesiz hesap, hesaptan, hesabımdan',
   },
   {
     accountKind: 'card',
@@ -66,7 +69,10 @@ export const TURKISH_MONEY: WordGroup[] = [
   },
   {
     markers: ['each'],
-    phrases: 'kişi başı, adam başı, tanesi, kelle başı, geceliği, kişi başına, her biri',
+    phrases: `
+      kişi başı, adam başı, tanesi, kelle başı, geceliği, kişi başına, her biri, günlüğü, aylığı,
+      seansı, çuvalı, kasası, tenekesi, metresi, adedi, çifti, porsiyonu, şişesi, tane başı,
+      ders başı`,
   },
   {
     markers: ['share'],
@@ -88,7 +94,10 @@ export const TURKISH_MONEY: WordGroup[] = [
       istedi, istiyor, istiyorlar, istediler, istemiş, fiyat ver-, fiyat çek-, teklif, olmuş,
       zam, zamlan-, çok pahalı, pahalı, dedi, dediler, diyor, diyorlar, satılıyor, vitrin,
       fiyatları, fiyatlar, fiyatı, baktım, denedim, beğendim, çıkmış, yüksel-, fırla-, liraymış,
-      tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi`,
+      tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi, istemesin mi, diyorlarmış, istiyormuş,
+      istiyorlarmış, fiyat biç-, değer biç-, ediyormuş, satıyorlar, satıyor, satılık, etiketi,
+      uçmuş, fırlamış, yükselmiş, dayanmış, bulmuş, eskiden, piyasası, fatura kestim,
+      fatura kes-, veresiye`,
   },
   {
     markers: ['abandoned'],
@@ -98,7 +107,9 @@ export const TURKISH_MONEY: WordGroup[] = [
       para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-, tükenmiş, kalmamış,
       stokta yok, almadan çıktım, almadan döndüm, iptal ettim, iptal oldu, elim gitmedi,
       kıyamadım, düşüneceğim, düşünücem, sonraya kaldı, başka zaman, almaktan vazgeçtim,
-      yerine koydum, ücret almadı, çekilmedi, para vermedim`,
+      yerine koydum, ücret almadı, çekilmedi, para vermedim, daha neler, kalsın dedim, almam,
+      vermem, hayatta almam, olmaz dedim, elimi sürmedim, bakıp çıktım, yanından geçtim,
+      işime gelmedi, kafama yatmadı`,
   },
   {
     markers: ['other_paid'],
@@ -125,16 +136,22 @@ export const TURKISH_MONEY: WordGroup[] = [
     phrases: `
       maaş, ikramiye, prim, mesai ücreti, mesai parası, avans, emekli maaşı, yevmiye, haftalığım,
       aylığım, promosyon, tazminat, maaş farkı, emekli aylığı, bayram ikramiyesi,
-      yemek kartı yüklemesi, ek ders ücreti, nöbet parası, bahşişler`,
+      yemek kartı yüklemesi, ek ders ücreti, nöbet parası, bahşişler, yevmiyem, gündeliğim,
+      mesailer, maaşlar, döner sermaye, ek ödeme, ek ders`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, müşteri, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi,
-      hakediş, bionluk, logo işi, ön ödeme, proje ödemesi, fatura tahsilatı, serbest meslek,
-      ders verdim, reklam geliri, sponsorluk`,
+      hakediş, bionluk, logo işi, proje ödemesi, fatura tahsilatı, serbest meslek, ders verdim,
+      reklam geliri, sponsorluk`,
   },
-  { category: 'freelance', markers: ['generic'], phrases: 'proje, işinden, çeviri, tasarım' },
+  {
+    category: 'freelance',
+    markers: ['generic'],
+    phrases: `
+      proje, işinden, çeviri, tasarım, işi, dikiş parası, el işi, nakliye işi, ön ödeme`,
+  },
   {
     category: 'refund',
     markers: ['dominant'],
@@ -154,7 +171,9 @@ export const TURKISH_MONEY: WordGroup[] = [
     phrases: `
       gelir, burs, kira geliri, kiracı, işsizlik maaşı, ödül, kyk bursu, kyk kredisi,
       öğrenim kredisi, çocuk parası, sosyal yardım, kira geldi, kira yattı, ikramiye çıktı,
-      amorti`,
+      amorti, çocuk yardımı, doğum yardımı, evde bakım parası, yaşlılık aylığı, dul maaşı,
+      destekleme, mazot desteği, tarım desteği, teşvik, hurda, kira yardımı, eğitim yardımı,
+      yakacak yardımı`,
   },
   { markers: ['repayment'], phrases: 'kart borcu, kredi kartı borcu, ekstre' },
   { markers: ['each', 'unit_rate'], phrases: 'kilosu, litresi, saati, saatliği' },
