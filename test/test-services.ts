@@ -1,6 +1,7 @@
 import { billingWithoutOffers } from '@/lib/services/billing';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import type { Services } from '@/lib/services/services';
+import { createTestPush } from './test-push';
 import { openSqliteDriver } from './sqlite-driver';
 
 function createMemoryStore(): KeyValueStore {
@@ -28,6 +29,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       shareImage: jest.fn(),
     },
     dateTimePicker: { presentation: 'inline', Picker: () => null },
+    push: createTestPush(),
+    storeReview: { requestReview: jest.fn() },
     ...overrides,
   };
 }

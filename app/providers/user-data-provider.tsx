@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
 import { UserDataContext } from '@/lib/session/user-data';
 import { DeviceDataSync } from './device-data-sync';
@@ -9,6 +10,15 @@ import { SyncTriggers } from './sync-triggers';
 /** Gives `children` the signed-in user's data. While signed out, it renders them without any. */
 export function UserDataProvider({ children }: { children: ReactNode }): ReactNode {
   const { userData } = useSession();
+  const { push } = useServices();
+
+  // Notices name goals and people, so none outlives the session. A failure is retried at launch.
+  useEffect(() => {
+    if (!userData) {
+      push.clear().catch(() => undefined);
+    }
+  }, [push, userData]);
+
   if (!userData) {
     return children;
   }

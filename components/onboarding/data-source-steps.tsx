@@ -31,7 +31,7 @@ function DataSourceStep({
   isSaving,
   onContinue,
 }: OnboardingStepProps & { name: DataSourceName }): ReactElement {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'settings']);
   const { status, turnOn, turnOff } = useDataSource(name);
   const request = useMutation({
     mutationFn: turnOn,
@@ -65,7 +65,7 @@ function DataSourceStep({
       }
     >
       <StepIntro title={t(`${name}.title`)} description={t(`${name}.description`)} />
-      {status === 'denied' && <DenialNote sourceName={name} />}
+      {status === 'denied' && <DenialNote title={t(`settings:sources.${name}.denied`)} />}
       <View style={styles.illustration}>
         <NotebookIllustration tiles={ILLUSTRATION_TILES[name]} />
       </View>

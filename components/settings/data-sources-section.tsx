@@ -36,7 +36,9 @@ function DataSourceRow({ name, children }: DataSourceRowProps): ReactElement {
         onChange={(isOn) => void (isOn ? turnOn() : turnOff())}
       />
       {status === 'on' && children}
-      {status === 'denied' && <DenialNote sourceName={name} style={styles.note} />}
+      {status === 'denied' && (
+        <DenialNote title={t(`sources.${name}.denied`)} style={styles.note} />
+      )}
     </>
   );
 }

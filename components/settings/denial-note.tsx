@@ -4,14 +4,13 @@ import { Linking, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import type { DataSourceName } from '@/lib/permissions/data-source-status';
 
 interface DenialNoteProps {
-  sourceName: DataSourceName;
+  title: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function DenialNote({ sourceName, style }: DenialNoteProps): ReactElement {
+export function DenialNote({ title, style }: DenialNoteProps): ReactElement {
   const { t } = useTranslation('settings');
 
   return (
@@ -19,7 +18,7 @@ export function DenialNote({ sourceName, style }: DenialNoteProps): ReactElement
       <Banner
         variant="warning"
         icon="lock-outline"
-        title={t(`sources.${sourceName}.denied`)}
+        title={title}
         message={t('sources.deniedHint')}
       />
       <Button

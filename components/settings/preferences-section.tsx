@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReminderSwitches } from '@/components/reminders/use-reminder-switches';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useDevicePreferences } from '@/hooks/use-device-preferences';
 import { useSettings } from '@/hooks/use-settings';
@@ -22,11 +23,12 @@ const APPEARANCE_ICONS = {
 } as const;
 
 export function PreferencesSection(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'reminders']);
   const navigation = useNavigation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const { appearance, updatePreferences } = useDevicePreferences();
+  const { enabledKinds } = useReminderSwitches();
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | null>(null);
 
   return (
@@ -57,6 +59,7 @@ export function PreferencesSection(): ReactElement {
           icon="notifications"
           hue="orange"
           title={t('preferences.notifications')}
+          value={t(enabledKinds.length > 0 ? 'reminders:setting.on' : 'reminders:setting.off')}
           onPress={() => navigation.navigate('Reminders')}
         />
       </SettingsSection>

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import type { DeviceServices } from '@/lib/services/services';
+import { fakePush } from '../fakePush';
 import { browserDateTimePicker } from './date-time-picker';
 import { browserFiles } from './files';
 
@@ -15,4 +16,6 @@ export const browserServices = {
   preferenceStore: localStorageStore,
   files: browserFiles,
   dateTimePicker: browserDateTimePicker,
+  push: fakePush,
+  storeReview: { requestReview: async () => console.info('A phone would ask for a store review.') },
 } satisfies Partial<DeviceServices>;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
@@ -8,6 +8,7 @@ import { lightTheme, spacing } from '@/constants/theme';
 
 import { BillingSection } from './billing-section';
 import { DataSourceSection } from './data-source-section';
+import { PushSection } from './push-section';
 
 /** It renders outside the app's providers, so it is always in English and in the light theme. */
 export function ControlPanel({ onClose }: { onClose: () => void }): ReactElement {
@@ -21,6 +22,7 @@ export function ControlPanel({ onClose }: { onClose: () => void }): ReactElement
             </Text>
             <BillingSection />
             <DataSourceSection />
+            {Platform.OS === 'web' && <PushSection />}
           </ScrollView>
           <Button label="Close control panel" onPress={onClose} style={styles.close} />
         </SafeAreaView>

@@ -5,6 +5,8 @@ import type { HealthSource, LocationSource } from './data-sources';
 import type { DateTimePickerService } from './date-time-picker';
 import type { Files } from './files';
 import type { KeyValueStore } from './key-value-store';
+import type { Push } from './push';
+import type { StoreReview } from './store-review';
 
 /** The phone's own features. */
 export interface DeviceServices {
@@ -13,6 +15,8 @@ export interface DeviceServices {
   preferenceStore: KeyValueStore;
   files: Files;
   dateTimePicker: DateTimePickerService;
+  push: Push;
+  storeReview: StoreReview;
 }
 
 /** What an entry point hands to `<App>`. */

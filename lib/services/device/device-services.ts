@@ -4,6 +4,8 @@ import type { DeviceServices } from '../services';
 import { deviceDatabaseFiles } from './database-files';
 import { deviceDateTimePicker } from './date-time-picker';
 import { deviceFiles } from './files';
+import { devicePush } from './push';
+import { deviceStoreReview } from './store-review';
 
 export const deviceServices: DeviceServices = {
   databaseFiles: deviceDatabaseFiles,
@@ -15,4 +17,6 @@ export const deviceServices: DeviceServices = {
   preferenceStore,
   files: deviceFiles,
   dateTimePicker: deviceDateTimePicker,
+  push: devicePush,
+  storeReview: deviceStoreReview,
 };
