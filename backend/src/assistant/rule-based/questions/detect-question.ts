@@ -164,10 +164,10 @@ export function isUnsupportedQuestion(
 
 /** Decides for a coaching phrase with no question mark. Turkish may end with it, as with any verb. */
 export function requestsAdvice(words: Word[], language: Locale): boolean {
-  const edgeWords = language === 'tr' ? [words[0], words.at(-1)] : [words[0]];
+  // The cues of one phrase share its text.
+  const edgeTexts = language === 'tr' ? [words[0]?.text, words.at(-1)?.text] : [words[0]?.text];
   return (
     isType(words[0], 'opener', 'request') ||
-    edgeWords.some((word) => isType(word, 'advice', 'overview')) ||
-    (language === 'tr' && containsType(words, 'advice') && isType(words.at(-1), 'saving'))
+    words.some((word) => isType(word, 'advice', 'overview') && edgeTexts.includes(word.text))
   );
 }

@@ -122,6 +122,7 @@ describe('interpretQuestion', () => {
     ['how am I doing', 'overview'],
     ['Comment mieux dormir ?', 'wellbeing'],
     ['nasıl para biriktirebilirim', 'saving'],
+    ['nasıl daha iyi uyuyabilirim', 'wellbeing'],
   ])('reads "%s" as a request for coaching', (text, topic) => {
     expect(interpretText(text)).toEqual({ operation: 'give_coaching', topic });
   });
