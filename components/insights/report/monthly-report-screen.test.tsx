@@ -62,7 +62,7 @@ describe('MonthlyReportScreen', () => {
   it('leaves no amount on the screen or in the image once amounts are hidden', async () => {
     await renderReport(createMonthlyReport(EMPTY_PRO_CARDS));
 
-    fireEvent(screen.getByLabelText('Hide amounts'), 'valueChange', true);
+    fireEvent.press(screen.getByRole('switch', { name: 'Hide amounts' }));
     renderImage('Share all four cards');
 
     expect(screen.queryAllByText(/\$/, HIDDEN)).toEqual([]);
