@@ -24,6 +24,11 @@ const TILES = [
   { icon: 'auto-awesome', hue: 'purple' },
 ] as const;
 
+const ERROR_TILES = [
+  { icon: 'hide-image', hue: 'slate' },
+  { icon: 'priority-high', hue: 'danger' },
+] as const;
+
 /** Sending the same image again cannot help with these. */
 const IMAGE_ERROR_CODES = [
   'file_too_large',
@@ -82,7 +87,7 @@ export function ScreenshotPicker({
   }
 
   const remainingCount = countUsesLeft(serverAccount.usage, 'import', new Date());
-  const canRetry = !IMAGE_ERROR_CODES.includes(getErrorCode(error));
+  const canRetry = remainingCount > 0 && !IMAGE_ERROR_CODES.includes(getErrorCode(error));
   const footer =
     remainingCount === 0 ? (
       <Banner
@@ -92,15 +97,6 @@ export function ScreenshotPicker({
       />
     ) : (
       <>
-        {error && (
-          <Banner
-            variant="error"
-            icon="error-outline"
-            title={t('pick.failed')}
-            message={translateError(error)}
-            action={canRetry ? { label: t('common:actions.retry'), onPress: onRetry } : undefined}
-          />
-        )}
         <AccountField label={t('account')} value={account?.id} onChange={onChangeAccount} />
         <Button
           icon="add-photo-alternate"
@@ -117,7 +113,20 @@ export function ScreenshotPicker({
 
   return (
     <ScreenBody footer={footer}>
-      <EmptyState title={t('pick.title')} message={t('pick.message')} tiles={TILES} />
+      {error ? (
+        <EmptyState
+          title={t('pick.failed')}
+          message={translateError(error)}
+          tiles={ERROR_TILES}
+          secondaryAction={
+            canRetry
+              ? { label: t('common:actions.retry'), icon: 'refresh', onPress: onRetry }
+              : undefined
+          }
+        />
+      ) : (
+        <EmptyState title={t('pick.title')} message={t('pick.message')} tiles={TILES} />
+      )}
     </ScreenBody>
   );
 }

@@ -6,8 +6,8 @@ import { renderScreen } from '@/test/render-screen';
 
 import { SettingsScreen } from './settings-screen';
 
-function turnOnSwitch(label: string) {
-  return fireEventAsync(screen.getByLabelText(label), 'valueChange', true);
+function turnOnSwitch(name: string) {
+  return fireEventAsync.press(screen.getByRole('switch', { name }));
 }
 
 it('shows only the sharing switches when the build has no sources', async () => {
@@ -41,7 +41,7 @@ it.each([
   await turnOnSwitch(label);
 
   expect(await screen.findByText(note)).toBeOnTheScreen();
-  expect(screen.getByLabelText(label)).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: label })).not.toBeChecked();
 });
 
 it('turns a source off when its permission was revoked in the system', async () => {

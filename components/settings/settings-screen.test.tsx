@@ -36,7 +36,7 @@ it('warns about unsent changes before signing out', async () => {
 it('stores the permission to share health with the AI', async () => {
   const { store } = await renderScreen(SettingsScreen);
 
-  fireEvent(screen.getByLabelText('Share health with AI'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Share health with AI' }));
 
   await waitFor(async () =>
     expect(await store.database.reader.select().from(settings)).toMatchObject([

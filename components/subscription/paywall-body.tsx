@@ -6,6 +6,7 @@ import { Logo } from '@/components/ui/logo';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { BenefitTable } from './benefit-table';
 
@@ -13,11 +14,13 @@ interface PaywallBodyProps {
   /** Above the table of benefits, so that it shows without scrolling. */
   status?: ReactNode;
   footer?: ReactNode;
+  /** What the user acts on. On a short screen it comes before the table too. */
   children?: ReactNode;
 }
 
 export function PaywallBody({ status, footer, children }: PaywallBodyProps): ReactElement {
   const { t } = useTranslation(['subscription', 'common']);
+  const isCompact = useIsCompact();
 
   return (
     <ScreenBody footer={footer}>
@@ -34,8 +37,9 @@ export function PaywallBody({ status, footer, children }: PaywallBodyProps): Rea
         </Text>
       </View>
       {status}
-      <BenefitTable />
+      {!isCompact && <BenefitTable />}
       {children}
+      {isCompact && <BenefitTable />}
     </ScreenBody>
   );
 }

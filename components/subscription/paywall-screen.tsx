@@ -11,9 +11,10 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { useServerAccount } from '@/hooks/use-server-account';
 import { useServices } from '@/hooks/use-services';
 
-import { ActivePlanBanner } from './active-plan-banner';
+import { ActivePlanCard } from './active-plan-card';
 import { PaywallBody } from './paywall-body';
 import { PlanChoice } from './plan-choice';
+import { StatusCard } from './status-card';
 import { usePurchase, type Purchase } from './use-purchase';
 
 function PaywallContent({ purchase }: { purchase: Purchase }): ReactElement {
@@ -35,7 +36,7 @@ function PaywallContent({ purchase }: { purchase: Purchase }): ReactElement {
 
   if (account?.tier === 'pro' && account.proUntil) {
     return (
-      <PaywallBody status={<ActivePlanBanner proUntil={account.proUntil} />}>
+      <PaywallBody status={<ActivePlanCard proUntil={account.proUntil} />}>
         <ReferralCard />
       </PaywallBody>
     );
@@ -66,7 +67,12 @@ function PaywallContent({ purchase }: { purchase: Purchase }): ReactElement {
     return (
       <PaywallBody
         status={
-          <Banner icon="storefront" title={t('noOffers.title')} message={t('noOffers.message')} />
+          <StatusCard
+            icon="storefront"
+            hue="slate"
+            title={t('noOffers.title')}
+            message={t('noOffers.message')}
+          />
         }
       >
         <ReferralCard />

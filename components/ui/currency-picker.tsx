@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing, type Hue } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
@@ -100,8 +99,9 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
     );
   }
 
+  // FlashList throws when a row reports its layout after a keystroke has shortened the list.
   return (
-    <FlashList
+    <FlatList
       ListHeaderComponent={
         <>
           {query === '' && header ? <View style={styles.header}>{header}</View> : null}
@@ -112,12 +112,10 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
           />
         </>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       data={rows}
       extraData={value}
       renderItem={renderRow}
       keyExtractor={(row) => (row.type === 'header' ? row.section : row.currency)}
-      getItemType={(row) => row.type}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

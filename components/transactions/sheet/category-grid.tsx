@@ -6,6 +6,7 @@ import { CategoryPicker } from '@/components/categories/category-picker';
 import { useCreateCategory } from '@/components/categories/use-create-category';
 import { spacing } from '@/constants/theme';
 import { useCategories } from '@/hooks/use-categories';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import type { Category } from '@/lib/categories/category-catalog';
 import { rankCategories } from '@/lib/categories/rank-categories';
 import type { CategoryType } from '@/lib/database/enums';
@@ -14,7 +15,6 @@ import type { CategoryUsage } from '@/lib/transactions/transaction-queries';
 
 import { CategoryTile, COLUMN_COUNT } from './category-tile';
 import { SubcategoryStrip } from './subcategory-strip';
-import { useIsCompact } from './use-is-compact';
 
 interface CategoryGridProps {
   type: CategoryType;

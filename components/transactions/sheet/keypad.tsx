@@ -6,13 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { playHaptic } from '@/lib/haptics';
 import { getDecimalSeparator } from '@/lib/money/format-money';
 import { appendKey } from '@/lib/transactions/keypad-input';
-
-import { useIsCompact } from './use-is-compact';
 
 interface KeypadProps {
   value: string;

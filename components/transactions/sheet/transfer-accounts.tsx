@@ -11,12 +11,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { ACCOUNT_KIND_APPEARANCE } from '@/lib/accounts/account-kinds';
 import type { Account } from '@/lib/database/schema';
 import type { TransactionFormValues } from '@/lib/transactions/transaction-form';
 
-import { useIsCompact } from './use-is-compact';
 import type { EditValues } from './use-transaction-form';
 
 type AccountFieldName = 'accountId' | 'toAccountId';

@@ -90,7 +90,7 @@ export const accountScenes: Scene[] = [
   { name: 'import-locked', user: 'new', show: openImport },
   { name: 'import-pick', user: 'new', prepare: grantPro, show: openImport },
   {
-    name: 'import-reading',
+    name: 'import-loading',
     user: 'new',
     prepare: grantPro,
     async show(context) {

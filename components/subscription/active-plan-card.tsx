@@ -2,14 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
 import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/hooks/use-services';
 import { formatDate } from '@/lib/dates/format-date';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
 import { convertToLocalDateTime } from '@/lib/dates/time-zones';
 
-export function ActivePlanBanner({ proUntil }: { proUntil: string }): ReactElement {
+import { StatusCard } from './status-card';
+
+export function ActivePlanCard({ proUntil }: { proUntil: string }): ReactElement {
   const { t } = useTranslation('subscription');
   const locale = useLocale();
   const { billing } = useServices();
@@ -20,7 +21,8 @@ export function ActivePlanBanner({ proUntil }: { proUntil: string }): ReactEleme
   const { date } = convertToLocalDateTime(new Date(proUntil), getDeviceTimeZone());
 
   return (
-    <Banner
+    <StatusCard
+      hue="income"
       icon="workspace-premium"
       title={t('active.title', { date: formatDate(date, locale, 'full') })}
       message={entitlement ? t(`plans.${entitlement.planId}.active`) : t('active.message')}

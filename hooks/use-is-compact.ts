@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The height that two rows of categories and the full-size keypad need. */
+/** The height that the transaction sheet and the paywall need for their regular layouts. */
 const REGULAR_HEIGHT = 740;
 
 export function useIsCompact(): boolean {
