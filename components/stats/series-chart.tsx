@@ -14,6 +14,8 @@ const PLOT_HEIGHT = 110;
 const CHART_HEIGHT = PLOT_HEIGHT + 34;
 const Y_AXIS_WIDTH = 38;
 const LABEL_WIDTH = 56;
+/** Keeps the labels of the first and the last bar inside the plot, which clips them. */
+const PLOT_PADDING = 6;
 const MAX_BAR_WIDTH = 24;
 const BAR_WIDTH_FRACTION = 0.68;
 
@@ -35,7 +37,7 @@ export function SeriesChart({ series, currency, label }: SeriesChartProps): Reac
     getValue(Math.max(...buckets.map((bucket) => bucket.amountMinor))),
   );
   const plotWidth = width - Y_AXIS_WIDTH;
-  const slotWidth = plotWidth / buckets.length;
+  const slotWidth = (plotWidth - 2 * PLOT_PADDING) / buckets.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_FRACTION);
   const axisLabels = listAxisLabels(series, locale);
   const bars = buckets.map(({ amountMinor }, index) => ({
@@ -71,10 +73,12 @@ export function SeriesChart({ series, currency, label }: SeriesChartProps): Reac
           width={plotWidth}
           height={PLOT_HEIGHT}
           barWidth={barWidth}
-          barBorderRadius={Math.min(4, barWidth / 2)}
+          barBorderRadius={Math.min(4, barWidth / 3)}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
-          endSpacing={0}
+          initialSpacing={PLOT_PADDING + (slotWidth - barWidth) / 2}
+          endSpacing={PLOT_PADDING}
+          rulesLength={plotWidth}
+          xAxisLength={plotWidth}
           maxValue={maxValue}
           noOfSections={2}
           rulesType="solid"
@@ -87,8 +91,11 @@ export function SeriesChart({ series, currency, label }: SeriesChartProps): Reac
           )}
           yAxisTextStyle={{ ...typography.tab, color: colors.textSecondary }}
           showReferenceLine1
+          referenceLinesOverChartContent
           referenceLine1Position={getValue(averageMinor)}
           referenceLine1Config={{
+            type: 'dashed',
+            zIndex: 1,
             color: colors.textSecondary,
             width: plotWidth,
             dashWidth: 4,

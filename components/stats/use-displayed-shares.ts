@@ -6,7 +6,7 @@ import type { Category } from '@/lib/categories/category-catalog';
 import type { CategoryShare, Stats } from '@/lib/stats/stats';
 
 /** Categories that have the same hue, as subcategories do, differ in opacity. */
-const ALPHA_HEX_STEPS = ['FF', 'A6', '66', '40'];
+const ALPHA_HEX_STEPS = ['FF', 'BF', '8C', '59'];
 
 export interface DisplayedShare extends CategoryShare {
   category: Category;

@@ -47,7 +47,9 @@ export function listAxisLabels({ unit, buckets }: TimeSeries, locale: Locale): s
     return isOneMonth ? String(Number(date.slice(8))) : formatDate(date, locale, 'dayMonth');
   }
 
-  // A label with both a day and a month is twice as wide.
-  const labelStep = unit === 'day' && step > 1 && !isOneMonth ? 2 * step : step;
-  return buckets.map(({ from }, index) => (index % labelStep === 0 ? formatLabel(from) : ''));
+  // A label with both a day and a month is twice as wide, so it also avoids the plot's edges.
+  const isWide = unit === 'day' && step > 1 && !isOneMonth;
+  const isLabeled = (index: number): boolean =>
+    isWide ? index % (2 * step) === step : index % step === 0;
+  return buckets.map(({ from }, index) => (isLabeled(index) ? formatLabel(from) : ''));
 }

@@ -1,5 +1,5 @@
 import { formatAxisValue, getAxisMaximum } from './chart-axis';
-import { getComparedRanges, getPresetPeriod, shiftPeriod } from './stats-period';
+import { formatPeriod, getComparedRanges, getPresetPeriod, shiftPeriod } from './stats-period';
 
 it.each([
   ['week', '2027-03-17', '2027-03-08', '2027-03-10'],
@@ -21,6 +21,16 @@ it('shifts a custom range by its own length', () => {
   const period = shiftPeriod({ unit: 'custom', from: '2027-03-01', to: '2027-03-10' }, -1);
 
   expect(period).toEqual({ unit: 'custom', from: '2027-02-19', to: '2027-02-28' });
+});
+
+it.each([
+  ['2026-01-01', '2026-12-31', '2026'],
+  ['2026-12-01', '2026-12-31', 'December 2026'],
+  ['2026-12-01', '2026-12-11', 'Dec 1 – Dec 11, 2026'],
+  ['2026-12-28', '2027-01-03', 'Dec 28, 2026 – Jan 3, 2027'],
+  ['2027-01-04', '2027-01-04', 'Jan 4'],
+])('names %s to %s "%s" in 2027', (from, to, name) => {
+  expect(formatPeriod({ from, to }, 'en', '2027-03-17')).toBe(name);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import {
   getCalendarRange,
   type DateRange,
 } from '@/lib/dates/calendar';
-import { formatDate, formatDateRange } from '@/lib/dates/format-date';
+import { formatDate, formatShortDate } from '@/lib/dates/format-date';
 import type { Locale } from '@/lib/i18n/languages';
 import { capitalize } from '@/lib/text/capitalize';
 
@@ -55,7 +55,7 @@ export function getComparedRanges(
   };
 }
 
-/** Names a whole month or year, and gives the dates of any other range. */
+/** Names a whole month or year, and gives the dates of any other range with each year once. */
 export function formatPeriod(range: DateRange, locale: Locale, today: string): string {
   const isWhole = (unit: PresetUnit): boolean => {
     const { from, to } = getCalendarRange(range.from, unit);
@@ -64,7 +64,13 @@ export function formatPeriod(range: DateRange, locale: Locale, today: string): s
   if (isWhole('year')) {
     return range.from.slice(0, 4);
   }
-  return isWhole('month')
-    ? capitalize(formatDate(range.from, locale, 'monthYear'), locale)
-    : formatDateRange(range, locale, today);
+  if (isWhole('month')) {
+    return capitalize(formatDate(range.from, locale, 'monthYear'), locale);
+  }
+  const { from, to } = range;
+  if (from.slice(0, 4) !== to.slice(0, 4)) {
+    return [from, to].map((date) => formatDate(date, locale, 'dayMonthYear')).join(' – ');
+  }
+  const endText = formatShortDate(to, locale, today);
+  return from === to ? endText : `${formatDate(from, locale, 'dayMonth')} – ${endText}`;
 }
