@@ -23,7 +23,7 @@ export function useEveningPrompt(): EveningPrompt | null {
     hour < EVENING_START_HOUR ||
     dismissedDate === today ||
     !streak ||
-    streak.loggedDates.at(-1) === today
+    streak.loggedDates.includes(today)
   ) {
     return null;
   }

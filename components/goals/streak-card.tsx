@@ -22,7 +22,7 @@ function describeStreak(
   if (currentDayCount === 0) {
     return best === 0 ? t('streak.start') : t('streak.restart', { best });
   }
-  if (loggedDates.at(-1) !== today) {
+  if (!loggedDates.includes(today)) {
     return t('streak.atRisk', { best });
   }
   return currentDayCount === best

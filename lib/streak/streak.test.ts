@@ -46,3 +46,9 @@ it('is zero after a whole day with no record', async () => {
 
   expect((await getStreakOn(4)).currentDayCount).toBe(0);
 });
+
+it('leaves out a record with a future date', async () => {
+  const { getStreakOn } = await createJournal([1, 2, 3]);
+
+  expect((await getStreakOn(2)).currentDayCount).toBe(2);
+});

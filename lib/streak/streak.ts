@@ -8,7 +8,7 @@ export interface Streak {
   /** Consecutive days that end today or yesterday. */
   currentDayCount: number;
   bestDayCount: number;
-  /** Every date up to today with an entry, or a transaction that was not posted automatically. */
+  /** Every date so far with an entry, or a transaction that was not posted automatically. */
   loggedDates: string[];
 }
 
@@ -16,15 +16,20 @@ function isDayBefore(date: string, nextDate: string): boolean {
   return Date.parse(nextDate) - Date.parse(date) === DAY_MS;
 }
 
-export async function getStreak(database: Database, today: string): Promise<Streak> {
+/** Records count up to `latestDate`, which is after `today` only following westward travel. */
+export async function getStreak(
+  database: Database,
+  today: string,
+  latestDate: string = today,
+): Promise<Streak> {
   const entryDates = await database
     .selectDistinct({ date: entries.date })
     .from(entries)
-    .where(lte(entries.date, today));
+    .where(lte(entries.date, latestDate));
   const transactionDates = await database
     .selectDistinct({ date: transactions.date })
     .from(transactions)
-    .where(and(lte(transactions.date, today), ne(transactions.source, 'recurring')));
+    .where(and(lte(transactions.date, latestDate), ne(transactions.source, 'recurring')));
   const loggedDates = [
     ...new Set([...entryDates, ...transactionDates].map(({ date }) => date)),
   ].sort();
@@ -37,6 +42,6 @@ export async function getStreak(database: Database, today: string): Promise<Stre
     bestDayCount = Math.max(bestDayCount, dayCount);
     lastDate = date;
   }
-  const isAlive = lastDate === today || isDayBefore(lastDate, today);
+  const isAlive = lastDate >= today || isDayBefore(lastDate, today);
   return { currentDayCount: isAlive ? dayCount : 0, bestDayCount, loggedDates };
 }
