@@ -14,8 +14,6 @@ const PLOT_HEIGHT = 110;
 const CHART_HEIGHT = PLOT_HEIGHT + 34;
 const Y_AXIS_WIDTH = 38;
 const LABEL_WIDTH = 56;
-/** Keeps the labels of the first and the last bar inside the plot, which clips them. */
-const PLOT_PADDING = 6;
 const MAX_BAR_WIDTH = 24;
 const BAR_WIDTH_FRACTION = 0.68;
 
@@ -37,7 +35,7 @@ export function SeriesChart({ series, currency, label }: SeriesChartProps): Reac
     getValue(Math.max(...buckets.map((bucket) => bucket.amountMinor))),
   );
   const plotWidth = width - Y_AXIS_WIDTH;
-  const slotWidth = (plotWidth - 2 * PLOT_PADDING) / buckets.length;
+  const slotWidth = plotWidth / buckets.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_FRACTION);
   const axisLabels = listAxisLabels(series, locale);
   const bars = buckets.map(({ amountMinor }, index) => ({
@@ -75,10 +73,8 @@ export function SeriesChart({ series, currency, label }: SeriesChartProps): Reac
           barWidth={barWidth}
           barBorderRadius={Math.min(4, barWidth / 3)}
           spacing={slotWidth - barWidth}
-          initialSpacing={PLOT_PADDING + (slotWidth - barWidth) / 2}
-          endSpacing={PLOT_PADDING}
-          rulesLength={plotWidth}
-          xAxisLength={plotWidth}
+          initialSpacing={(slotWidth - barWidth) / 2}
+          endSpacing={0}
           maxValue={maxValue}
           noOfSections={2}
           rulesType="solid"

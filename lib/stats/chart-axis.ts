@@ -51,5 +51,9 @@ export function listAxisLabels({ unit, buckets }: TimeSeries, locale: Locale): s
   const isWide = unit === 'day' && step > 1 && !isOneMonth;
   const isLabeled = (index: number): boolean =>
     isWide ? index % (2 * step) === step : index % step === 0;
-  return buckets.map(({ from }, index) => (isLabeled(index) ? formatLabel(from) : ''));
+  // The plot clips the label of its last bar when that bar is narrow.
+  const lastIndex = step === 1 ? buckets.length - 1 : buckets.length - 2;
+  return buckets.map(({ from }, index) =>
+    index <= lastIndex && isLabeled(index) ? formatLabel(from) : '',
+  );
 }
