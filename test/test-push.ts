@@ -6,6 +6,7 @@ export function createTestPush() {
   const tapListeners = new Set<(target: NoticeTarget) => void>();
   const push = {
     isGranted: true,
+    launchTarget: null as NoticeTarget | null,
     delivered: [] as LocalNotice[],
     listPending: () => [...pending.values()],
     tapNotice: (target: NoticeTarget) => tapListeners.forEach((listener) => listener(target)),
@@ -23,6 +24,10 @@ export function createTestPush() {
     clear: async () => pending.clear(),
     subscribeToTaps(listener: (target: NoticeTarget) => void) {
       tapListeners.add(listener);
+      if (push.launchTarget) {
+        listener(push.launchTarget);
+        push.launchTarget = null;
+      }
       return () => void tapListeners.delete(listener);
     },
   };

@@ -1,14 +1,7 @@
 import { getToday } from '../../support/environment';
 import { openTab } from '../../support/phone';
 import { restartWithStandIn } from '../../support/stand-ins';
-import type { Scene, SceneContext } from '../scene';
-
-function pressButton({ page, t }: SceneContext, key: string) {
-  return page
-    .getByRole('button', { name: t(key) })
-    .last()
-    .click();
-}
+import { pressButton, type Scene, type SceneContext } from '../scene';
 
 function openGoals({ page, t }: SceneContext) {
   return openTab(page, t('common:tabs.goals'));
