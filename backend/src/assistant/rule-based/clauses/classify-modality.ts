@@ -20,6 +20,16 @@ export function classifyModality(clause: Clause): Modality | null {
   if (containsMarker(spans, 'self_paid')) {
     return 'actual';
   }
+  if (
+    clause.sentence.isReminiscence &&
+    !containsReading(spans, 'date') &&
+    !spans.some((span) => hasMarker(span, 'spend') && hasMarker(span, 'past'))
+  ) {
+    return 'mentioned';
+  }
+  if (isPrevented(spans)) {
+    return 'negated';
+  }
   // A Turkish adverb qualifies the verb from anywhere before it: "az kalsın alıyordum".
   if (
     language === 'tr' &&
@@ -118,6 +128,18 @@ function isCompletedAction(span: Span): boolean {
       'sleep',
     );
   return isAction && hasMarker(span, 'past');
+}
+
+/** "Too icy for my walk". */
+function isPrevented(spans: readonly Span[]): boolean {
+  const excessIndex = spans.findIndex((span) => hasMarker(span, 'excess'));
+  const isPurpose = containsMarker(spans.slice(excessIndex + 2, excessIndex + 4), 'for', 'to');
+  return (
+    excessIndex >= 0 &&
+    isPurpose &&
+    !spans.slice(0, excessIndex).some(isContentWord) &&
+    spans.some((span) => span.activityKey ?? span.category ?? span.reading)
+  );
 }
 
 /** "Rent is 1950", "le gazole est à 1,79". */

@@ -8,6 +8,8 @@ export interface DatedStatement extends Statement {
   time?: string;
 }
 
+const MAX_LIST_LENGTH = 5;
+
 /** A date holds until the next one, as in a story: "Yesterday I hiked. Gas was 35". */
 export function dateStatements(statements: readonly Statement[], today: string): DatedStatement[] {
   let currentDate = today;
@@ -21,7 +23,9 @@ export function dateStatements(statements: readonly Statement[], today: string):
       return { ...statement, date: today };
     }
     const sharedDate =
-      currentDate === today ? findSharedDate(statement, statements[index + 1]) : undefined;
+      currentDate === today
+        ? findSharedDate(statement, statements.slice(index + 1, index + MAX_LIST_LENGTH))
+        : undefined;
     const date = ownDate?.date ?? sharedDate ?? (describesPresent(spans) ? today : currentDate);
     if (ownDate && statement.head.modality !== 'planned') {
       currentDate = ownDate.date;
@@ -41,14 +45,33 @@ function findDateSpan({ clauses, head }: Statement): Span | undefined {
   return clause?.spans.findLast(isDate);
 }
 
-/** A date that closes a coordination covers both parts: "paid 40 for gas and 9 for parking yesterday". */
-function findSharedDate(statement: Statement, next: Statement | undefined): string | undefined {
-  const last = next?.head.spans.at(-1);
-  const sharesVerb =
-    next?.head.boundary === 'and' &&
-    !next.head.spans.some(isVerb) &&
-    statement.head.spans.some(isVerb);
-  return sharesVerb && last?.reading?.type === 'date' ? last.reading.date : undefined;
+/**
+ * A date that closes a list with one verb covers every item:
+ * "paid 40 for gas and 9 for parking yesterday", "water 61 and power 118, paid on Monday".
+ */
+function findSharedDate(statement: Statement, following: readonly Statement[]): string | undefined {
+  const closing = following.find(
+    (other) =>
+      other.head.sentence !== statement.head.sentence ||
+      findDateSpan(other) ||
+      other.head.spans.some(isVerb),
+  );
+  const lastClause = closing?.clauses.at(-1);
+  if (closing?.head.sentence !== statement.head.sentence || lastClause === undefined) {
+    return undefined;
+  }
+  const hasVerb = statement.head.spans.some(isVerb);
+  const isClosingVerb =
+    lastClause !== closing.head &&
+    !lastClause.spans.some(isAmount) &&
+    containsMarker(lastClause.spans, 'spend', 'total');
+  const isClosingItem =
+    closing.head.boundary === 'and' &&
+    !closing.head.spans.some(isVerb) &&
+    hasReading(lastClause.spans.at(-1), 'date');
+  return (hasVerb ? isClosingItem : isClosingVerb)
+    ? listReadings(lastClause.spans, 'date')[0]?.date
+    : undefined;
 }
 
 function describesPresent(spans: readonly Span[]): boolean {

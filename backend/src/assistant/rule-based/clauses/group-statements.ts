@@ -6,6 +6,7 @@ import {
   isPerson,
   type Span,
 } from '../readers/span.js';
+import { isIncomeKey } from '../records/category-keys.js';
 import { classifyModality, type Modality } from './classify-modality.js';
 import { type Clause, isAmount, isTopic, isVerb } from './clause.js';
 
@@ -147,7 +148,12 @@ function restatesTopic(spans: readonly Span[], statementSpans: readonly Span[]):
       .filter(isTopic)
       .every(
         (span) =>
-          span.category === 'refund' || statementSpans.some((other) => other.stem === span.stem),
+          span.category === 'refund' ||
+          statementSpans.some(
+            (other) =>
+              other.stem === span.stem ||
+              (isIncomeKey(span.category) && other.category === span.category),
+          ),
       )
   );
 }
@@ -188,8 +194,13 @@ function revisesAmount(clause: ClassifiedClause, { clauses }: Statement): boolea
   const namesThing = clause.spans.some(
     (span) => hasCategory(span) || (span.kind === 'word' && !span.isKnown) || isPerson(span),
   );
+  const isResult =
+    clause.boundary === 'sequence' &&
+    !clause.spans.some(isContentWord) &&
+    containsMarker(earlierSpans, 'tip', 'each', 'discount', 'split');
   return (
     hasQualifier ||
+    isResult ||
     clause.modality !== 'actual' ||
     (isUnsettled &&
       !namesThing &&

@@ -82,7 +82,7 @@ function startsPricedItem(current: readonly Span[], rest: readonly Span[]): bool
   }
   const isGoverned = hasMarker(previous, 'function_word') && !hasMarker(previous, 'determiner');
   const namesItem =
-    hasCategory(span) ||
+    (hasCategory(span) && !hasMarker(span, 'label')) ||
     (!span.isKnown && span.kind === 'word' && isAmount(previous) && isAmount(rest[1]));
   return (
     (hasReading(span, 'date') && containsReading(current, 'date')) || (namesItem && !isGoverned)

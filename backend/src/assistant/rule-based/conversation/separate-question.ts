@@ -1,6 +1,6 @@
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation } from '../../operations.js';
-import { type Clause, getClauseText } from '../clauses/clause.js';
+import { type Clause, getClauseText, isTopic } from '../clauses/clause.js';
 import { containsMarker } from '../lexicon/term.js';
 import { interpretQuestion } from '../questions/interpret-question.js';
 import type { Sentence } from '../readers/read-spans.js';
@@ -43,5 +43,7 @@ export function separateQuestion(
 }
 
 function reportsSomething({ spans }: Clause): boolean {
-  return containsReading(spans, 'amount', 'quantity') || containsMarker(spans, 'past', 'feel');
+  const isEvent =
+    containsMarker(spans, 'past', 'feel') && (spans.some(isTopic) || containsMarker(spans, 'self'));
+  return isEvent || containsReading(spans, 'amount', 'quantity');
 }

@@ -41,6 +41,8 @@ type ModalityMarker =
   | 'intention' // a plan that can state a goal
   | 'habit'
   | 'price_mention'
+  | 'reminiscence' // nothing in its sentence happened today: "I remember when"
+  | 'excess' // "too icy for a walk"
   | 'abandoned' // cancels the nearest price: "changed my mind"
   | 'other_paid'
   | 'self_paid';
@@ -54,6 +56,7 @@ type MoneyMarker =
   | 'give'
   | 'receive'
   | 'arrive' // "came in", "geldi": income unless the subject is a bill
+  | 'earn'
   | 'sell'
   | 'back'
   | 'withdraw'
@@ -76,7 +79,7 @@ type MoneyMarker =
   | 'membership';
 
 /** How a term with a category competes with the others of its clause. */
-type CategoryMarker = 'merchant' | 'venue' | 'provider' | 'generic' | 'dominant';
+type CategoryMarker = 'merchant' | 'venue' | 'provider' | 'generic' | 'dominant' | 'device';
 
 type NumberMarker =
   | 'multiplier'
@@ -110,6 +113,8 @@ type JournalMarker =
   | 'encounter' // social with a person: "saw"
   | 'escort' // social with a person and an outing: "took Mom to lunch"
   | 'relative'
+  | 'child'
+  | 'employer'
   | 'pastime' // an activity only with a duration or a verb of doing
   | 'perform'
   | 'sleep'

@@ -191,7 +191,9 @@ function countsNoun(
   const isInList =
     hasCategory(previous) &&
     (getNumber(afterNext) !== undefined || hasReading(afterNext, 'amount'));
-  if (isInList || (number > MAX_COUNT && hasCategory(next))) {
+  const followsMoneyVerb =
+    hasMarker(previous, 'earn', 'receive', 'give', 'cost') && !/s$/.test(next.normalized);
+  if (isInList || followsMoneyVerb || (number > MAX_COUNT && hasCategory(next))) {
     return false;
   }
   const isPlural = [next, afterNext].some(

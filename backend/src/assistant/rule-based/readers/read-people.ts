@@ -54,7 +54,9 @@ function readName(
     followsCue(named) || precedesCue(spans, index) || form.markers.includes('comitative');
   const isName = listedForm
     ? isListedName(span, listedForm, hasCue, index)
-    : !span.isKnown && hasCue && isUnlistedName(spans, index, form);
+    : (!span.isKnown || isCapitalizedNoun(span, index)) &&
+      hasCue &&
+      isUnlistedName(spans, index, form);
   return isName ? createNameSpan(span, form, labels, language) : null;
 }
 
@@ -85,6 +87,20 @@ function isListedName(span: Span, form: StemCandidate, hasCue: boolean, index: n
     return hasCue || (index > 0 && span.month === undefined);
   }
   return hasCue && span.category === undefined;
+}
+
+/** Inside a sentence, "with Ginger" names a person and "with ginger" a spice. */
+function isCapitalizedNoun(span: Span, index: number): boolean {
+  const isOtherProperNoun =
+    hasMarker(span, 'function_word', 'merchant', 'venue', 'generic', 'comitative') ||
+    (span.accountKind ?? span.weekday ?? span.month ?? span.activityKey) !== undefined;
+  return (
+    index > 0 &&
+    isCapitalized(span) &&
+    !isOtherProperNoun &&
+    (span.category === undefined || hasMarker(span, 'food')) &&
+    span.language === 'en'
+  );
 }
 
 function isUnlistedName(spans: readonly Span[], index: number, form: StemCandidate): boolean {
@@ -126,7 +142,7 @@ function precedesCue(spans: readonly Span[], index: number): boolean {
   if (next?.language === 'tr' && hasMarker(next, 'with')) {
     return true;
   }
-  if (index === 0 && hasMarker(next, 'meet') && hasMarker(next, 'past')) {
+  if (index === 0 && hasMarker(next, 'meet', 'encounter') && hasMarker(next, 'past')) {
     return true;
   }
   if (afterNext === undefined || !isListSeparator(next)) {
@@ -137,7 +153,10 @@ function precedesCue(spans: readonly Span[], index: number): boolean {
   const isTurkishList = hasMarker(afterNext, 'comitative') || spans[index + 3]?.language === 'tr';
   return (
     isNextName &&
-    (isTurkishList || hasMarker(spans[index - 1], 'with') || isPerson(spans[index - 2]))
+    (isTurkishList ||
+      (index > 0 && isFirstName(afterNext.stem) && hasMarker(next, 'and')) ||
+      hasMarker(spans[index - 1], 'with') ||
+      isPerson(spans[index - 2]))
   );
 }
 

@@ -1,6 +1,6 @@
 import type { InterpreterContext } from '../../interpreter.js';
 import { lookUpTerms } from '../lexicon/look-up-terms.js';
-import { joinText } from '../lexicon/term.js';
+import { containsMarker, joinText } from '../lexicon/term.js';
 import { readBareNumber } from './read-bare-number.js';
 import { readCalendarDate } from './read-calendar-date.js';
 import { readMisspellings } from './read-misspellings.js';
@@ -18,6 +18,7 @@ export interface Sentence {
   language: ReaderContext['language'];
   spans: Span[];
   hasAmount: boolean;
+  isReminiscence: boolean;
 }
 
 /** Each pass sees the readings of the earlier ones. Within a pass, the first reader to match wins. */
@@ -47,6 +48,7 @@ export function readSentence(
     text,
     language,
     spans: readMisspellings(spans, language),
+    isReminiscence: containsMarker(spans, 'reminiscence'),
     hasAmount: containsReading(spans, 'amount'),
   };
 }

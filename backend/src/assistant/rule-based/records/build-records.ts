@@ -17,6 +17,8 @@ interface Outing {
   statement: DatedStatement;
 }
 
+/** How many earlier items a closing total can add up. */
+const MAX_SUMMED_COUNT = 20;
 const OUTING_KINDS = new Set(['activity', 'social', 'meal']);
 const OUTING_CATEGORIES = new Set(['eating_out', 'entertainment', 'fitness']);
 
@@ -32,7 +34,7 @@ export function buildRecords(
   const entries: EntryOperation[] = [];
   const others: Operation[] = [];
   let outing: Outing | undefined;
-  let previousTransaction: Transaction | undefined;
+  const transactions: Transaction[] = [];
   for (const statement of dateStatements(groupStatements(clauses), context.today)) {
     const commitment = buildCommitment(statement, context);
     if (commitment) {
@@ -42,14 +44,15 @@ export function buildRecords(
     if (rememberedSentences.has(statement.head.sentence) && !reportsEvent(statement)) {
       continue;
     }
-    const money = buildMoneyOperation(statement, previousTransaction, context);
+    const money = buildMoneyOperation(statement, transactions.slice(-MAX_SUMMED_COUNT), context);
     const [entry] = listEntries(statement, money).map((built) =>
       addEntry(entries, built, statement.head),
     );
     outing = entry && OUTING_KINDS.has(entry.kind) ? { entry, statement } : outing;
-    previousTransaction = money?.operation === 'create_transaction' ? money : undefined;
-    if (previousTransaction && outing && paysFor(previousTransaction, statement, outing)) {
-      previousTransaction.entryIndex = entries.indexOf(outing.entry);
+    if (money?.operation === 'create_transaction') {
+      money.entryIndex =
+        outing && paysFor(money, statement, outing) ? entries.lastIndexOf(outing.entry) : undefined;
+      transactions.push(money);
     }
     if (money && !(isRequest(money) && others.some(isRequest))) {
       others.push(money);

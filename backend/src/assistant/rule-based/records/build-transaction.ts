@@ -4,15 +4,16 @@ import { isAmount, isSpecificPurchase, isVerb } from '../clauses/clause.js';
 import type { DatedStatement } from '../clauses/date-statements.js';
 import { listSpans, type Statement } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import { containsReading, hasCategory, isContentWord } from '../readers/span.js';
+import { containsReading, hasCategory, isContentWord, isPerson } from '../readers/span.js';
 import { buildTransfer } from './build-transfer.js';
 import { getTopLevelKey, isIncomeKey } from './category-keys.js';
 import { classifyIncome } from './classify-income.js';
 import { composeNote } from './compose-note.js';
 import { listAccountMentions } from './find-accounts.js';
 import { formatAmount, isStorableAmount } from './format-amount.js';
+import { refineCategory } from './refine-category.js';
 import { selectAmount, type SelectedAmount } from './select-amount.js';
-import { inferExpenseCategory, selectExpenseCategory } from './select-category.js';
+import { selectExpenseCategory } from './select-category.js';
 
 export type Transaction = OperationOf<'create_transaction'>;
 export type PaymentFields = Omit<Transaction, 'operation' | 'date' | 'entryIndex'>;
@@ -22,16 +23,21 @@ const INHERITED_CATEGORIES = new Set(['entertainment', 'fitness', 'travel', 'car
 
 /**
  * Returns a transaction, a transfer, a request for the amount, or null when no money moved.
- * `previous` is the transaction of the statement before this one.
+ * `earlier` holds the transactions of the statements before this one.
  */
 export function buildMoneyOperation(
   statement: DatedStatement,
-  previous: Transaction | undefined,
+  earlier: readonly Transaction[],
   context: InterpreterContext,
 ): Operation | null {
-  const amount = selectAmount(statement, context.mainCurrency);
+  const previous = statement.head.boundary === 'sentence' ? undefined : earlier.at(-1);
+  const precedingSum = earlier.reduce(
+    (sum, { type, amount }) => sum + (type === 'expense' ? Number(amount) : 0),
+    0,
+  );
+  const amount = selectAmount(statement, precedingSum, context.mainCurrency);
   if (amount === null) {
-    return omitsPrice(statement) && previous === undefined ? askForAmount(statement) : null;
+    return omitsPrice(statement) && earlier.length === 0 ? askForAmount(statement) : null;
   }
   if (amount === 'unclear' || !isStorableAmount(amount)) {
     const isAboutMoney = listSpans(statement).some(
@@ -48,7 +54,10 @@ export function buildMoneyOperation(
   if (!isListItem && !isPrice(statement, amount, fields)) {
     return isTerseLog(statement) ? askForAmount(statement) : null;
   }
-  const category = isListItem ? inferListCategory(statement, fields, previous) : fields.category;
+  const category =
+    previous?.type === fields.type
+      ? inferListCategory(statement, fields, previous)
+      : fields.category;
   return { operation: 'create_transaction', ...fields, category, date: statement.date };
 }
 
@@ -67,9 +76,7 @@ export function describePayment(
   const isIncome =
     incomeCategory !== undefined || (isUserIncome && !containsMarker(spans, 'spend'));
   const choice = selectExpenseCategory(statement.clauses);
-  const builtInCategory = isIncome
-    ? incomeCategory
-    : (choice?.category ?? inferExpenseCategory(spans));
+  const builtInCategory = isIncome ? incomeCategory : refineCategory(choice, spans);
   const incomeSpan = isIncome
     ? spans.find((span) => isIncomeKey(span.category) && !isVerb(span))
     : undefined;
@@ -95,7 +102,7 @@ function isPrice(
   const index = spans.indexOf(span);
   if (
     containsMarker(spans, 'spend', 'cost', 'charge', 'share', 'tip') ||
-    fields.type === 'income'
+    (fields.type === 'income' && !containsMarker(spans, 'symptom', 'label'))
   ) {
     return true;
   }
@@ -139,20 +146,29 @@ function isTerseLog({ head: { spans } }: Statement): boolean {
 }
 
 function inferListCategory(
-  statement: Statement,
+  { head: { spans } }: Statement,
   { category }: PaymentFields,
   previous: Transaction,
 ): string | undefined {
   const previousKey = getTopLevelKey(previous.category ?? '');
-  // Among bills, "water" is the utility and not the drink.
-  if (previousKey === 'bills' && category === 'groceries') {
+  const words = spans.filter((span) => isContentWord(span) && !isVerb(span));
+  // Among bills, "water" is the utility and "gas" is not fuel.
+  if (
+    previousKey === 'bills' &&
+    words.length === 1 &&
+    /^(?:water|su|gas)$/.test(words[0]?.stem ?? '')
+  ) {
     return 'utilities';
   }
-  const isUnnamed = statement.head.spans.every(
-    (span) =>
-      !hasCategory(span) || (hasMarker(span, 'generic') && span.category === 'entertainment'),
-  );
-  return isUnnamed && INHERITED_CATEGORIES.has(previousKey) ? previousKey : category;
+  if (
+    category !== undefined &&
+    !(category === 'entertainment' && words.every((span) => hasMarker(span, 'generic')))
+  ) {
+    return category;
+  }
+  // "Taxi 19, and 21 coming home" names no second thing.
+  const namesNewThing = words.some((span) => !span.isKnown || isPerson(span));
+  return !namesNewThing || INHERITED_CATEGORIES.has(previousKey) ? previous.category : category;
 }
 
 function omitsPrice(statement: Statement): boolean {

@@ -5,6 +5,7 @@ import type { DatedStatement } from '../clauses/date-statements.js';
 import { listSpans } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { hasCategory, isPerson, type Span } from '../readers/span.js';
+import { isIncomeKey } from './category-keys.js';
 import { type AccountMention, listAccountMentions, namesAccount } from './find-accounts.js';
 import { formatAmount } from './format-amount.js';
 import type { SelectedAmount } from './select-amount.js';
@@ -24,7 +25,14 @@ export function buildTransfer(
   const namesCounterpart = amount.clause.spans.some(
     (span) => (isSpecificPurchase(span) && !namesAccount(span)) || isPerson(span),
   );
-  const route = namesCounterpart ? null : findRoute(spans, listAccountMentions(spans, context));
+  const namesIncome = spans.some(
+    (span) => isIncomeKey(span.category) && !hasMarker(span, 'generic'),
+  );
+  const route =
+    namesCounterpart ||
+    (namesIncome && !containsMarker(amount.clause.spans, 'transfer', 'withdraw'))
+      ? null
+      : findRoute(spans, listAccountMentions(spans, context));
   if (route === null) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { type Clause, isAmount } from '../clauses/clause.js';
 import type { Marker } from '../lexicon/markers.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import { containsReading, hasReading, type Span } from '../readers/span.js';
+import { containsReading, hasReading, isContentWord, type Span } from '../readers/span.js';
 
 /** What an amount is, judged by the words beside it. */
 export type AmountRole =
@@ -17,7 +17,10 @@ export type AmountRole =
 
 const WINDOW_SIZE = 3;
 
-export function classifyAmountRole({ spans, language }: Clause, index: number): AmountRole {
+export function classifyAmountRole(
+  { spans, language, boundary }: Clause,
+  index: number,
+): AmountRole {
   const isOnlyAmount = spans.filter(isAmount).length === 1;
   // Both lists start at the word next to the amount.
   const before = takeUntilAmount(spans.slice(Math.max(0, index - WINDOW_SIZE), index).toReversed());
@@ -49,7 +52,9 @@ export function classifyAmountRole({ spans, language }: Clause, index: number): 
   if (isAblative) {
     return 'former_price';
   }
-  if (isNear('total')) {
+  // "18 plus a 4 tip, so 22".
+  const isResult = boundary === 'sequence' && isOnlyAmount && !spans.some(isContentWord);
+  if (isNear('total') || isResult) {
     return 'total';
   }
   if (isDiscount(before, after)) {

@@ -21,7 +21,12 @@ export function classifyIncome(
   const isRefund =
     namedSource?.category === 'refund' &&
     verbClause.spans.every((span) => !hasMarker(span, 'self'));
-  if (!isRefund && isPaidByUser(verbClause)) {
+  // In "the bond matured and paid 40" the source is the subject of both verbs.
+  const isSubject =
+    verbClause !== statement.head &&
+    verbClause.boundary === 'and' &&
+    statement.head.spans.some((span) => span === namedSource);
+  if (!isRefund && !isSubject && isPaidByUser(verbClause)) {
     return null;
   }
   const isReturn = sources.some((span) => span.category === 'refund' && hasMarker(span, 'past'));
@@ -109,7 +114,10 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
     (statementSpans.some((other) => other.category === 'freelance') &&
       !namesPurchase &&
       !containsMarker(spans, 'buy')) ||
-    (isGivenToUser && !(isBill && !spans.some(isPerson))) ||
+    (isGivenToUser &&
+      !spans.some(
+        (other) => other.category === 'bills' || isInCategory(other, 'fees', 'tax_payment'),
+      )) ||
     (containsMarker(statementSpans, 'receive') &&
       (!isBill || (takesAmount && !spans.some(isSpecificPurchase)))) ||
     (containsMarker(spans, 'arrive') && (!namesPurchase || (takesAmount && language === 'en'))) ||
@@ -132,14 +140,23 @@ function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
   if (spans.some((span) => span.category === 'gifts')) {
     return 'gift_income';
   }
+  if (containsMarker(spans, 'employer')) {
+    return 'salary';
+  }
+  // French and Turkish use one word for a bill and for the user's invoice.
   if (spans.some((span) => span.category === 'bills')) {
-    // French and Turkish use one word for a bill and for the user's invoice.
     return 'freelance';
   }
-  if (spans.some(isPerson)) {
-    // Money from someone for a purchase repays it.
+  // Money from a shop or an insurer, or from a person for a purchase, repays something.
+  const isFromSeller =
+    containsMarker(spans, 'give') &&
+    spans.some((span) => hasMarker(span, 'merchant') || span.category === 'insurance');
+  if (isFromSeller || spans.some(isPerson)) {
     return spans.some(isSpecificPurchase) ? 'refund' : 'gift_income';
   }
-  const isEarned = containsMarker(spans, 'for') && containsMarker(spans, 'obtain', 'arrive');
-  return isEarned ? 'freelance' : 'other_income';
+  const isWon = spans.some((span) => span.category === 'entertainment');
+  const isEarned =
+    containsMarker(spans, 'earn') ||
+    (containsMarker(spans, 'for') && containsMarker(spans, 'obtain'));
+  return isEarned && !isWon ? 'freelance' : 'other_income';
 }

@@ -20,10 +20,15 @@ export interface SelectedAmount extends AmountReading {
 
 const UNPAID_ROLES = new Set<AmountRole>(['former_price', 'discount', 'balance']);
 const MINUTES_PER_HOUR = 60;
+const SUM_TOLERANCE = 0.005;
 
-/** Returns what the user paid or received, null when nothing was, or "unclear". */
+/**
+ * Returns what the user paid or received, null when nothing was, or "unclear".
+ * `precedingSum` is the sum of the message's earlier expenses, which a closing total includes.
+ */
 export function selectAmount(
   statement: Statement,
+  precedingSum: number,
   mainCurrency: string,
 ): SelectedAmount | 'unclear' | null {
   const amounts = listPaidAmounts(statement);
@@ -36,6 +41,14 @@ export function selectAmount(
   const ownPart = findRole('share') ?? (isSplit || isPerPerson(each, spans) ? each : undefined);
   if (ownPart) {
     return ownPart;
+  }
+  const ownValue = typeof price === 'object' ? price.value : 0;
+  if (
+    total &&
+    precedingSum > 0 &&
+    Math.abs(total.value - precedingSum - ownValue) < SUM_TOLERANCE
+  ) {
+    return price ?? null;
   }
   const paid = total ?? price ?? multiplyUnitPrice(each ?? findRole('unit_rate'), spans);
   if (paid === undefined || paid === 'unclear') {
@@ -164,7 +177,9 @@ function multiplyUnitPrice(
   ).find(({ unit }) => unit === 'min')?.value;
   const count = countUnits(spans) ?? (minutes && minutes / MINUTES_PER_HOUR);
   if (count === undefined) {
-    return unitPrice.role === 'unit_rate' ? undefined : 'unclear';
+    return unitPrice.role === 'unit_rate' && !containsMarker(spans, 'spend', 'buy')
+      ? undefined
+      : 'unclear';
   }
   return { ...unitPrice, value: unitPrice.value * count };
 }

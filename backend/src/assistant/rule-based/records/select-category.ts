@@ -1,9 +1,9 @@
 import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
 import type { Locale } from '../../../common/enums.js';
 import { type Clause, isAmount } from '../clauses/clause.js';
-import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { hasMarker } from '../lexicon/term.js';
 import { findGovernor, isContentWord, type Span } from '../readers/span.js';
-import { isInCategory, isIncomeKey } from './category-keys.js';
+import { isIncomeKey } from './category-keys.js';
 
 export interface CategoryChoice {
   category: BuiltInCategoryKey;
@@ -28,71 +28,7 @@ const PRICED_CLAUSE_BONUS = 3;
 
 /** Chooses the expense category that the words of `clauses` support best. */
 export function selectExpenseCategory(clauses: readonly Clause[]): CategoryChoice | undefined {
-  const choices = clauses.flatMap(listChoices).sort((left, right) => right.score - left.score);
-  const [best] = choices;
-  if (best === undefined) {
-    return undefined;
-  }
-  const category = findRecipientCategory(best, choices);
-  if (category !== undefined || !isInCategory(best.span, 'eating_out', 'groceries')) {
-    return { ...best, category: category ?? best.category };
-  }
-  // Where food is bought decides between groceries and eating out.
-  const seller = choices.find(
-    ({ span, score }) =>
-      hasMarker(span, 'merchant', 'venue') &&
-      isInCategory(span, 'eating_out', 'groceries') &&
-      score > SCORES.generic + PRICED_CLAUSE_BONUS,
-  );
-  if (seller && isInCategory(seller.span, 'groceries') !== isInCategory(best.span, 'groceries')) {
-    return { ...best, category: seller.category };
-  }
-  const spans = clauses.flatMap((clause) => clause.spans);
-  const isEatenOut =
-    !seller &&
-    best.category === 'groceries' &&
-    hasMarker(best.span, 'food') &&
-    (spans.some((span) => span.isCompanion) || containsMarker(spans, 'eat'));
-  return isEatenOut ? { ...best, category: 'eating_out' } : best;
-}
-
-/** A purchase for a pet or for school belongs there, and gas beside electricity is a utility. */
-function findRecipientCategory(
-  best: CategoryChoice,
-  choices: readonly ScoredChoice[],
-): BuiltInCategoryKey | undefined {
-  const isNamed = (category: BuiltInCategoryKey): boolean =>
-    choices.some(
-      (choice) => choice.category === category && choice.clause === best.clause && choice.score > 0,
-    );
-  if (
-    isNamed('pets') &&
-    isInCategory(best.span, 'shopping', 'housing', 'groceries', 'health', 'personal_care')
-  ) {
-    return 'pets';
-  }
-  if (isNamed('education') && best.category === 'shopping') {
-    return 'education';
-  }
-  return isNamed('utilities') && best.category === 'fuel' ? 'utilities' : undefined;
-}
-
-/** What the verb and the company suggest when no word names the purchase. */
-export function inferExpenseCategory(spans: readonly Span[]): BuiltInCategoryKey | undefined {
-  if (containsMarker(spans, 'eat', 'meet') || spans.some((span) => span.isCompanion)) {
-    return 'eating_out';
-  }
-  if (
-    containsMarker(spans, 'give') &&
-    containsMarker(spans, 'relative') &&
-    !containsMarker(spans, 'back')
-  ) {
-    return 'gifts';
-  }
-  const namesUnknownThing = spans.some(
-    (span) => span.kind === 'word' && !span.isKnown && !hasMarker(span, 'past'),
-  );
-  return containsMarker(spans, 'buy') && namesUnknownThing ? 'shopping' : undefined;
+  return clauses.flatMap(listChoices).sort((left, right) => right.score - left.score)[0];
 }
 
 function listChoices(clause: Clause): ScoredChoice[] {
@@ -144,7 +80,7 @@ function getBaseScore(span: Span): number {
 }
 
 /** "After the gym", "to the restaurant", "spor sonrası". */
-function isCircumstance(spans: readonly Span[], index: number): boolean {
+export function isCircumstance(spans: readonly Span[], index: number): boolean {
   const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
   return (
     (governor?.language !== 'tr' && hasMarker(governor, 'circumstance')) ||

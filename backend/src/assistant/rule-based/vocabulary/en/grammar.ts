@@ -36,7 +36,7 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
   { markers: ['self_object'], phrases: 'me, us' },
   {
     markers: ['other_subject'],
-    phrases: "he, she, they, he's, she's, they're, they've, someone, somebody, everyone",
+    phrases: "he, she, they, he's, she's, they're, they've, someone, somebody, everyone, who",
   },
   { markers: ['copula', 'present'], phrases: "is, are, it's, that's, its" },
   { markers: ['copula', 'past'], phrases: 'was, were, been' },
@@ -97,7 +97,8 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
   { markers: ['approximation', 'clock'], phrases: 'around' },
   {
     markers: ['clock'],
-    phrases: 'till, until, til, by, half past, quarter past, quarter to, half',
+    phrases: `
+      till, until, til, by, half past, quarter past, quarter to, half, til about, until about`,
   },
   { markers: ['since'], phrases: 'since' },
   { markers: ['ago'], phrases: 'ago' },
@@ -165,12 +166,12 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
   },
   {
     phrases: `
-      as, than, which, who, what, where, why, how, there, here, up, down, out, away, off, very,
-      really, pretty, quite, super, too, kinda, kind of, sort of, a bit, a little, so much,
-      so very, still, already, again, even, ever, yet, now, right now, right away, more, most,
-      much, many, all, whole, else, other, own, same, such, be, being, am, have, has, having, do,
-      does, doing, get, gets, getting, you, him, myself, ourselves, himself, herself, can, new,
-      old, big, small, little, long, short, quick, early, late, first, straight, through, along,
+      as, than, which, what, where, why, how, there, here, up, down, out, away, off, very,
+      really, pretty, quite, super, kinda, kind of, sort of, a bit, a little, so much, so very,
+      still, already, again, even, ever, yet, now, right now, right away, more, most, much, many,
+      all, whole, else, other, own, same, such, be, being, am, have, has, having, do, does,
+      doing, get, gets, getting, you, him, myself, ourselves, himself, herself, can, new, old,
+      big, small, little, long, short, quick, early, late, first, straight, through, along,
       across, via, together, alone, by myself, solo, online, home, at home, back home, way,
       on the way, on the way home, on my way home, on the way back, stuff, things, thing,
       something, everything, lots of, bit, probably, definitely, apparently, somehow, mostly,
@@ -181,4 +182,20 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       gotten, got up to, worth it, well worth`,
   },
   { markers: ['or'], phrases: 'or' },
+  { markers: ['excess'], phrases: 'too, way too' },
+  {
+    markers: ['reminiscence'],
+    phrases: `
+      remember when, i remember, remember paying, back in my day, in my day, in those days,
+      in the old days, when i was a kid, when i was young, when i was a boy, when i was a girl,
+      when i was little, growing up, used to cost, used to be, used to pay, years ago,
+      decades ago, back then, in the sixties, in the seventies, in the eighties, in the nineties,
+      once upon a time, dreamt, dreamed, in my dream, in the movie, in the game, on the news,
+      the news says, read that, article says, they say, rumor has it, imagine if, what if`,
+  },
+  {
+    markers: ['label'],
+    phrases: `
+      who is, who's, who just turned, just turned, who turns, she's, he's, she is, he is`,
+  },
 ];

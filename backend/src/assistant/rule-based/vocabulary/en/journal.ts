@@ -125,7 +125,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       quilting, scrapbooking, calligraphy, embroidery, cross stitch, whittling, bird watching,
       birding, stargazing, geocaching, bingo, mahjong, dnd, d&d, scrabble, jigsaw, jigsaw puzzle,
       weeding, raking, composing, songwriting, improv, allotment, pottering, tinkering,
-      model railway, cribbage, dominoes, canasta, wordle, bell ringing, bible study`,
+      model railway, cribbage, dominoes, canasta, wordle, bell ringing, bible study, bridge game,
+      pinochle, euchre, gin rummy, solitaire, horseshoes, shuffleboard, word search`,
   },
   {
     activityKey: 'other',
@@ -203,9 +204,12 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
     phrases: `
       saw, met, visited, called, phoned, rang, talked, spoke, chatted, ran into, bumped into,
       invited, joined, helped, dropped by, stopped by, swung by, went to see, went over to,
-      babysat`,
+      babysat, stopped in, came by, came calling, telephoned, sat with, reconnected`,
   },
-  { markers: ['encounter'], phrases: 'seeing, visiting, visit, meeting up, meet' },
+  {
+    markers: ['encounter'],
+    phrases: 'seeing, visiting, visit, meeting up, meet, chat, visit from, call from',
+  },
   {
     markers: ['relative'],
     phrases: `
@@ -225,7 +229,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       meemaw, oma, opa, nonna, abuela, abuelo, tia, tio, amma, appa, didi, bhai, chacha, mausi,
       missus, the wife, other half, better half, hubs, dh, fella, old man, lad, lass, little man,
       littlest, eldest, youngest, bub, bubs, teen, teenager, rellies, relatives, mates, pals,
-      gaffer, foreman, apprentice, workmate, homie, the fam, ladies, the ladies, the kids`,
+      gaffer, foreman, apprentice, workmate, homie, the fam, ladies, the ladies, the kids, mr,
+      mrs, ms, pastor, lady friend, employer`,
   },
   {
     markers: ['past', 'sleep'],
@@ -400,4 +405,12 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       did laps`,
   },
   { markers: ['label'], phrases: 'temp of' },
+  { markers: ['employer'], phrases: 'boss, manager, foreman, gaffer, employer' },
+  {
+    markers: ['child'],
+    phrases: `
+      son, daughter, kid, children, grandson, granddaughter, grandkid, grandchild, grandchildren,
+      grandbaby, great grandson, niece, nephew, godson, goddaughter, kiddo, little one,
+      little man, littlest, eldest, youngest, bub, bubs, the kids, twins, stepson, stepdaughter`,
+  },
 ];

@@ -39,14 +39,14 @@ export const ENGLISH_MONEY: WordGroup[] = [
       paid off, paid for, upgraded, had to pay, had to buy, ended up paying, ended up buying,
       ended up spending, did buy, did pay, did spend, went ahead, caved, pulled the trigger,
       swiped, prepaid, picked up the check, picked up the tab, picked up the bill, got the check,
-      got the bill, got the tab, covered, footed the bill, treated, grabbed the check, thrifted,
-      copped, nabbed, scored a, grabbed myself, rebooked, reordered, refilled, gave in,
-      ponied up, sprang for, sank, burned through, bunged, stumped up, splashed, lashed out,
-      laid out, put down, parted with, doled out, dished out, ran up, racked up, walked out with,
+      got the bill, got the tab, footed the bill, treated, grabbed the check, thrifted, copped,
+      nabbed, scored a, grabbed myself, rebooked, reordered, refilled, gave in, ponied up,
+      sprang for, sank, burned through, bunged, stumped up, splashed, lashed out, laid out,
+      put down, parted with, doled out, dished out, ran up, racked up, walked out with,
       came out with, came away with, left with, ended up with, shouted, nipped in for,
       popped in for, squared up, settled up, paid up, tapped, chucked in, threw in, kicked in,
       went in on, stung for, got stung, got done for, out of pocket for, bet, staked, recharged,
-      topped`,
+      topped, covered`,
   },
   { markers: ['spend'], phrases: 'pay, buy, spend, paying, buying, spending, purchase, payment' },
   {
@@ -80,7 +80,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       gave, sent, venmoed, venmo'd, zelled, zelle'd, wired, handed, slipped, gifted, lent,
       loaned, paypaled, cashapped, mailed, e transferred, etransferred, threw, chucked,
-      forwarded, remitted, bank transferred, bacs'd, gpayed`,
+      forwarded, remitted, bank transferred, bacs'd, gpayed, floated`,
   },
   {
     markers: ['past', 'receive'],
@@ -223,10 +223,13 @@ export const ENGLISH_MONEY: WordGroup[] = [
       corporate card, expensed, work covered, paid by, covered by, courtesy of,
       wouldn't let me pay, insisted on paying, wouldn't let me, refused to let me pay,
       wouldn't take my money, company covered, work pays, employer paid, on expenses,
-      on the firm, gift from, present from, was a gift, gifted me, paid the bill for me,
-      spotted me, his shout, her shout, their shout, his round, her round, shouted me,
-      shouted us, boss paid, on the boss, work's paying, company's paying, client paid for,
-      paid for by, picked up by, on the nhs, bulk billed, medicare covered`,
+      on the firm, gift from, present from, was a gift, paid the bill for me, spotted me,
+      his shout, her shout, their shout, his round, her round, shouted me, shouted us, boss paid,
+      on the boss, work's paying, company's paying, client paid for, paid for by, picked up by,
+      on the nhs, bulk billed, medicare covered, insurance covered, insurance paid,
+      insurance picked up, insurance took care of, medicare paid, warranty covered, plan covered,
+      fully covered, was covered, company picked up, billed to the client, on the client's dime,
+      on the company's dime, on his dime, on her dime`,
   },
   { markers: ['self_paid'], phrases: 'my treat, on me, my round, my shout' },
   {
@@ -251,7 +254,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
       pay hit, pay landed, my wages, annuity, 401k distribution, per diem, tip money, tip out,
       tipout, wages, pay packet, pay cheque, pay run, state pension, super payment, holiday pay,
       sick pay, maternity pay, shift allowance, night shift pay, pay's in, pay went in,
-      pay is in, pay dropped, pay came in, weekly pay, monthly pay, takings`,
+      pay is in, pay dropped, pay came in, weekly pay, monthly pay, takings, cut my check,
+      my check came, got my check, check from work, work check, ot pay, double time, hazard pay,
+      on call pay`,
   },
   {
     category: 'freelance',
@@ -260,7 +265,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
       contract work, upwork, fiverr, royalties, royalty, honorarium, freelance gig, design work,
       photo shoot, photoshoot, commission piece, retainer, stripe payout, gumroad, etsy payout,
       etsy sale, adsense, sponsorship, sponsor, brand deal, gig pay, gig money, consulting fee,
-      speaking fee, tutoring money, babysitting money`,
+      speaking fee, tutoring money, babysitting money, customer, homeowner, side work, cash job,
+      handyman job, odd job, odd jobs, tutoring client, day rate, progress payment,
+      final payment from, deposit from`,
   },
   {
     category: 'freelance',
@@ -285,7 +292,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       dividend, interest, capital gain, savings interest, coupon payment, staking, yield,
       stock sale, interest payment, cd matured, matured, distribution, interest earned, vanguard,
-      fidelity, robinhood, schwab, apy`,
+      fidelity, robinhood, schwab, apy, cd interest, bond interest, rmd, ira distribution,
+      royalty check`,
   },
   {
     category: 'investment',
@@ -330,7 +338,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['each', 'unit_rate'],
     phrases: `
       a gallon, per gallon, a liter, a litre, per litre, per liter, per pound, per lb, a lb,
-      a kilo, per kilo, per kg, /gal, /gallon, /lb, /kg, /l, per hour, /hr, /hour, /h`,
+      a kilo, per kilo, per kg, /gal, /gallon, /lb, /kg, /l, per hour, /hr, /hour, /h, a pound,
+      a yard, a foot, per foot, per mile`,
   },
   {
     markers: ['buy'],
@@ -371,5 +380,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       refunded, reimbursed, credited back, paid me back, repaid me, sent me back, gave me back,
       squared up with me, settled up with me, came back to me`,
+  },
+  {
+    markers: ['earn'],
+    phrases: 'made, earned, cleared, netted, pulled in, brought in, raked in, took in',
   },
 ];

@@ -164,7 +164,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       venu me voir, venu dîner, venu manger, venu déjeuner, venus, venues, passé chez,
       passé dire bonjour, dormi chez, fêté`,
   },
-  { markers: ['encounter'], phrases: 'voir, visite, appel' },
+  {
+    markers: ['encounter'],
+    phrases: 'voir, visite, appel, coup de téléphone, appel de, visite de',
+  },
   {
     markers: ['relative'],
     phrases: `
@@ -182,7 +185,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       mononcle, grand-maman, grand-papa, p'tits, ptits, les ptits, la petite, le petit, ma puce,
       flos, ti-cul, bonne-maman, bon-papa, bobonne, mon homme, mif, la mif, miff, poto, frérot,
       sista, darons, ma go, mon gars, tantie, le vieux, la vieille, aîné, aînée, cadet, cadette,
-      ado, apprenti, associé, associée, beauf, ma blonde`,
+      ado, apprenti, associé, associée, beauf, ma blonde, madame, monsieur, mme, curé, employeur`,
   },
   {
     markers: ['past', 'sleep'],
@@ -324,4 +327,13 @@ export const FRENCH_JOURNAL: WordGroup[] = [
   { mood: 1, markers: ['evaluation'], phrases: 'horrible, affreux, très mal, minable' },
   { activityKey: 'study', markers: ['pastime'], phrases: 'devoirs' },
   { markers: ['escort', 'past'], phrases: 'emmené, accompagné, amené' },
+  { markers: ['employer'], phrases: 'patron, patronne, chef, boss, employeur' },
+  {
+    markers: ['child'],
+    phrases: `
+      fils, fille, enfant, petit-fils, petite-fille, petits-enfants, petits enfants,
+      arrière-petit-fils, neveu, nièce, filleul, filleule, la petite, le petit, les petits,
+      p'tits, ptits, les ptits, fiston, gamine, loulous, les gosses, ma puce, flos, aîné, aînée,
+      cadet, cadette, ado`,
+  },
 ];

@@ -49,10 +49,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       gamelle, tourtière, pâté chinois, smoked meat, sous-marin, guédille, roteux, pogo,
       queue de castor, beigne, timbits, pouding chômeur, fèves au lard, ragoût, rôties, gruau,
       cornet de frites, boulets, chicons au gratin, waterzooi, stoemp, vol-au-vent,
-      croquettes de crevettes, pistolet, dagobert, couque, cramique, rösti, röstis, papet,
-      filets de perche, bircher, harira, msemen, pastilla, brik, chorba, mafé, yassa, thieb,
-      thiéboudienne, attiéké, alloco, garba, ndolé, bokit, accras, colombo, rougail, cari,
-      sandwich grec, crousty, tenders, brochette, potée, petit salé, bouillon, pot au feu`,
+      croquettes de crevettes, dagobert, rösti, röstis, papet, filets de perche, bircher, harira,
+      msemen, pastilla, brik, chorba, mafé, yassa, thieb, thiéboudienne, attiéké, alloco, garba,
+      ndolé, bokit, accras, colombo, rougail, cari, sandwich grec, crousty, tenders, brochette,
+      potée, petit salé, bouillon, pot au feu`,
   },
   {
     category: 'coffee',
@@ -141,7 +141,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       noisettes, cacahuètes, pistaches, pois chiches, semoule, coquillettes, spaghetti, gnocchi,
       raviolis, moutarde, mayonnaise, olives, cornichons, houmous, gâteaux apéro,
       barre de céréales, porridge, granola, chausson aux pommes, pain aux raisins,
-      pain de campagne, crémant, rosé, tradition`,
+      pain de campagne, crémant, rosé, tradition, pistolet, couque, cramique, tresse, miche,
+      ficelle, petits pains, pain complet, chicon, scarole, pruneaux, maroilles, herve, cougnou`,
   },
   {
     category: 'fuel',
@@ -150,7 +151,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       le plein, plein, un plein, plein d'essence, plein de gazole, plein de gasoil,
       plein de diesel, recharge voiture, borne de recharge, gaz pour le char, gaz dans le char,
       gaz dans l'auto, mis du gaz, plein de gaz, benzine, gnr, sans-plomb 95, super sans plomb,
-      ultramar`,
+      ultramar, plein de la, plein du, plein de l', plein de ma, plein de mon`,
   },
   {
     category: 'fuel',
@@ -264,7 +265,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       gravier, parpaings, planches, tasseaux, forets, meuleuse, visseuse, disque à tronçonner,
       lame de scie, mètre ruban, niveau à bulle, tuyau, raccord, câble électrique, fusible,
       matériaux, fournitures chantier, rénos, rénovation, tronçonneuse, débroussailleuse,
-      motoculteur, souffleuse`,
+      motoculteur, souffleuse, accordeur, pvc, gaine, placoplâtre, mortier, colle à carrelage,
+      ragréage, bastaing, chevrons, tuiles, zinguerie, déchetterie, déchèterie,
+      location de bétonnière, bétonnière, échafaudage, disqueuse, perforateur, bâche,
+      barre d'appui, rampe, négoce`,
   },
   {
     category: 'furniture',
@@ -351,7 +355,12 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       dispensaire, permanence médicale, ticket modérateur, dentier, pédicure médicale, cataracte`,
   },
   { category: 'doctor', markers: ['venue'], phrases: 'hôpital, hosto, clinique' },
-  { category: 'health', phrases: 'lunettes, lunettes de vue, lentilles de contact, santé' },
+  {
+    category: 'health',
+    phrases: `
+      lunettes, lunettes de vue, lentilles de contact, santé, appareil auditif,
+      prothèse auditive, audition, tensiomètre, pilulier, semelles orthopédiques, téléalarme`,
+  },
   {
     category: 'fitness',
     phrases: `
@@ -383,11 +392,11 @@ export const FRENCH_PURCHASES: WordGroup[] = [
   {
     category: 'electronics',
     phrases: `
-      téléphone, tel, portable, ordinateur, ordi, tablette, écran, clavier, souris, casque,
-      casque audio, écouteurs, enceinte, barre de son, chargeur, câble, adaptateur, coque,
-      batterie, batterie externe, piles, appareil photo, imprimante, cartouche d'encre, encre,
-      télé, télévision, console, manette, montre connectée, disque dur, clé usb, carte graphique,
-      micro, liseuse, vidéoprojecteur`,
+      ordinateur, ordi, tablette, écran, clavier, souris, casque, casque audio, écouteurs,
+      enceinte, barre de son, chargeur, câble, adaptateur, coque, batterie, batterie externe,
+      piles, appareil photo, imprimante, cartouche d'encre, encre, télé, télévision, console,
+      manette, montre connectée, disque dur, clé usb, carte graphique, micro, liseuse,
+      vidéoprojecteur`,
   },
   {
     category: 'shopping',
@@ -554,9 +563,15 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       pour son anniversaire, pour son anniv, cadeau commun, cadeau maîtresse, guignolée,
       centraide, opération enfant soleil, télévie, cap48, chaîne du bonheur, dîme, zakat, sadaqa,
       aumône, enveloppe de mariage, enveloppe pour, dragées, cadeau d'hôtesse,
-      échange de cadeaux, gerbe, chrysanthèmes`,
+      échange de cadeaux, gerbe, chrysanthèmes, viva for life, petits frères des pauvres,
+      fondation, œuvres, bonnes œuvres`,
   },
-  { category: 'gifts', phrases: 'fleurs, bouquet, roses, fleuriste, sdf, asso, association' },
+  {
+    category: 'gifts',
+    phrases: `
+      fleurs, bouquet, roses, fleuriste, sdf, asso, association, pralines, ballotin,
+      boîte de chocolats, poinsettia, jacinthe, cyclamen, azalée, muguet, composition florale`,
+  },
   {
     category: 'gifts',
     markers: ['generic'],
@@ -663,4 +678,5 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     markers: ['merchant', 'venue'],
     phrases: 'tim, un tim, chez tim, van houtte, mccafé',
   },
+  { category: 'internet_phone', markers: ['device'], phrases: 'téléphone, tel, portable' },
 ];

@@ -73,4 +73,36 @@ export const FIRST_NAMES = `
   simge sinan sinem soner songül sude suna süleyman şebnem şenay şevval şeyma şule tahir
   taha talha tamer taner tarık tayfun tolga tuba tuğba tuğçe tuna tuncay turgut tülay tülin
   ufuk uğur umut utku ümit veli vedat volkan yağmur yakup yasemin yasin yavuz yeliz yeşim
-  yiğit yılmaz yunus yusuf zafer zehra zeki zerrin zeynep zuhal`;
+  yiğit yılmaz yunus yusuf zafer zehra zeki zerrin zeynep zuhal agnes alfie archie arlene barb
+  barry bernie bert beverly bonnie carolyn cheryl chuck clarence cliff connie dale darlene deb
+  dolores doreen doris dorothy duane dwayne earl edith edna eileen elaine eleanor elmer ernie
+  esther ethel eugene fran frances freya gail gerald gladys glen glenn gloria gordon gus harold
+  harriet hazel howard imogen irene janice jo joanne joyce keisha kirsty lenny leonard leroy
+  lloyd lois loretta lorraine louie lynn mabel mack maisie marge margie marilyn marjorie marlene
+  marv marvin maureen mildred millie myrtle nigel norma norman otis pearl peggy phyllis ralph
+  randy roger rory roy russ sheila shirley sid stan stanley stu sylvia terry thelma trish vern
+  vic vince viv walt walter wanda wayne wilma aditi amit ananya anil arun deepak divya kavya
+  kiran lakshmi manoj meera nikhil pradeep rajesh ritu sanjay shreya sneha sunita suresh tanvi
+  varun aoife ciara cian eoin niamh oisin roisin saoirse siobhan sinead chidi chioma emeka ngozi
+  tunde kwame thabo zanele alejandro camila carmelo enrique ernesto esteban fernando gustavo
+  hector lupe manuel marisol raul roberto rodrigo santiago sergio valeria ximena akira hiro
+  haruto hina jia ling ming sakura soo yuna anders astrid bjorn freja greta hans ingrid jonas
+  klaus lars lukas giulia giovanni matteo francesca paolo tyrone darnell deshawn jada jalen malia
+  tasha trey bree brody dez gabby izzy jaz kenzie lex lexi mads nat remy shay tash  wes zay
+  alphonse andrée annick arlette bernadette colette danièle denise édith éliane émilienne
+  fernand francine gaston geneviève georges georgette germaine ginette gisèle henri henriette
+  huguette irène jacqueline janine jeannette jeannine joséphine josette josiane léon liliane
+  lucien lucienne madeleine marcelle marguerite martine maurice mireille odette paulette
+  pierrette raymond raymonde régine rené renée roland simone solange suzette thérèse yvette
+  yvonne félix gaétane jocelyne maryse normand réjean mathéo maé maïa louna lison zélie
+  timéo éden aïcha amadou aminata awa fatou fatoumata ibrahima issa khadija koffi mamadou
+  mariam moussa oumar ousmane salif seydou brahim driss hamid houda imane jamila kader leïla
+  malika nawel nordine saïd salma souad soraya walid wassim younès abdurrahman adnan ayfer
+  aysun bedia bekir cafer cahit cavit celal cemile cevat cevdet dursun fadime fahri faik fehmi
+  feridun fevzi fikriye gönül gülsüm gülten güler hacer hakkı halime hamdi hanife hayriye
+  hikmet hilmi hulusi ihsan ismet kadriye kamil kazım lütfi makbule mehtap melahat muammer
+  muzaffer mücella müzeyyen naci nail nebahat necati necla necmi nermin nesrin nevin nevzat
+  nezahat nimet nuran nuri nurten perihan rasim remzi rıfat rüstem saadet sabahat sabiha sadık
+  safiye sait sebahat selahattin semiha sevinç suat sultan süheyla şaban şerife şevket
+  şükran şükrü tahsin tevfik türkan vedia yaşar yüksel zekiye ziya zübeyde alara almila
+  asya ayaz berra çınar ecrin eslem mira poyraz yaren zümra`;

@@ -124,4 +124,11 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
   { markers: ['dative'], phrases: 'e, a, ye' },
   { markers: ['locative'], phrases: 'de, da, te, ta' },
   { markers: ['ablative'], phrases: 'den, dan, ten, tan' },
+  {
+    markers: ['reminiscence'],
+    phrases: `
+      zamanımızda, bizim zamanımızda, benim zamanımda, eskiden, gençliğimde, gençken, çocukken,
+      çocukluğumda, o zamanlar, bir zamanlar, vaktiyle, hatırlıyorum, hatırlarım, yıllar önce,
+      sene önce, yıl önce, rüyamda, haberlerde, gazetede, duydum ki, diyelim ki, farz et`,
+  },
 ];

@@ -213,7 +213,8 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       tükenmiş hissediyorum, hevesim kaç-, içim burkul-, içim buruk, yüreğim sıkış-, tepem at-,
       cinlerim tepemde, sigortam at-, canımdan bez-, illallah, gına gel-, kafayı ye-, kafam şiş-,
       moralim yok, neşem yok, tadım tuzum yok, hasret, yalnızlık, sıkıntılı, sıkıntı bas-,
-      efkar bas-, ayar ol-, uyuz ol-, tilt ol-, canım burnumda`,
+      efkar bas-, ayar ol-, uyuz ol-, tilt ol-, canım burnumda, sinirim tepemde, sinirden,
+      sinir küpü, barut gibi, burnumdan solu-, tepem attı, öfkelen-, hiddetli`,
   },
   {
     mood: 1,
@@ -241,4 +242,11 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   { activityKey: 'study', markers: ['pastime'], phrases: 'ödev' },
   { markers: ['escort'], phrases: 'götür-, çıkar-' },
   { activityKey: 'swim', category: 'fitness', markers: ['pastime'], phrases: 'yüzme kursu' },
+  { markers: ['employer'], phrases: 'patron, müdür, işveren, ustabaşı' },
+  {
+    markers: ['child'],
+    phrases: `
+      oğlum, oğul, oğlan, kızım, kız, çocuk, çocuklar, torun, torunlar, yeğen, ufaklık,
+      bizim oğlan, bizim kız`,
+  },
 ];

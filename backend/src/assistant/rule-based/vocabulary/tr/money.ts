@@ -96,8 +96,8 @@ export const TURKISH_MONEY: WordGroup[] = [
       fiyatları, fiyatlar, fiyatı, baktım, denedim, beğendim, çıkmış, yüksel-, fırla-, liraymış,
       tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi, istemesin mi, diyorlarmış, istiyormuş,
       istiyorlarmış, fiyat biç-, değer biç-, ediyormuş, satıyorlar, satıyor, satılık, etiketi,
-      uçmuş, fırlamış, yükselmiş, dayanmış, bulmuş, eskiden, piyasası, fatura kestim,
-      fatura kes-, veresiye`,
+      uçmuş, fırlamış, yükselmiş, dayanmış, bulmuş, piyasası, fatura kestim, fatura kes-,
+      veresiye`,
   },
   {
     markers: ['abandoned'],
@@ -118,7 +118,8 @@ export const TURKISH_MONEY: WordGroup[] = [
       şirket karşıladı, şirketten, karşıladı, ödetmedi, hesabı o, hesap ondan, bana aldı,
       hediye etti, hediye aldı, hediye almış, ödememe izin vermedi, bana ödetmedi,
       şirket karşılıyor, şirket ödüyor, patron ödedi, ondan oldu, hesabı ödedi, hesabı çekti,
-      hesabı kapattı, hediye geldi`,
+      hesabı kapattı, hediye geldi, sigorta ödedi, sigorta karşıladı, sgk karşıladı,
+      devlet karşıladı, devlet ödedi, firma ödedi, firma karşıladı`,
   },
   {
     markers: ['self_paid'],
@@ -137,7 +138,8 @@ export const TURKISH_MONEY: WordGroup[] = [
       maaş, ikramiye, prim, mesai ücreti, mesai parası, avans, emekli maaşı, yevmiye, haftalığım,
       aylığım, promosyon, tazminat, maaş farkı, emekli aylığı, bayram ikramiyesi,
       yemek kartı yüklemesi, ek ders ücreti, nöbet parası, bahşişler, yevmiyem, gündeliğim,
-      mesailer, maaşlar, döner sermaye, ek ödeme, ek ders`,
+      mesailer, maaşlar, döner sermaye, ek ödeme, ek ders, haftalığı, haftalığımı, yevmiyeyi,
+      yevmiyemi`,
   },
   {
     category: 'freelance',
@@ -179,4 +181,6 @@ export const TURKISH_MONEY: WordGroup[] = [
   { markers: ['each', 'unit_rate'], phrases: 'kilosu, litresi, saati, saatliği' },
   { markers: ['buy'], phrases: 'al-, satın al-, sipariş et-, sipariş ver-' },
   { category: 'investment', markers: ['sell'], phrases: 'bozdur-' },
+  { markers: ['earn'], phrases: 'kazan-' },
+  { phrases: 'yarım kilosu' },
 ];

@@ -292,10 +292,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
   {
     category: 'electronics',
     phrases: `
-      telefon, cep telefonu, bilgisayar, dizüstü, tablet, monitör, ekran, klavye, mouse, fare,
-      kulaklık, hoparlör, şarj aleti, şarj kablosu, kablo, adaptör, kılıf, telefon kılıfı,
-      ekran koruyucu, pil, batarya, kamera, fotoğraf makinesi, yazıcı, kartuş, modem, televizyon,
-      konsol, oyun kolu, akıllı saat, harddisk, ekran kartı, mikrofon, elektronik, flash bellek`,
+      bilgisayar, dizüstü, tablet, monitör, ekran, klavye, mouse, fare, kulaklık, hoparlör,
+      şarj aleti, şarj kablosu, kablo, adaptör, kılıf, telefon kılıfı, ekran koruyucu, pil,
+      batarya, kamera, fotoğraf makinesi, yazıcı, kartuş, modem, televizyon, konsol, oyun kolu,
+      akıllı saat, harddisk, ekran kartı, mikrofon, elektronik, flash bellek`,
   },
   {
     category: 'shopping',
@@ -415,7 +415,10 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       düğünde tak-, mevlüt, kurban hissesi, adak, hayrına, cami yardımı, bayramlık, diş kirası,
       asker harçlığı, çeyrek tak-`,
   },
-  { category: 'gifts', phrases: 'çiçek, buket, çiçekçi, dernek' },
+  {
+    category: 'gifts',
+    phrases: 'çiçek, buket, çiçekçi, dernek, çikolata kutusu, hediyelik lokum, aranjman',
+  },
   {
     category: 'gifts',
     markers: ['generic'],
@@ -475,16 +478,17 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       nakit avans ücreti, çekim ücreti, kur farkı, cayma bedeli, açma kapama, yediemin,
       otopark cezası, hgs cezası, kaçak geçiş, tapu harcı, pasaport harcı, ehliyet harcı,
       vekalet, icra, bsmv, kantar cezası, emniyet kemeri cezası, kırmızı ışık cezası,
-      pos komisyonu, oda aidatı, ruhsat harcı`,
+      pos komisyonu, oda aidatı, ruhsat harcı, havale masrafı, işlem masrafı, hesap masrafı,
+      kart masrafı`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'ücret, bedel' },
   {
     category: 'other_expense',
     phrases: `
-      kuru temizleme, çamaşırhane, kargo, kargo ücreti, posta, sigara, tütün, fotokopi, çıktı,
-      anahtar, vesikalık, lostra, ıvır zıvır, paça, kartvizit, broşür, reklam, ortak ofis,
-      ciltleme, biyometrik, saat pili, ayakkabı boyası, cenaze, sendika aidatı, puro,
-      elektronik sigara`,
+      kuru temizleme, çamaşırhane, kargo, kargo ücreti, posta, sigara, tütün, fotokopi, anahtar,
+      vesikalık, lostra, ıvır zıvır, paça, kartvizit, broşür, reklam, ortak ofis, ciltleme,
+      biyometrik, saat pili, ayakkabı boyası, cenaze, sendika aidatı, puro, elektronik sigara,
+      çıktı al-, çıktı parası`,
   },
   {
     category: 'other_expense',
@@ -492,4 +496,5 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     phrases: 'terzi, ayakkabı tamircisi, avukat, muhasebeci, mali müşavir',
   },
   { category: 'rent', markers: ['generic'], phrases: 'kapora' },
+  { category: 'internet_phone', markers: ['device'], phrases: 'telefon, cep telefonu' },
 ];
