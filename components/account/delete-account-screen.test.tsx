@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { useSession } from '@/hooks/use-session';
 import { renderScreen } from '@/test/render-screen';
@@ -10,15 +10,15 @@ function SignedInScreen() {
   return useSession().userData && <DeleteAccountScreen />;
 }
 
-function submitWord(word: string) {
+async function submitWord(word: string) {
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), word);
-  fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Delete my account' }));
 }
 
 it('is disabled until the word is typed', async () => {
   await renderScreen(SignedInScreen);
 
-  submitWord('DELET');
+  await submitWord('DELET');
 
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
@@ -28,7 +28,7 @@ it('deletes the local database once the server has deleted the account', async (
     routes: { 'DELETE /account': () => new Response(null, { status: 204 }) },
   });
 
-  submitWord('delete ');
+  await submitWord('delete ');
 
   await waitFor(() => expect(services.databaseFiles.delete).toHaveBeenCalled());
 });
@@ -36,7 +36,7 @@ it('deletes the local database once the server has deleted the account', async (
 it('keeps everything when the server is unreachable', async () => {
   const { services } = await renderScreen(SignedInScreen);
 
-  submitWord('DELETE');
+  await submitWord('DELETE');
 
   expect(await screen.findByText(/can’t reach the server/)).toBeOnTheScreen();
   expect(services.databaseFiles.delete).not.toHaveBeenCalled();

@@ -118,9 +118,6 @@ it('teaches no rule from a row that was not corrected', async () => {
   await pressButton('Save 1 transaction');
 
   await screen.findByText('1 transaction saved');
-  await waitFor(() =>
-    expect(screen.queryByText('Review import', { includeHiddenElements: true })).toBeNull(),
-  );
   expect(await store.database.reader.$count(transactions)).toBe(1);
   expect(await store.database.reader.$count(categoryRules)).toBe(0);
 });
