@@ -18,11 +18,12 @@ import type { PullQuery, PullResponse } from './sync.dto.js';
 const FIRST_PAGE_TABLES: SyncTableName[] = ['settings', 'accounts', 'categories', 'budgets'];
 
 /**
- * Changes when the data moves to another table, cluster or timeline, as it does in a restore.
+ * Changes when the data moves to another table, database, cluster or timeline, as it does in a restore.
  * Versions are then issued a second time, so an earlier cursor would skip rows.
  */
 const EPOCH = sql<string>`md5(concat_ws('/',
   ${users}.tableoid,
+  (select oid from pg_database where datname = current_database()),
   (pg_control_system()).system_identifier,
   (pg_control_checkpoint()).timeline_id))`;
 

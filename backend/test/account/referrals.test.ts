@@ -1,6 +1,7 @@
 import type { Response } from 'supertest';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../src/common/durations.js';
+import { RecordWriter } from '../../src/sync/record-writer.js';
 import { countProDaysLeft, getAccount } from '../support/account.js';
 import { createEntry, createTransaction } from '../support/records.js';
 import { createTestApplication } from '../support/test-application.js';
@@ -60,6 +61,30 @@ describe('the referral reward', () => {
     ]);
 
     expect(await countProDaysOfBoth()).toEqual([30, 30]);
+  });
+
+  it('reaches two users who invited each other and write at the same time', async () => {
+    await redeemCode(invitee, inviterCode);
+    await redeemCode(inviter, (await getAccount(invitee)).referral.code);
+    const lockedUserIds = new Set<string>();
+
+    await Promise.all(
+      [inviter, invitee].map(({ id }) =>
+        application.nest.get(RecordWriter).write(id, async (batch) => {
+          lockedUserIds.add(id);
+          await vi.waitUntil(() => lockedUserIds.size === 2, { timeout: 10_000 });
+          const occurredAt = application.clock.now();
+          await batch.insert('entries', {
+            kind: 'note',
+            title: 'Hi',
+            date: '2027-03-17',
+            occurredAt,
+          });
+        }),
+      ),
+    );
+
+    expect(await countProDaysOfBoth()).toEqual([60, 60]);
   });
 
   it("adds to the inviter's remaining days", async () => {

@@ -8,6 +8,7 @@ import type { FxRate } from '../../src/rates/rates.dto.js';
 import { RatesService } from '../../src/rates/rates.service.js';
 import { RecordingLogger } from '../support/recording-logger.js';
 import { createRates } from '../support/records.js';
+import { shortenNextTimeout } from '../support/shorten-next-timeout.js';
 import { createTestApplication } from '../support/test-application.js';
 import { createTestUser } from '../support/test-user.js';
 
@@ -24,9 +25,12 @@ const FEED = `<?xml version="1.0" encoding="UTF-8"?>
 </gesmes:Envelope>`;
 const STORED_RATE = { currency: 'USD', date: '2027-03-15', perEur: '1.09' };
 
-let feedResponse: { status: number; body: string };
+let feedResponse: { status: number; body: string; isStalled?: boolean };
 const feedServer = createServer((_request, response) => {
-  response.writeHead(feedResponse.status).end(feedResponse.body);
+  response.writeHead(feedResponse.status).write(feedResponse.body);
+  if (!feedResponse.isStalled) {
+    response.end();
+  }
 }).listen(0, '127.0.0.1');
 await once(feedServer, 'listening');
 const environment = {
@@ -70,6 +74,17 @@ describe('the rates job', () => {
     await ratesService.refreshRates();
 
     expect(await fetchRates('2027-03-16')).toMatchObject([{ currency: 'TRY' }, { perEur: '1.2' }]);
+  });
+
+  it('gives up on a stalled feed, and stores its rates at the next run', async () => {
+    feedResponse.isStalled = true;
+    shortenNextTimeout();
+    await ratesService.refreshRates();
+
+    feedResponse.isStalled = false;
+    await ratesService.refreshRates();
+
+    expect(await fetchRates('2027-03-16')).toHaveLength(2);
   });
 
   it.each([

@@ -9,6 +9,15 @@ const application = await createTestApplication();
 afterAll(() => application.close());
 
 describe('POST /messages with the built-in interpreter', () => {
+  it('explains an amount with too many decimals, and does not save it rounded', async () => {
+    const user = await createTestUser(application, { mainCurrency: 'JPY' });
+
+    const { reply } = await sendMessage(user, 'sushi 780.5 yen');
+
+    expect(reply.text).toContain('more decimals than its currency allows');
+    expect(await listRecords(user, 'transactions')).toEqual([]);
+  });
+
   it('turns one sentence into an activity, a meeting and an expense', async () => {
     const user = await createTestUser(application);
 

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { pullResponseSchema } from '../../src/sync/sync.dto.js';
 import {
   createAccount,
@@ -47,12 +47,13 @@ describe('GET /sync', () => {
   });
 
   it('returns nothing at the latest cursor', async () => {
-    const { cursor } = await device.pull();
+    const { cursor, epoch } = await device.pull();
 
     expect(await device.pull(cursor)).toEqual({
       changes: [],
       cursor,
       latestCursor: cursor,
+      epoch,
       hasMore: false,
     });
   });
@@ -78,6 +79,15 @@ describe('GET /sync', () => {
 
   it('starts again from a cursor that the server never issued', async () => {
     expect(await device.pull(1_000_000)).toEqual(await device.pull(0));
+  });
+
+  it('reports another epoch from another copy of the database', async () => {
+    const copy = await createTestApplication();
+    onTestFinished(() => copy.close());
+
+    const page = await new TestDevice(await createTestUser(copy)).pull();
+
+    expect(page.epoch).not.toBe((await device.pull()).epoch);
   });
 
   it('compresses a page', async () => {

@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { LocalHttpServer } from '../support/local-http-server.js';
+import { shortenNextTimeout } from '../support/shorten-next-timeout.js';
 import { createTestApplication } from '../support/test-application.js';
 import { createTestUser, type TestUser } from '../support/test-user.js';
 
@@ -85,6 +86,16 @@ describe('POST /transcriptions', () => {
     { code: 'invalid_audio', audio: Buffer.alloc(0) },
   ])('refuses upload %# with $code', async ({ code, audio }) => {
     expect(await uploadAudio(user, audio)).toMatchObject({ code });
+  });
+
+  it('gives up on a stalled speech server, and succeeds once it answers', async () => {
+    speechServer.handleRequest = () => undefined;
+    shortenNextTimeout();
+    expect(await uploadAudio(user, createAudio(1))).toMatchObject({ code: 'transcription_failed' });
+
+    speechServer.respondWithJson({ text: 'café 3 euros' });
+
+    expect(await uploadAudio(user, createAudio(1))).toEqual({ text: 'café 3 euros' });
   });
 
   it('refuses a request with no file', async () => {
