@@ -1,8 +1,15 @@
-import { API_URL } from './support/environment';
-import { openApp } from './support/phone';
+import { sendChatMessage } from './support/chat';
+import { API_URL, getToday } from './support/environment';
+import { goOffline, goOnline, openApp, openTab } from './support/phone';
 import { requestCode, signIn } from './support/sign-in';
 import { expect, test } from './support/test';
 import { createEmail, getSignInCode, TestUser } from './support/test-user';
+
+async function signOut(page: Page) {
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
 
 test('a new user signs in, onboards, and is still signed in after a restart', async ({ page }) => {
   await openApp(page);
@@ -59,10 +66,35 @@ test('a retry succeeds once the server is reachable again', async ({ page }) => 
 
 test('signing out returns to sign-in', async ({ page }) => {
   await openApp(page, await TestUser.createOnboarded());
-  await page.getByRole('button', { name: 'Settings' }).click();
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+});
+
+test('another user on the same phone sees and sends nothing of the first', async ({ page }) => {
+  const [firstUser, secondUser] = [
+    await TestUser.createOnboarded(),
+    await TestUser.createOnboarded(),
+  ];
+  const today = { kind: 'note', date: getToday() };
+  await firstUser.upsertRow('entries', { ...today, title: 'Private entry' });
+  await secondUser.upsertRow('entries', { ...today, title: 'Own entry' });
+  await openApp(page, firstUser);
+  await openTab(page, 'Timeline');
+  await page.getByText('Private entry').waitFor();
+  await openTab(page, 'Chat');
+  await goOffline(page);
+  await sendChatMessage(page, 'Private unsent message');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Private draft');
+  await signOut(page);
+  await goOnline(page);
+
+  await signIn(page, secondUser.session.email);
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');
+  await openTab(page, 'Timeline');
+  await expect(page.getByText('Own entry')).toBeVisible();
+  await expect(page.getByText('Private')).toHaveCount(0);
+  expect(await secondUser.listRows('messages')).toEqual([]);
 });

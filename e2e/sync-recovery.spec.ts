@@ -93,7 +93,7 @@ test('a change too large for any batch is rejected alone, and can be discarded',
 
   await phone.sync();
   const rejections = await phone.listRejections();
-  await phone.discardRejections();
+  await phone.discardRejections('transactions');
 
   expect(rejections.map(({ rejectionCode }) => rejectionCode)).toEqual(['payload_too_large']);
   expect(await user.listRows('people')).toMatchObject([{ name: 'Sam' }]);
@@ -104,7 +104,7 @@ test('discarding a rejected person releases the entry that waited for them', asy
   await addEntry(phone.store, { personIds: [await addPerson(' ')] });
   await phone.sync();
 
-  await phone.discardRejections();
+  await phone.discardRejections('people');
   await phone.sync();
 
   expect(await user.listRows('entries')).toMatchObject([{ personIds: [] }]);
@@ -137,7 +137,7 @@ test('discarding the rejected delete of an account in use brings the account bac
   await phone.store.write((writer) => writer.delete('accounts', accountId));
   await phone.sync();
 
-  await phone.discardRejections();
+  await phone.discardRejections('accounts');
 
   expect(await phone.listRows('accounts')).toEqual(sortById(await user.listRows('accounts')));
 });
@@ -151,7 +151,7 @@ test('discarding a rejected merge gives the entries back to their person', async
   await phone.store.write((writer) => writer.replace('people', samId, samuelId));
   await phone.sync();
 
-  await phone.discardRejections();
+  await phone.discardRejections('people');
   await phone.sync();
 
   expect(await phone.listRows('entries')).toMatchObject([{ personIds: [samId] }]);

@@ -73,8 +73,9 @@ export class SyncDevice {
     return listRejectedChanges(this.store.database.reader);
   }
 
-  async discardRejections() {
-    for (const change of await this.listRejections()) {
+  async discardRejections(...tables: SyncedTableName[]) {
+    const changes = await this.listRejections();
+    for (const change of changes.filter(({ table }) => tables.includes(table))) {
       await this.store.write((writer) => discardRejectedChange(writer.transaction, change));
     }
   }

@@ -71,6 +71,19 @@ async function deleteRow(context: StepContext, table: 'transactions' | 'entries'
   }
 }
 
+/** Fixes each rejected record by clearing its references, and discards rejected names and merges. */
+export async function resolveRejections(device: SyncDevice) {
+  for (const { table, rowId } of await device.listRejections()) {
+    const isStored = (await device.listRows(table)).some(({ id }) => id === rowId);
+    if (isStored && (table === 'transactions' || table === 'entries')) {
+      const edits =
+        table === 'entries' ? { personIds: [] } : { categoryId: BUILT_IN_CATEGORY_IDS.groceries };
+      await device.store.write((writer) => writer.update(table, rowId, edits));
+    }
+  }
+  await device.discardRejections('categories', 'people');
+}
+
 export const ACTIONS = {
   async addTransaction(context: StepContext) {
     const { device, accountId, expected } = context;
@@ -157,7 +170,7 @@ export const ACTIONS = {
   pull: ({ device, fault }: StepContext) =>
     device.runWithFault(fault, () => device.store.pullChanges()),
   sync: ({ device }: StepContext) => device.sync(),
-  discardRejections: ({ device }: StepContext) => device.discardRejections(),
+  resolveRejections: ({ device }: StepContext) => resolveRejections(device),
 
   async restart({ device }: StepContext) {
     await device.stop();

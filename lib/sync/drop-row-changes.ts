@@ -47,7 +47,7 @@ export async function dropRowChanges(
   const replacementId = replacedById ?? getDefaultReplacement(insert);
   const unsentChanges = await transaction.select().from(outbox).where(isNull(outbox.sequence));
   for (const change of unsentChanges) {
-    if (change.action !== 'delete' && refersToAny(change, new Set([rowId]))) {
+    if (refersToAny(change, new Set([rowId]))) {
       await transaction
         .update(outbox)
         .set({ fields: replaceId(change.fields, rowId, replacementId) })
