@@ -10,7 +10,10 @@ export function useExchangeRate(
   const { data, isPlaceholderData } = useLocalQuery(
     ['exchangeRate', currency, toCurrency, date],
     async (database) => {
-      const rates = await RateTable.load(database, [currency, toCurrency]);
+      const rates = await RateTable.load(database, [currency, toCurrency], {
+        from: date,
+        to: date,
+      });
       return rates.getRate(currency, toCurrency, date);
     },
   );

@@ -21,11 +21,13 @@ export async function replaceRows(
   const tuples = rows.map((row) =>
     columns.map(([name, column]) => row[name] ?? column.default ?? null),
   );
-  const extractedValues = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  const extractedValues = columns.map((_, index) => `tuple ->> '$[${index}]'`).join(', ');
   const columnNames = columns.map(([name, column]) =>
     sql.identifier(column.keyAsName ? toSnakeCase(name) : column.name),
   );
-  await database.run(
-    sql`insert or replace into ${table} (${sql.join(columnNames, sql`, `)}) select ${sql.raw(extractedValues)} from json_each(${JSON.stringify(tuples)})`,
-  );
+  // Each tuple is converted to JSONB once, so that its columns are extracted without parsing.
+  await database.run(sql`
+    with tuples as materialized (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
+    insert or replace into ${table} (${sql.join(columnNames, sql`, `)})
+    select ${sql.raw(extractedValues)} from tuples`);
 }

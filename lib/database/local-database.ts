@@ -11,6 +11,14 @@ export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 /** `records` is what screens show. `outbox` is only the state of unsent changes. */
 export type CommitScope = 'records' | 'outbox';
 
+const CONNECTION_PRAGMAS = [
+  // It applies only to a new file, and only before the switch to WAL.
+  'page_size = 16384',
+  // In KiB. Random ids spread a download's inserts over whole indexes, which outgrow the default 2 MB.
+  'cache_size = -16000',
+  'journal_mode = WAL',
+];
+
 function createDatabase(execute: SqliteDriver['execute']): Database {
   return drizzle(
     async (statement, parameters, method) => {
@@ -42,7 +50,9 @@ export class LocalDatabase {
 
   static async open(driver: SqliteDriver): Promise<LocalDatabase> {
     const database = new LocalDatabase(driver);
-    await driver.execute('PRAGMA journal_mode = WAL', []);
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await driver.execute(`PRAGMA ${pragma}`, []);
+    }
     await database.migrate();
     return database;
   }

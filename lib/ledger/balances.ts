@@ -1,7 +1,7 @@
-import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { asc, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Database } from '@/lib/database/local-database';
-import { accounts, transactions, type Account } from '@/lib/database/schema';
+import { accounts, BALANCE_CHANGE, transactions, type Account } from '@/lib/database/schema';
 import { LATEST_RATE_DATE, RateTable } from './rate-table';
 
 export interface AccountBalance extends Account {
@@ -27,25 +27,18 @@ export function listAccountBalances(
   database: Database,
 ): Promise<Omit<AccountBalance, 'convertedMinor'>[]> {
   // Each sum reads one range of a covering index.
-  const sumColumn = (column: SQLiteColumn, condition: SQL | undefined): SQL =>
+  const sumAmounts = (amount: SQLWrapper, accountColumn: SQLiteColumn): SQL =>
     sql`${database
-      .select({ total: sql`coalesce(sum(${column}), 0)` })
+      .select({ total: sql`coalesce(sum(${amount}), 0)` })
       .from(transactions)
-      .where(condition)}`;
-  const sumType = (type: 'income' | 'expense' | 'transfer'): SQL =>
-    sumColumn(
-      transactions.accountAmountMinor,
-      and(eq(transactions.accountId, accounts.id), eq(transactions.type, type)),
-    );
-  const incomingTransfers = sumColumn(
-    transactions.toAmountMinor,
-    eq(transactions.toAccountId, accounts.id),
-  );
+      .where(eq(accountColumn, accounts.id))}`;
+  const ownChanges = sumAmounts(BALANCE_CHANGE, transactions.accountId);
+  const incomingTransfers = sumAmounts(transactions.toAmountMinor, transactions.toAccountId);
 
   return database
     .select({
       ...getTableColumns(accounts),
-      balanceMinor: sql<number>`${accounts.openingBalanceMinor} + ${sumType('income')} - ${sumType('expense')} - ${sumType('transfer')} + ${incomingTransfers}`,
+      balanceMinor: sql<number>`${accounts.openingBalanceMinor} + ${ownChanges} + ${incomingTransfers}`,
     })
     .from(accounts)
     .orderBy(asc(accounts.name));

@@ -2,7 +2,7 @@ import { and, between, count, eq, inArray, ne, notInArray, sql, type SQL } from 
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { accounts, entries, transactions, type Account } from '@/lib/database/schema';
-import type { DateRange } from '@/lib/dates/calendar';
+import { getMonth, type DateRange } from '@/lib/dates/calendar';
 import { includesPerson } from '@/lib/people/people-queries';
 import { RateTable } from './rate-table';
 
@@ -33,7 +33,8 @@ const GROUP_KEYS = {
   none: sql<string>`''`,
   category: sql<string>`${transactions.categoryId}`,
   day: sql<string>`${transactions.date}`,
-  month: sql<string>`substr(${transactions.date}, 1, 7)`,
+  // Days come in index order and need no sort, so months are added up from them.
+  month: sql<string>`${transactions.date}`,
 };
 
 export type Grouping = keyof typeof GROUP_KEYS;
@@ -79,10 +80,6 @@ async function sumForeignAccounts(
   if (foreignAccounts.length === 0) {
     return [];
   }
-  const rates = await RateTable.load(database, [
-    filter.currency,
-    ...foreignAccounts.map(({ currency }) => currency),
-  ]);
   const rows = await database
     .select({
       key: GROUP_KEYS[grouping],
@@ -103,6 +100,8 @@ async function sumForeignAccounts(
       ),
     )
     .groupBy(transactions.date, transactions.categoryId, accounts.currency);
+  const currencies = [filter.currency, ...rows.map(({ currency }) => currency)];
+  const rates = await RateTable.load(database, currencies, filter);
   return rows.map((row) => ({
     ...row,
     amountMinor: rates.convert(row, filter.currency, row.date),
@@ -145,8 +144,9 @@ export async function getPeriodTotals(
       totals.unconvertedCount += transactionCount;
       continue;
     }
-    const group = totals.groups.get(key) ?? { amountMinor: 0, transactionCount: 0 };
-    totals.groups.set(key, group);
+    const groupKey = grouping === 'month' ? getMonth(key) : key;
+    const group = totals.groups.get(groupKey) ?? { amountMinor: 0, transactionCount: 0 };
+    totals.groups.set(groupKey, group);
     for (const total of [totals, group]) {
       total.amountMinor += amountMinor;
       total.transactionCount += transactionCount;

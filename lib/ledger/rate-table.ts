@@ -1,6 +1,7 @@
-import { asc, inArray } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
 import { customRates, fxRates, type DatedRate } from '@/lib/database/schema';
+import type { DateRange } from '@/lib/dates/calendar';
 import { convertAmount, MoneyDecimal, type Money } from '@/lib/money/money';
 
 /** Sorts after every date, so it selects the latest stored rate. */
@@ -21,36 +22,61 @@ function findRate(rates: readonly DatedRate[], date: string): DatedRate | undefi
   return rates[low];
 }
 
+/** Returns, in date order, every rate that `findRate` can select for a date of `range`. */
+function listFeedRates(
+  database: Database,
+  currency: string,
+  { from, to }: DateRange,
+): Promise<DatedRate[]> {
+  const isCurrency = eq(fxRates.currency, currency);
+  const earliestDate = sql`(select min(${fxRates.date}) from ${fxRates} where ${isCurrency})`;
+  const dateInEffect = sql`(select max(${fxRates.date}) from ${fxRates} where ${isCurrency} and ${fxRates.date} <= ${from})`;
+  return database
+    .select()
+    .from(fxRates)
+    .where(
+      and(
+        isCurrency,
+        sql`${fxRates.date} between coalesce(${dateInEffect}, '') and max(${to}, ${earliestDate})`,
+      ),
+    )
+    .orderBy(asc(fxRates.date));
+}
+
+function listCustomRates(database: Database, currency: string): Promise<DatedRate[]> {
+  return database
+    .select()
+    .from(customRates)
+    .where(eq(customRates.currency, currency))
+    .orderBy(asc(customRates.date), asc(customRates.id));
+}
+
 export class RateTable {
   private constructor(
     private readonly ratesByCurrency: ReadonlyMap<string, readonly DatedRate[]>,
   ) {}
 
-  /** Loads what converts among `currencies`. The user's own rates serve a currency that the feed lacks. */
-  static async load(database: Database, currencies: readonly string[]): Promise<RateTable> {
+  /**
+   * Loads what converts among `currencies` on the dates of `range`, or by default at the latest rate.
+   * The user's own rates serve a currency that the feed lacks.
+   */
+  static async load(
+    database: Database,
+    currencies: readonly string[],
+    range: DateRange = { from: LATEST_RATE_DATE, to: LATEST_RATE_DATE },
+  ): Promise<RateTable> {
     const distinctCurrencies = [...new Set(currencies)];
-    if (distinctCurrencies.length < 2) {
-      return new RateTable(new Map());
+    const ratesByCurrency = new Map<string, DatedRate[]>();
+    if (distinctCurrencies.length > 1) {
+      for (const currency of distinctCurrencies) {
+        const feedRates = await listFeedRates(database, currency, range);
+        ratesByCurrency.set(
+          currency,
+          feedRates.length > 0 ? feedRates : await listCustomRates(database, currency),
+        );
+      }
     }
-    const [feedRates, userRates] = await Promise.all([
-      database
-        .select()
-        .from(fxRates)
-        .where(inArray(fxRates.currency, distinctCurrencies))
-        .orderBy(asc(fxRates.currency), asc(fxRates.date)),
-      database.select().from(customRates).orderBy(asc(customRates.date), asc(customRates.id)),
-    ]);
-    return new RateTable(
-      new Map(
-        distinctCurrencies.map((currency) => {
-          const rates = feedRates.filter((rate) => rate.currency === currency);
-          return [
-            currency,
-            rates.length > 0 ? rates : userRates.filter((rate) => rate.currency === currency),
-          ];
-        }),
-      ),
-    );
+    return new RateTable(ratesByCurrency);
   }
 
   getPerEur(currency: string, date: string): string | null {

@@ -1,6 +1,6 @@
-import { and, asc, count, desc, eq, lte, max, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, lte, max, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
-import { entries, people, type Person } from '@/lib/database/schema';
+import { entries, HAS_PEOPLE, people, type Person } from '@/lib/database/schema';
 
 export interface PersonSummary extends Person {
   /** Null when no entry up to today names the person. */
@@ -14,14 +14,25 @@ export function includesPerson(personId: string): SQL {
 
 /** Most recently seen first. */
 export function listPersonSummaries(database: Database, today: string): Promise<PersonSummary[]> {
+  // Grouping by the whole list first follows the index, and leaves few lists to expand.
+  const companies = database
+    .select({
+      personIds: entries.personIds,
+      lastDate: max(entries.date).as('company_last_date'),
+      entryCount: count().as('company_entry_count'),
+    })
+    .from(entries)
+    .where(and(HAS_PEOPLE, lte(entries.date, today)))
+    .groupBy(entries.personIds)
+    .as('companies');
   const meetings = database
     .select({
       personId: sql<string>`companion.value`.as('person_id'),
-      lastDate: max(entries.date).as('last_date'),
-      entryCount: count().as('entry_count'),
+      lastDate: sql<string | null>`max(${companies.lastDate})`.as('last_date'),
+      entryCount: sql<number>`sum(${companies.entryCount})`.as('entry_count'),
     })
-    .from(sql`${entries}, json_each(${entries.personIds}) as companion`)
-    .where(and(ne(entries.personIds, sql`'[]'`), lte(entries.date, today)))
+    .from(companies)
+    .crossJoin(sql`json_each(${companies.personIds}) as companion`)
     .groupBy(sql`companion.value`)
     .as('meetings');
   return database

@@ -1,6 +1,6 @@
-import { and, lte, ne } from 'drizzle-orm';
+import { and, lte, sql } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
-import { entries, transactions } from '@/lib/database/schema';
+import { entries, IS_LOGGED_BY_USER, transactions } from '@/lib/database/schema';
 
 const DAY_MS = 86_400_000;
 
@@ -22,17 +22,18 @@ export async function getStreak(
   today: string,
   latestDate: string = today,
 ): Promise<Streak> {
-  const entryDates = await database
+  const rows = await database
     .selectDistinct({ date: entries.date })
     .from(entries)
-    .where(lte(entries.date, latestDate));
-  const transactionDates = await database
-    .selectDistinct({ date: transactions.date })
-    .from(transactions)
-    .where(and(lte(transactions.date, latestDate), ne(transactions.source, 'recurring')));
-  const loggedDates = [
-    ...new Set([...entryDates, ...transactionDates].map(({ date }) => date)),
-  ].sort();
+    .where(lte(entries.date, latestDate))
+    .union(
+      database
+        .selectDistinct({ date: transactions.date })
+        .from(transactions)
+        .where(and(lte(transactions.date, latestDate), IS_LOGGED_BY_USER)),
+    )
+    .orderBy(sql`date`);
+  const loggedDates = rows.map(({ date }) => date);
 
   let dayCount = 0;
   let bestDayCount = 0;

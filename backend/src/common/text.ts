@@ -1,5 +1,11 @@
+/** ASCII letters and digits between single spaces, which need only their case folded. */
+const PLAIN_TEXT = /^[A-Za-z0-9]+(?: [A-Za-z0-9]+)*$/;
+
 /** Folds letter case, accents and the Turkish dotted and dotless i, so that "FIRIN" equals "fırın". */
 export function normalizeText(text: string): string {
+  if (PLAIN_TEXT.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .replaceAll(/\p{Mn}/gu, '')

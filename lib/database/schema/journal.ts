@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   ACTIVITY_KEYS,
@@ -7,6 +8,9 @@ import {
   GOAL_METRICS,
   GOAL_PERIODS,
 } from '../enums';
+
+/** A query must repeat this literally to use the partial index. */
+export const HAS_PEOPLE = sql`person_ids <> '[]'`;
 
 export const entries = sqliteTable(
   'entries',
@@ -30,7 +34,16 @@ export const entries = sqliteTable(
     searchText: text(),
   },
   (table) => [
-    index('entries_by_date').on(table.date, table.occurredAt),
+    // The last three columns let a search skip rows without reading the table.
+    index('entries_by_date').on(
+      table.date,
+      table.occurredAt,
+      table.id,
+      table.searchText,
+      table.placeId,
+      table.personIds,
+    ),
+    index('entries_by_people').on(table.personIds, table.date).where(HAS_PEOPLE),
     index('entries_by_kind').on(table.kind, table.date, table.occurredAt),
   ],
 );

@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ACCOUNT_KINDS, CATEGORY_TYPES, RECURRING_INTERVALS, TRANSACTION_TYPES } from '../enums';
 
@@ -20,6 +20,12 @@ export const categories = sqliteTable('categories', {
   icon: text(),
   hue: text(),
 });
+
+// SQLite uses an expression index or a partial index only for a query that repeats its SQL literally.
+
+/** What a transaction adds to the balance of `accountId`. */
+export const BALANCE_CHANGE = sql`case type when 'income' then account_amount_minor else -account_amount_minor end`;
+export const IS_LOGGED_BY_USER = sql`source <> 'recurring'`;
 
 export const transactions = sqliteTable(
   'transactions',
@@ -48,8 +54,16 @@ export const transactions = sqliteTable(
     searchText: text(),
   },
   (table) => [
-    index('transactions_by_date').on(table.date, table.createdAt),
-    index('transactions_balances').on(table.accountId, table.type, table.accountAmountMinor),
+    // The last two columns let a search skip rows without reading the table.
+    index('transactions_by_date').on(
+      table.date,
+      table.createdAt,
+      table.id,
+      table.searchText,
+      table.categoryId,
+    ),
+    index('transactions_logged_dates').on(table.date).where(IS_LOGGED_BY_USER),
+    index('transactions_balances').on(table.accountId, BALANCE_CHANGE),
     index('transactions_incoming')
       .on(table.toAccountId, table.toAmountMinor)
       .where(isNotNull(table.toAccountId)),
