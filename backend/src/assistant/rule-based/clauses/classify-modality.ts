@@ -42,7 +42,11 @@ export function classifyModality(clause: Clause): Modality | null {
     return verbal;
   }
   const namesIncome = spans.some(
-    (span) => isIncomeKey(span.category) && !hasMarker(span, 'generic', 'sell'),
+    (span) =>
+      isIncomeKey(span.category) &&
+      (hasMarker(span, 'payer')
+        ? !containsMarker(spans, 'meal', 'venue')
+        : !hasMarker(span, 'generic', 'sell')),
   );
   if ((containsMarker(spans, 'other_paid') && !namesIncome) || isPaidByOther(clause)) {
     return 'paid_by_other';
@@ -77,9 +81,11 @@ function readVerbalModality({ spans: clauseSpans, sentence, language }: Clause):
   let isPastAmount = false;
   for (const [index, span] of spans.entries()) {
     const isIngredient = span.normalized === 'no' && hasMarker(spans[index - 1], 'food');
+    const contrastsAmounts = isAmount(spans[index - 1]) && isAmount(spans[index + 1]);
     if (
       hasMarker(span, 'negation') &&
       !isIngredient &&
+      !contrastsAmounts &&
       !isPastMainVerb &&
       !(isPastAmount && !isVerbFinal)
     ) {

@@ -204,7 +204,8 @@ function revisesAmount(clause: ClassifiedClause, { clauses }: Statement): boolea
     clause.modality !== 'actual' ||
     (isUnsettled &&
       !namesThing &&
-      (clause.boundary === 'contrast' || clause.spans.some(isSelfPayment)))
+      (clause.boundary === 'contrast' ||
+        containsMarker(clause.spans, 'spend', 'obtain', 'give', 'cost', 'self_paid')))
   );
 }
 

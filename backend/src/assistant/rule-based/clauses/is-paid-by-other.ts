@@ -19,6 +19,14 @@ export function isPaidByOther({ spans, language }: Clause): boolean {
   }
   const [before, after] = [spans.slice(0, verbIndex), spans.slice(verbIndex + 1)];
   const hasOtherSubject = before.some((_, index) => isOtherSubject(before, index, verb));
+  // A client who pays for lunch pays the restaurant, not the user.
+  if (
+    containsMarker(before, 'payer') &&
+    containsMarker(spans, 'meal', 'venue') &&
+    !containsMarker(before, 'self', 'with', 'comitative', 'dative')
+  ) {
+    return true;
+  }
   if (language === 'tr') {
     return (
       hasMarker(verb, 'third_person') &&

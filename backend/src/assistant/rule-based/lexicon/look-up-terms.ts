@@ -24,6 +24,8 @@ interface Candidate extends PhraseMatch {
 /** A shorter stem is too often an unrelated word of another language. */
 const MIN_FOREIGN_STEM_LENGTH = 4;
 const LOCALE_VOTES = 1.5;
+const ENGLISH_PAST = /..[^e]ed$/;
+const FRENCH_FUTURE_OR_CONDITIONAL = /...[eid]r(?:ai[st]?|ions|ont)$/;
 
 const SHARED_INDEX = buildPhraseIndex(SHARED_VOCABULARY, listUnpunctuatedVariants);
 const INDEXES = {
@@ -198,5 +200,8 @@ function inferMarkers(stem: string, suffix: string | undefined, language: Locale
   if (language === 'tr') {
     return inferVerbMarkers(stem);
   }
-  return language === 'en' && /..[^e]ed$/.test(stem) ? ['past'] : [];
+  if (language === 'fr') {
+    return FRENCH_FUTURE_OR_CONDITIONAL.test(stem) ? ['plan'] : [];
+  }
+  return ENGLISH_PAST.test(stem) ? ['past'] : [];
 }

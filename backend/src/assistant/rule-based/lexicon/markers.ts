@@ -19,6 +19,7 @@ type SyntaxMarker =
   | 'self_object'
   | 'other_subject'
   | 'copula'
+  | 'adjective'
   | 'filler';
 
 /** What a plural ending or a Turkish suffix adds to a stem. */
@@ -57,6 +58,7 @@ type MoneyMarker =
   | 'receive'
   | 'arrive' // "came in", "geldi": income unless the subject is a bill
   | 'earn'
+  | 'payer' // a client: a source of income unless a purchase is named
   | 'sell'
   | 'back'
   | 'withdraw'

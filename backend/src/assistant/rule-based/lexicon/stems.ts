@@ -38,7 +38,8 @@ export function listStems(word: string, language: Locale): StemCandidate[] {
   if (word.length > MAX_WORD_LENGTH) {
     return [];
   }
-  if (language === 'tr') {
+  // A Turkish suffix also attaches to a foreign word, after an apostrophe: "rent'i".
+  if (language === 'tr' || /...'(?!s$|t$|m$)/.test(word)) {
     return listTurkishStems(word);
   }
   return ENDINGS[language]

@@ -1,3 +1,4 @@
+import type { Marker } from '../lexicon/markers.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { getThousandsScale, resolveSeparator } from './read-money.js';
 import {
@@ -17,6 +18,25 @@ const TWO_DECIMALS = /[.,][0-9]{2}$/;
 const MAX_TURKISH_COUNT = 15;
 const MAX_COUNT = 99;
 const MAX_PARTY_SIZE = 12;
+const NON_NOUN_MARKERS: Marker[] = [
+  'past',
+  'present',
+  'plan',
+  'total',
+  'each',
+  'share',
+  'tip',
+  'back',
+  'discount',
+  'balance',
+  'split',
+  'cost',
+  'former_price',
+  'price_mention',
+  'self_paid',
+  'other_paid',
+  'abandoned',
+];
 
 /** Decides whether a number with no currency and no unit is a price, a count or an identifier. */
 export function readBareNumber(
@@ -91,7 +111,8 @@ function isMeasured(spans: readonly Span[], index: number): boolean {
   return (
     isFactor ||
     precedesUnitPrice ||
-    hasMarker(next, 'measure', 'times', 'party_size') ||
+    (hasMarker(next, 'measure', 'times', 'party_size') &&
+      !(hasMarker(next, 'each') && hasMarker(previous, 'at'))) ||
     (next?.calendarUnit !== undefined && !hasMarker(next, 'per'))
   );
 }
@@ -121,9 +142,7 @@ function isPartySize(spans: readonly Span[], index: number, number: number): boo
 function isIdentifier(spans: readonly Span[], index: number, number: number): boolean {
   const [previous, span, next, afterNext] = [-1, 0, 1, 2].map((offset) => spans[index + offset]);
   const hasLetterSuffix =
-    isAttached(next) &&
-    next?.kind === 'word' &&
-    !hasMarker(next, 'dative', 'ablative', 'approximation');
+    isAttached(next) && next?.kind === 'word' && !hasMarker(next, 'approximation');
   const isRoadNumber =
     previous?.text === '-' &&
     isAttached(previous) &&
@@ -193,7 +212,11 @@ function countsNoun(
     (getNumber(afterNext) !== undefined || hasReading(afterNext, 'amount'));
   const followsMoneyVerb =
     hasMarker(previous, 'earn', 'receive', 'give', 'cost') && !/s$/.test(next.normalized);
-  if (isInList || followsMoneyVerb || (number > MAX_COUNT && hasCategory(next))) {
+  if (
+    isInList ||
+    followsMoneyVerb ||
+    (number > MAX_COUNT && (hasCategory(next) || !next.normalized.endsWith('s')))
+  ) {
     return false;
   }
   const isPlural = [next, afterNext].some(
@@ -208,29 +231,10 @@ function countsNoun(
   return isPlural || !(hasCategory(previous) || hasMarker(previous, 'spend', 'cost', 'copula'));
 }
 
+/** Whether a number could count `span`. */
 function isNoun(span: Span | undefined): boolean {
-  const isAdjective =
-    span?.markers.size === 1 &&
-    hasMarker(span, 'function_word') &&
-    /^(?:new|big|small|petit|grand|gros|nouv|yeni)/.test(span.stem);
-  return (
-    isAdjective ||
-    (isContentWord(span) &&
-      span?.accountKind === undefined &&
-      span?.time === undefined &&
-      !hasMarker(
-        span,
-        'past',
-        'present',
-        'total',
-        'each',
-        'share',
-        'tip',
-        'back',
-        'discount',
-        'balance',
-        'split',
-        'cost',
-      ))
-  );
+  if (span === undefined || !isContentWord(span)) {
+    return hasMarker(span, 'adjective');
+  }
+  return (span.accountKind ?? span.time) === undefined && !hasMarker(span, ...NON_NOUN_MARKERS);
 }

@@ -19,7 +19,7 @@ interface DateParts {
   spanCount: number;
 }
 
-const ORDINAL_SUFFIX = /^(?:st|nd|rd|th|er|s?[iu]nd[ae])$/;
+const ORDINAL_SUFFIX = /^(?:st|nd|rd|th|er)$/;
 const NUMERIC_DATE =
   /^([0-9]{1,2})(?:\/([0-9]{1,2})(?:\/([0-9]{2}|[0-9]{4}))?|\.([0-9]{1,2})\.([0-9]{4}))$/;
 const ISO_DATE = /^([0-9]{4})-([0-9]{2})-([0-9]{2})$/;

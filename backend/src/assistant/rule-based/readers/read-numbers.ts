@@ -1,5 +1,7 @@
 import type { Locale } from '../../../common/enums.js';
+import type { Marker } from '../lexicon/markers.js';
 import { hasMarker, joinText, type Term } from '../lexicon/term.js';
+import { parseDetachedSuffix } from '../lexicon/turkish-suffixes.js';
 
 export interface NumberTerm extends Term {
   /** The other reading of "1,250" or "1.250", when the separator could be a decimal mark. */
@@ -26,10 +28,21 @@ export function readNumbers(terms: readonly Term[], language: Locale = 'en'): Nu
       continue;
     }
     const run = readRun(terms, index, language);
-    nextIndex = index + (run?.termCount ?? 1);
-    result.push(run ? mergeRun(term, terms.slice(index, nextIndex), run) : term);
+    const suffixMarkers =
+      run && language === 'tr' ? readCaseSuffix(terms[index + run.termCount]) : null;
+    nextIndex = index + (run?.termCount ?? 1) + Number(suffixMarkers !== null);
+    const merged = run ? mergeRun(term, terms.slice(index, nextIndex), run) : term;
+    result.push(suffixMarkers ? { ...merged, markers: new Set(suffixMarkers) } : merged);
   }
   return result;
+}
+
+/** A Turkish suffix typed with no apostrophe: "680e", "60tan". */
+function readCaseSuffix(term: Term | undefined): Marker[] | null {
+  const isUnit = term?.unit !== undefined || term?.normalized === 'm';
+  return term?.kind === 'word' && term.gap === '' && !isUnit
+    ? parseDetachedSuffix(term.normalized)
+    : null;
 }
 
 function mergeRun(first: Term, terms: Term[], run: NumberRun): NumberTerm {

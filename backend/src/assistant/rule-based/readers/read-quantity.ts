@@ -92,13 +92,15 @@ function readRemainder(
 function isRaceDistance(spans: readonly Span[], index: number, number: number): boolean {
   const neighbors = listNeighbors(spans, index, 4);
   const isAlone =
-    spans.every((span) => span.category === undefined) &&
-    !containsMarker(spans, 'spend', 'cost', 'give', 'receive', 'arrive', 'sell', 'save');
+    spans.every(
+      (span, spanIndex) =>
+        span.category === undefined || hasMarker(spans[spanIndex - 1], 'circumstance'),
+    ) && !containsMarker(spans, 'spend', 'cost', 'give', 'receive', 'arrive', 'sell', 'save');
   const hasActivity = neighbors.some(
     (span) => DISTANCE_ACTIVITIES.has(span.activityKey) && (!hasMarker(span, 'pastime') || isAlone),
   );
-  const hasDuration = neighbors.some((span) => span.unit?.name === 'min');
-  return number <= MAX_RACE_KM && (hasActivity || (isAlone && hasDuration));
+  const isTimed = neighbors.some((span) => span.unit?.name === 'min' || span.time !== undefined);
+  return number <= MAX_RACE_KM && (hasActivity || (isAlone && isTimed));
 }
 
 /** "Steps: 9200". */

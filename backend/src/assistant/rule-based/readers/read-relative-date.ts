@@ -102,7 +102,13 @@ function isWeekdayInContext(spans: readonly Span[], index: number, hasModifier: 
     hasReading(previous, 'amount') ||
     previous?.unit !== undefined;
   const isHeading = index === 0 && (next?.text === ':' || next?.category !== undefined);
-  return followsValue || isHeading || (index > 0 && isCapitalized(span));
+  const closesHeading = next === undefined || next.text === ':' || next.text === ',';
+  return (
+    followsValue ||
+    isHeading ||
+    (closesHeading && isContentWord(previous) && !previous?.personName) ||
+    (index > 0 && isCapitalized(span))
+  );
 }
 
 function readUnitsAway(spans: readonly Span[], index: number, today: string): RelativeDate | null {

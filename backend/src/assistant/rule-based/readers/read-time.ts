@@ -84,8 +84,7 @@ function isTimeOfDay(
     return isIntroduced || face.hour > NOON + 2;
   }
   if (language === 'tr') {
-    const isSuffixed =
-      hasMarker(span, 'locative', 'ablative') || (isAttached(next) && hasMarker(next, 'locative'));
+    const isSuffixed = hasMarker(span, 'locative', 'ablative');
     return (
       isIntroduced || isSuffixed || (hasMarker(span, 'dative') && next?.normalized === 'kadar')
     );

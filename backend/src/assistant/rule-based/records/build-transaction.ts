@@ -50,7 +50,13 @@ export function buildMoneyOperation(
     return transfer;
   }
   const fields = describePayment(statement, amount, context);
-  const isListItem = previous !== undefined && isTerseLog(statement);
+  // Another price, a decimal or a recipient shows that a terse log is about money.
+  const isListItem =
+    isTerseLog(statement) &&
+    (previous !== undefined ||
+      statement.head.sentence.spans.filter(isAmount).length > 1 ||
+      (!Number.isInteger(amount.value) && amount.span === statement.head.spans.at(-1)) ||
+      fields.category !== undefined);
   if (!isListItem && !isPrice(statement, amount, fields)) {
     return isTerseLog(statement) ? askForAmount(statement) : null;
   }
@@ -138,10 +144,13 @@ function isPrice(
 function isTerseLog({ head: { spans } }: Statement): boolean {
   const words = spans.filter(isContentWord);
   const isNoun = words.every(
-    (span) => !span.isKnown || hasMarker(span, 'generic') || span.markers.size === 0,
+    (span) =>
+      !span.isKnown ||
+      hasMarker(span, 'generic', 'child') ||
+      (span.markers.size === 0 && span.activityKey === undefined),
   );
   return (
-    words.length > 0 && spans.length <= 4 && isNoun && !spans.some(isVerb) && spans.some(isAmount)
+    words.length > 0 && spans.length <= 5 && isNoun && !spans.some(isVerb) && spans.some(isAmount)
   );
 }
 

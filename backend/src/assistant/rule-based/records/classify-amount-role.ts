@@ -43,9 +43,7 @@ export function classifyAmountRole(
   if (isHourly || hasMarker(language === 'tr' ? before[0] : after[0], 'unit_rate')) {
     return 'unit_rate';
   }
-  const isAblative =
-    hasMarker(spans[index], 'ablative') ||
-    (after[0]?.gap === '' && hasMarker(after[0], 'ablative'));
+  const isAblative = hasMarker(spans[index], 'ablative');
   if (isNear('each') || followsCount(spans, index) || (isAblative && isOnlyAmount)) {
     return 'each';
   }
@@ -80,8 +78,8 @@ function isFormerPrice(before: Span[], after: Span[], isTurkish: boolean): boole
   const isPrefix = (span: Span): boolean =>
     hasMarker(span, 'former_price') && !hasMarker(span, 'circumstance');
   return isTurkish
-    ? hasMarker(after[0], 'former_price') || before.some(isPrefix)
-    : containsMarker(before.slice(0, 2), 'former_price');
+    ? hasMarker(after[0], 'former_price', 'negation') || before.some(isPrefix)
+    : containsMarker(before.slice(0, 2), 'former_price') || hasMarker(before[0], 'negation');
 }
 
 /** "$10 off", "saved 20", "une remise de 15", but not "$40 off a friend". */

@@ -118,8 +118,12 @@ function classifyActivity({ spans }: Clause, statementSpans: Span[]): EntryField
   const activities = spans.filter((_, index) =>
     isPerformed(spans, index, isMeasured, statementSpans),
   );
-  const isUnnamed = isMeasured && describesUnknownActivity(spans, distance !== undefined);
-  if (activities.length === 0 && !isUnnamed) {
+  const isClass = minutes !== undefined && spans.some((span) => span.category === 'fitness');
+  const isUnnamed =
+    isClass || (isMeasured && describesUnknownActivity(spans, distance !== undefined));
+  const isRegistration =
+    containsMarker(spans, 'membership') && minutes === undefined && !activities.some(isVerb);
+  if (isRegistration || (activities.length === 0 && !isUnnamed)) {
     return null;
   }
   const keys = activities.map((span) => span.activityKey ?? 'other');
@@ -210,7 +214,9 @@ function isSocial({ spans }: Clause): boolean {
         (hasMarker(findGovernor(spans, index), 'at', 'to') &&
           !containsMarker(spans, 'give', 'spend', 'transfer', 'sell', 'obtain') &&
           !spans.some((other) => other.category === 'gifts' && hasMarker(other, 'dominant'))) ||
-        (hasMarker(span, 'dative') && containsMarker(spans, 'perform') && !spans.some(isAmount))),
+        (hasMarker(span, 'dative') &&
+          containsMarker(spans, 'perform') &&
+          (containsMarker(spans, 'meal') || !spans.some(isAmount)))),
   );
   const isPurchase = spans.some(
     (span) =>

@@ -13,7 +13,9 @@ export function classifyIncome(
   amount: SelectedAmount,
 ): BuiltInCategoryKey | null {
   const spans = listSpans(statement);
-  const sources = statement.clauses.flatMap(listIncomeSources);
+  const sources = statement.clauses
+    .filter((clause) => clause.sentence === amount.clause.sentence || clause === statement.head)
+    .flatMap(listIncomeSources);
   const namedSource =
     sources.find((span) => hasMarker(span, 'dominant')) ??
     sources.find((span) => !hasMarker(span, 'generic'));
@@ -33,7 +35,15 @@ export function classifyIncome(
   if (namedSource?.category ?? isReturn) {
     return namedSource?.category ?? 'refund';
   }
-  if (!isReceived(amount, spans) && !isReceived({ ...amount, clause: verbClause }, spans)) {
+  const isPaidByClient =
+    containsMarker(sources, 'payer') &&
+    containsMarker(verbClause.spans, 'spend', 'give', 'other_paid') &&
+    !containsMarker(verbClause.spans, 'self');
+  if (
+    !isPaidByClient &&
+    !isReceived(amount, spans) &&
+    !isReceived({ ...amount, clause: verbClause }, spans)
+  ) {
     return null;
   }
   if (containsMarker(spans, 'back')) {
@@ -48,6 +58,10 @@ function listIncomeSources({ spans }: Clause): Span[] {
     (span, index) =>
       isIncomeKey(span.category) &&
       !hasMarker(findGovernor(spans, index), 'with', 'circumstance') &&
+      !(
+        hasMarker(span, 'payer') &&
+        (hasMarker(span, 'dative') || hasMarker(findGovernor(spans, index), 'to', 'at'))
+      ) &&
       !hasMarker(span, 'comitative') &&
       !(hasMarker(spans[index + 1], 'meal') && span.category === 'freelance'),
   );
@@ -81,12 +95,15 @@ function isPaidByUser({ spans, language }: Clause): boolean {
   return containsMarker(before, 'self') || !(hasSourceSubject || followsVerb);
 }
 
-function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly Span[]): boolean {
+function isReceived(
+  { clause, span, isExplicit }: SelectedAmount,
+  statementSpans: readonly Span[],
+): boolean {
   const { spans, language } = clause;
   const previous = findGovernor(spans, spans.indexOf(span));
-  const isBill = statementSpans.some((other) =>
-    isInCategory(other, 'bills', 'fees', 'tax_payment'),
-  );
+  const isBill =
+    !containsMarker(statementSpans, 'payer') &&
+    statementSpans.some((other) => isInCategory(other, 'bills', 'fees', 'tax_payment'));
   const namesPurchase = statementSpans.some(
     (other) => hasCategory(other) && !isIncomeKey(other.category),
   );
@@ -112,6 +129,7 @@ function isReceived({ clause, span }: SelectedAmount, statementSpans: readonly S
       hasMarker(spans[spans.indexOf(span) + 1], 'for', 'from')) ||
     (isFromPerson && containsMarker(spans, 'give', 'transfer')) ||
     (statementSpans.some((other) => other.category === 'freelance') &&
+      (isExplicit || containsMarker(spans, 'payer') || spans.at(-1) === span) &&
       !namesPurchase &&
       !containsMarker(spans, 'buy')) ||
     (isGivenToUser &&
@@ -144,7 +162,7 @@ function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
     return 'salary';
   }
   // French and Turkish use one word for a bill and for the user's invoice.
-  if (spans.some((span) => span.category === 'bills')) {
+  if (spans.some((span) => span.category === 'bills' || hasMarker(span, 'payer'))) {
     return 'freelance';
   }
   // Money from a shop or an insurer, or from a person for a purchase, repays something.

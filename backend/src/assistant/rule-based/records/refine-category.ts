@@ -45,7 +45,7 @@ function findPurposeCategory(
   );
   if (
     isForPet &&
-    (isGoods || ['housing', 'groceries', 'health', 'personal_care'].includes(key ?? ''))
+    (isGoods || ['housing', 'groceries', 'health', 'personal_care', 'travel'].includes(key ?? ''))
   ) {
     return 'pets';
   }
@@ -78,6 +78,7 @@ function isPurpose(spans: readonly Span[], index: number): boolean {
     hasMarker(spans[index - 1], 'measure') && containsMarker(spans.slice(0, index), 'for');
   return (
     hasMarker(spans[index], 'dative') ||
+    (hasMarker(spans[index], 'possessor') && hasMarker(spans[index], 'child')) ||
     followsOrdinal ||
     (hasMarker(governor, 'for') && governor?.language !== 'tr') ||
     (hasMarker(next, 'for') && next?.language === 'tr')

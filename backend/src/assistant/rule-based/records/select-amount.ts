@@ -3,6 +3,7 @@ import { type ClassifiedClause, listSpans, type Statement } from '../clauses/gro
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import {
   type AmountReading,
+  containsReading,
   hasCategory,
   isContentWord,
   isPerson,
@@ -126,7 +127,8 @@ function cancelsPayment(
     spans.some((span) => span.stem.startsWith('did'));
   return (
     (containsMarker(spans, 'abandoned') && !hasOwnSubject) ||
-    ((modality === 'paid_by_other' || isUnpaid || isElliptical) && !spans.some(isAmount))
+    ((modality === 'paid_by_other' || isUnpaid || isElliptical) &&
+      !containsReading(spans, 'amount', 'count'))
   );
 }
 

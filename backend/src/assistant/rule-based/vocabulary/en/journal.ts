@@ -230,7 +230,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       missus, the wife, other half, better half, hubs, dh, fella, old man, lad, lass, little man,
       littlest, eldest, youngest, bub, bubs, teen, teenager, rellies, relatives, mates, pals,
       gaffer, foreman, apprentice, workmate, homie, the fam, ladies, the ladies, the kids, mr,
-      mrs, ms, pastor, lady friend, employer`,
+      mrs, ms, pastor, lady friend, employer, host, hostess, cofounder, co-founder,
+      business partner, mentee, intern`,
   },
   {
     markers: ['past', 'sleep'],
@@ -413,4 +414,5 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       grandbaby, great grandson, niece, nephew, godson, goddaughter, kiddo, little one,
       little man, littlest, eldest, youngest, bub, bubs, the kids, twins, stepson, stepdaughter`,
   },
+  { activityKey: 'run', markers: ['pastime'], phrases: 'easy, tempo, recovery, splits' },
 ];

@@ -66,7 +66,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
       cost me, cost us, ran me, added up to, ended up being, ended up costing, worked out to,
       down the drain, gone, went out, came out, went through, left my account, autopaid, autopay,
       lighter, poorer, out the door, cost a fortune, came in under, rang up, rang up at,
-      walked out`,
+      walked out, rang up as, scanned at, turned out to be, ended up at`,
   },
   {
     markers: ['charge', 'past'],
@@ -137,7 +137,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
       total, in total, altogether, all in, all together, all told, combined, grand total,
       for both, for all, for everything, for the lot, with tip, including tip, incl tip,
       tip included, with the tip, after tip, with tax, after tax, including tax,
-      after the discount, after discount, after coupons, after insurance, out of pocket, final`,
+      after the discount, after discount, after coupons, after insurance, out of pocket, final,
+      both of us, the two of us, for us both, all of us, for the table, for the group,
+      the whole lot, round trip`,
   },
   {
     markers: ['each'],
@@ -191,7 +193,9 @@ export const ENGLISH_MONEY: WordGroup[] = [
       doubled, put the price, price of, cost of living, going rate, market value, valued,
       appraised, estimate of, ballpark, bid, tendered, invoiced, sent an invoice,
       sent the invoice, sent invoice, billed them, billed the client, outstanding,
-      overdue invoice, unpaid invoice, is up to, is down to, nowadays`,
+      overdue invoice, unpaid invoice, is up to, is down to, nowadays, thought, figured, assumed,
+      guessed, right now, currently, at the moment, are running, tag said, label said, sign said,
+      was told`,
   },
   {
     markers: ['abandoned'],
@@ -212,7 +216,10 @@ export const ENGLISH_MONEY: WordGroup[] = [
       left without, no chance, not a chance, nah, as if, dream on, you must be joking,
       they can keep it, jog on, gave it a miss, give it a miss, thought better of it, bottled it,
       chickened out, held back, kept my money, kept walking, stayed strong, didn't bother,
-      not bothering, won't be, not for me, so no, i'll pass, too dear, went without`,
+      not bothering, won't be, not for me, so no, i'll pass, too dear, went without,
+      card declined, got declined, was declined, bounced, payment failed, waiting for a sale,
+      waiting for it to drop, i'll wait, gonna wait, holding out, stayed in the cart,
+      abandoned the cart`,
   },
   {
     markers: ['other_paid'],
@@ -229,9 +236,14 @@ export const ENGLISH_MONEY: WordGroup[] = [
       on the nhs, bulk billed, medicare covered, insurance covered, insurance paid,
       insurance picked up, insurance took care of, medicare paid, warranty covered, plan covered,
       fully covered, was covered, company picked up, billed to the client, on the client's dime,
-      on the company's dime, on his dime, on her dime`,
+      on the company's dime, on his dime, on her dime, on his card, on her card, on their card,
+      on his tab, on her tab, on their tab, his card, her card, on the client, on the agency,
+      wasn't on me, not on me, didn't have to pay`,
   },
-  { markers: ['self_paid'], phrases: 'my treat, on me, my round, my shout' },
+  {
+    markers: ['self_paid'],
+    phrases: 'my treat, on me, my round, my shout, at the register, at the till, at checkout',
+  },
   {
     markers: ['limit'],
     phrases: `
@@ -242,7 +254,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['membership'],
     phrases: `
       membership, subscription, pass, renewal, dues, plan, renewed, signup, registration, annual,
-      sub`,
+      sub, entry, entry fee, sign up, enrollment, bib`,
   },
   {
     category: 'salary',
@@ -261,13 +273,13 @@ export const ENGLISH_MONEY: WordGroup[] = [
   {
     category: 'freelance',
     phrases: `
-      freelance, freelancing, client, side gig, side hustle, side job, side project, consulting,
+      freelance, freelancing, side gig, side hustle, side job, side project, consulting,
       contract work, upwork, fiverr, royalties, royalty, honorarium, freelance gig, design work,
       photo shoot, photoshoot, commission piece, retainer, stripe payout, gumroad, etsy payout,
       etsy sale, adsense, sponsorship, sponsor, brand deal, gig pay, gig money, consulting fee,
-      speaking fee, tutoring money, babysitting money, customer, homeowner, side work, cash job,
-      handyman job, odd job, odd jobs, tutoring client, day rate, progress payment,
-      final payment from, deposit from`,
+      speaking fee, tutoring money, babysitting money, side work, cash job, handyman job,
+      odd job, odd jobs, tutoring client, day rate, progress payment, final payment from,
+      deposit from`,
   },
   {
     category: 'freelance',
@@ -385,4 +397,5 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['earn'],
     phrases: 'made, earned, cleared, netted, pulled in, brought in, raked in, took in',
   },
+  { category: 'freelance', markers: ['generic', 'payer'], phrases: 'client, customer, homeowner' },
 ];

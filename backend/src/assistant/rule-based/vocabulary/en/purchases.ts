@@ -68,7 +68,14 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       jerk chicken, patty, biscuits and gravy, grits, cornbread, catfish, po boy, pulled pork,
       chicken fried steak, hush puppies, tamales, pupusas, carnitas, birria, adobo, satay,
       nasi goreng, som tam, khao soi, mango sticky rice, onigiri, takoyaki, yakitori,
-      street noodles, pintxos, pastel de nata, blue plate`,
+      street noodles, pintxos, pastel de nata, blue plate, tonkatsu, tonkotsu, omakase, soba,
+      donburi, okonomiyaki, unagi, nigiri, hand roll, sukiyaki, shabu shabu, pokebowl,
+      buddha bowl, congee, wonton, xiao long bao, peking duck, mapo tofu, malatang, tteokbokki,
+      kimbap, japchae, larb, tom yum, pad see ew, rendang, lumpia, injera, tagine, manakish,
+      fattoush, tabbouleh, kofta, gozleme, pide, burek, moussaka, spanakopita, goulash, fondue,
+      raclette, tartare, charcuterie, cheese board, focaccia, arancini, bruschetta, burrata,
+      cacio e pepe, tostada, chilaquiles, pozole, mole, asado, feijoada, lobster roll,
+      tasting menu, prix fixe, set menu, small plates`,
   },
   {
     category: 'coffee',
@@ -173,9 +180,13 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       prunes, cranberries, rhubarb, turnip, parsnip, okra, collards, cantaloupe, nectarine,
       apricot, buttermilk, margarine, shortening, molasses, cornmeal, bran, saltines,
       graham crackers, jello, canned soup, tuna fish, bologna, hamburger meat, ground chuck,
-      pork loin, bag of ice, sunflower seeds, beef jerky, metamucil`,
+      pork loin, bag of ice, sunflower seeds, beef jerky, metamucil, mezcal, bourbon, scotch,
+      brandy, cognac, vermouth, aperitif, liqueur, merlot, pinot, chardonnay, sauvignon,
+      cabernet, riesling, malbec, rioja, chianti, rosé, natural wine, kimchi, miso, tahini,
+      tempeh, seitan, gochujang, sriracha, nori, edamame, energy gels, gels, chia, flax,
+      almond butter`,
   },
-  { category: 'groceries', markers: ['generic'], phrases: 'water' },
+  { category: 'groceries', markers: ['generic'], phrases: 'water, bottle of' },
   {
     category: 'fuel',
     phrases: `
@@ -198,7 +209,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       oyster, oyster top up, day rider, dayrider, day saver, national express, lner, avanti, gwr,
       scotrail, go train, skytrain, local train, irctc, sleeper train, night bus, jeepney,
       shinkansen, suica, jr pass, interrail, eurail, colectivo, chicken bus, minibus,
-      bullet train, day ticket, return ticket, single ticket`,
+      bullet train`,
   },
   {
     category: 'taxi',
@@ -253,7 +264,9 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
   },
   {
     category: 'rent',
-    phrases: 'rent, mortgage, lease, security deposit, mortgage payment, rent check, sublet',
+    phrases: `
+      rent, mortgage, lease, security deposit, mortgage payment, rent check, sublet, sublease,
+      room rent, housing payment`,
   },
   { category: 'rent', markers: ['generic', 'provider'], phrases: 'landlord, landlady' },
   {
@@ -448,7 +461,11 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       headset, speaker, soundbar, charger, cable, adapter, phone case, screen protector,
       power bank, battery, batteries, camera, lens, printer, ink, router, television, console,
       controller, smartwatch, hard drive, graphics card, gpu, microphone, projector, e-reader,
-      electronics, gadget, phone repair, screen repair, phone screen, memory card`,
+      electronics, gadget, phone repair, screen repair, phone screen, memory card, usb-c, dongle,
+      docking station, trackpad, drawing tablet, wacom, sd card, nas, raspberry pi, motherboard,
+      cpu, mechanical keyboard, keycaps, capture card, vr headset, smart plug, smart bulb,
+      doorbell camera, dash cam, dashcam, gps, bike computer, heart rate monitor, turntable,
+      pedal`,
   },
   {
     category: 'shopping',
@@ -483,7 +500,9 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       walking stick, kmart, big w, b&m, home bargains, the range, wilko, dunnes, penneys,
       flipkart, myntra, meesho, takealot, jumia, lazada, shopee, daiso, charity shop, op shop,
       pound shop, dollar store, department store, flea market, officeworks, whsmith, hobbycraft,
-      bass pro, cabela's`,
+      bass pro, cabela's, monstera, ficus, pothos, fern, cactus, bonsai, snake plant,
+      fiddle leaf, terrarium, print, art print, incense, diffuser, ceramics, film roll,
+      moleskine, fountain pen, packing cubes, neck pillow, carry on, duffel, carabiner, headlamp`,
   },
   {
     category: 'shopping',
@@ -495,11 +514,13 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     category: 'entertainment',
     markers: ['pastime'],
     phrases: `
-      movie, film, concert, show, gig, musical, a play, opera, ballet, comedy show, stand up,
-      standup, festival, exhibition, exhibit, bowling, karaoke, escape room, mini golf,
-      laser tag, paintball, go karts, karting, arcade, billiards, darts, video game, videogame,
-      board game, game, puzzle, trivia, pub quiz, circus, hockey game, basketball game,
-      baseball game, football game, soccer game, knicks game, symphony, axe throwing, poker`,
+      movie, film, concert, show, gig, musical, a play, opera, ballet, comedy show, festival,
+      exhibition, exhibit, bowling, karaoke, escape room, mini golf, laser tag, paintball,
+      go karts, karting, arcade, billiards, darts, video game, videogame, board game, game,
+      puzzle, trivia, pub quiz, circus, hockey game, basketball game, baseball game,
+      football game, soccer game, knicks game, symphony, axe throwing, poker, comedy,
+      stand up show, standup show, stand up comedy, improv show, drag show, burlesque,
+      listening party, vernissage`,
   },
   {
     category: 'entertainment',
@@ -514,8 +535,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     phrases: `
       cover charge, admission, entry fee, vinyl, album, lottery, lottery ticket, lotto,
       scratch off, scratchers, dlc, entertainment, movie rental, comic, manga, magazine,
-      audio guide, audioguide, matinee, screening, premiere, season pass, battle pass, expansion,
-      skins, v-bucks, robux, in app purchase, kindle book, records, lp, dvd, blu ray, raffle,
+      audio guide, audioguide, matinee, screening, premiere, season pass, battle pass, skins,
+      v-bucks, robux, in app purchase, kindle book, records, lp, dvd, blu ray, raffle,
       raffle tickets, powerball, mega millions, bet, parlay, slots, tokens, coat check, rink,
       skate rental, shoe rental, fair, carnival, fireworks, light show, nutcracker, santa photos,
       trampoline park, soft play, playground, petting zoo, haunted house, paint and sip,
@@ -526,7 +547,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       footy tickets, season tickets, rodeo, county fair, state fair, nascar, sudoku book,
       puzzle book, crossword book, the paper, sunday paper`,
   },
-  { category: 'entertainment', markers: ['generic'], phrases: 'ticket, tix, entry, seats' },
+  { category: 'entertainment', markers: ['generic'], phrases: 'ticket, tix, entry, seats, cover' },
   {
     category: 'subscriptions',
     phrases: `
@@ -585,7 +606,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     category: 'education',
     phrases: `
       tuition, textbook, book, novel, ebook, e-book, audiobook, paperback, bookstore, bookshop,
-      online course, course, workshop, seminar, bootcamp, certification, exam fee, tutoring,
+      online course, workshop, seminar, bootcamp, certification, exam fee, tutoring,
       spanish class, french class, language class, driving lesson, piano lesson, guitar lesson,
       school fees, conference, cookbook, education, spanish lesson, french lesson, cooking class,
       pottery class, art class, lab fee, course fee, student fee, semester, exam registration,
@@ -601,7 +622,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
   {
     category: 'education',
     markers: ['generic'],
-    phrases: 'class, lesson, school, university, college, exam',
+    phrases: 'class, lesson, school, university, college, exam, course',
   },
   {
     category: 'personal_care',
@@ -681,7 +702,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       pe kit, cubs, beavers, rainbows, party bags, nativity costume, school play, school disco,
       school fair, school raffle, non uniform day, baby group, baby class, sensory class,
       swim nappies, weaning, rusks, ayah, school bus, school van, kids club, wooden train,
-      toy train, train set, toy car, toy truck, dollhouse, building blocks`,
+      toy train, train set, toy car, toy truck, dollhouse, building blocks, stuffed, plushie,
+      plush, stuffie`,
   },
   {
     category: 'children',
@@ -703,7 +725,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       dog training, puppy class, obedience, dog wash, hay, fish tank, aquarium filter, wet food,
       dry food, dog sitting, cat sitting, pet sitting, rover, chicken feed, horse feed,
       feed store, farrier, livery, wormer, worming, flea treatment, dog biscuits, cat biscuits,
-      sawdust, pet meds, vet bill, dog groom, cattery, doggy day care`,
+      sawdust, pet meds, vet bill, dog groom, cattery, doggy day care, dog hotel, pet hotel,
+      cat hotel`,
   },
   {
     category: 'pets',
@@ -746,7 +769,9 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       ticket for parking, pulled over, meter maid, pcn, parking charge notice, bus lane fine,
       bus lane, speed camera, challan, infringement, demerit, toll fine, weigh fine, atm charge,
       card charge, account keeping fee, monthly charge, unarranged overdraft, conversion fee,
-      withdrawal fee, dishonour fee`,
+      withdrawal fee, dishonour fee, apostille, visa extension, extension fee, swift fee,
+      wire charge, wise fee, platform fee, processing charge, chargeback fee, legal fee,
+      legal fees, consulate, embassy`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'fee, fine, charge, dmv, license' },
   {
@@ -793,4 +818,9 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     phrases: 'swiggy, zomato, menulog, foodpanda, grabfood, gopuff',
   },
   { category: 'internet_phone', markers: ['device'], phrases: 'phone, cell phone, telephone' },
+  {
+    category: 'public_transport',
+    markers: ['generic'],
+    phrases: 'day ticket, return ticket, single ticket',
+  },
 ];

@@ -52,7 +52,7 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
   },
   { markers: ['self_object'], phrases: "me, m', m'a, m'ont, nous a, nous ont, me l'a" },
   { markers: ['other_subject'], phrases: "il, elle, ils, elles, lui, eux, quelqu'un, qui" },
-  { markers: ['copula', 'present'], phrases: "est, c'est, sont, c, il y a du, il y a des" },
+  { markers: ['copula', 'present'], phrases: "est, c'est, sont, il y a du, il y a des" },
   { markers: ['copula', 'past'], phrases: "était, c'était, étaient, c'etait" },
   {
     markers: ['negation'],
@@ -195,5 +195,11 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
       dans ma jeunesse, je me souviens, je me rappelle, coûtait, coûtaient, valaient,
       avant l'euro, dans les années, j'ai rêvé, dans mon rêve, aux infos, il paraît que,
       j'ai lu que, j'ai entendu que, et si`,
+  },
+  {
+    markers: ['adjective'],
+    phrases: `
+      nouveau, nouveaux, nouvelle, nouvelles, petit, petite, grand, grande, grands, grandes,
+      gros, grosse, grosses, beaux, belles, autres`,
   },
 ];

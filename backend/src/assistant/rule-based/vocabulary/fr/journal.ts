@@ -5,7 +5,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     activityKey: 'run',
     phrases: `
       course à pied, footing, jogging, running, run, courir, trail, fractionné, marathon, semi,
-      semi-marathon, sortie longue, tapis de course, de course`,
+      semi-marathon, sortie longue, tapis de course`,
   },
   { activityKey: 'run', markers: ['past'], phrases: 'couru, trottiné' },
   { activityKey: 'run', markers: ['pastime'], phrases: 'course' },
@@ -123,9 +123,10 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     phrases: `
       boulot, taf, travail, réunion, maison, aéroport, gare, parc, plage, bibliothèque, ville,
       centre-ville, météo, pluie, neige, temps, argent, promo, soldé, rdv, rendez-vous, journée,
-      aller-retour, départ, lit, panne, entretien, dossier, projet, forêt, mer, montagne, bord,
-      bonne, belle, compris, technicien, au courant, en cours, sécu, la sécu, cpam, ameli,
-      relâche, boxing day, dent de lait, cour, garde de nuit, de garde, nuit de garde`,
+      départ, lit, panne, entretien, dossier, projet, forêt, mer, montagne, bord, bonne, belle,
+      compris, technicien, au courant, en cours, sécu, la sécu, cpam, ameli, relâche, boxing day,
+      dent de lait, cour, garde de nuit, de garde, nuit de garde, salon, cuisine, chambre d'amis,
+      balcon, appartement, standup, daily, deadline`,
   },
   {
     markers: ['eat', 'past'],
@@ -185,7 +186,8 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       mononcle, grand-maman, grand-papa, p'tits, ptits, les ptits, la petite, le petit, ma puce,
       flos, ti-cul, bonne-maman, bon-papa, bobonne, mon homme, mif, la mif, miff, poto, frérot,
       sista, darons, ma go, mon gars, tantie, le vieux, la vieille, aîné, aînée, cadet, cadette,
-      ado, apprenti, associé, associée, beauf, ma blonde, madame, monsieur, mme, curé, employeur`,
+      ado, apprenti, associé, associée, beauf, ma blonde, madame, monsieur, mme, curé, employeur,
+      hôte, hôtesse, stagiaire, cofondateur`,
   },
   {
     markers: ['past', 'sleep'],

@@ -82,7 +82,9 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     category: 'other_income',
     markers: ['dominant', 'past', 'sell'],
-    phrases: 'vendu, vendue, revendu, revendue, vente, revente',
+    phrases: `
+      vendu, vendue, revendu, revendue, vente, revente, refourgué, fourgué, bazardé, cédé, bradé,
+      écoulé, liquidé`,
   },
   { markers: ['past', 'withdraw'], phrases: 'retiré, tiré' },
   { markers: ['withdraw'], phrases: 'retrait, distributeur, dab, tirette, distrib' },
@@ -108,7 +110,8 @@ export const FRENCH_MONEY: WordGroup[] = [
     phrases: `
       total, au total, en tout, tout compris, le tout, pour le tout, pour les deux, les deux,
       pourboire compris, pourboire inclus, ttc, au final, reste à charge, de ma poche,
-      après réduction, après remise`,
+      après réduction, après remise, nous deux, pour nous deux, à nous deux, tous les deux,
+      toutes les deux, nous trois, nous quatre, pour la table, pour tout le monde, aller-retour`,
   },
   {
     markers: ['each'],
@@ -153,7 +156,8 @@ export const FRENCH_MONEY: WordGroup[] = [
       tarif annoncé, facturent, affichent, vu en, vu un, vu une, vu des, est rendu à, rendu à,
       rendue à, rendus à, sont rendus à, soumission, ils veulent, ils demandent, en demande,
       en veut, flambe, flambent, a doublé, se vend, se vendent, coté, facture envoyée,
-      envoyé la facture, envoyé ma facture, envoyé une facture, impayé, impayée, de nos jours`,
+      envoyé la facture, envoyé ma facture, envoyé une facture, impayé, impayée, de nos jours,
+      pensais, croyais, je m'attendais à, actuellement, pour l'instant, étiquette`,
   },
   {
     markers: ['abandoned'],
@@ -170,7 +174,10 @@ export const FRENCH_MONEY: WordGroup[] = [
       sont malades, ils sont fous, ils sont malades, ça va pas la tête, non mais oh,
       faut pas pousser, faut pas abuser, ils rêvent, même pas en rêve, jamais de la vie,
       laisse faire, oublie ça, pas pour moi, j'ai passé mon tour, laissé en rayon, laissé là,
-      remis en rayon, sans façon, très peu pour moi, hors de question, c'est mort`,
+      remis en rayon, sans façon, très peu pour moi, hors de question, c'est mort, refusée,
+      carte refusée, paiement refusé, paiement rejeté, pas passé, pas passée,
+      j'attends les soldes, j'attends que ça baisse, j'attends une promo, resté dans le panier,
+      panier abandonné, tenu bon`,
   },
   {
     markers: ['other_paid'],
@@ -188,13 +195,17 @@ export const FRENCH_MONEY: WordGroup[] = [
       nous a régalés, m'a rincé, a rincé, qui rince, qui a rincé, a réglé la note,
       a pris l'addition, pris en charge, prise en charge, tout pris en charge, couvert par,
       tiers payant, l'assurance a payé, l'assurance a couvert, l'assurance paie,
-      qui a pris l'addition`,
+      qui a pris l'addition, c'était pour lui, c'était pour elle, c'était pour eux,
+      c'est pour lui, c'est pour elle, sur sa carte, avec sa carte, sur sa boîte, sur sa société,
+      sur son compte, sur sa note, à ses frais, à leurs frais, à sa charge, de sa poche,
+      pas eu à payer`,
   },
   {
     markers: ['self_paid'],
     phrases: `
       moi qui ai payé, moi qui paye, moi qui paie, moi qui régale, moi qui invite,
-      moi qui ai invité, moi qui ai réglé, ma tournée, c'est pour moi, moi qui offre`,
+      moi qui ai invité, moi qui ai réglé, ma tournée, c'est pour moi, moi qui offre, en caisse,
+      à la caisse`,
   },
   {
     markers: ['limit'],
@@ -222,10 +233,10 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     category: 'freelance',
     phrases: `
-      freelance, client, cliente, mission, presta, prestation, pige, auto-entrepreneur,
-      droits d'auteur, honoraires reçus, consulting, malt, micro-entreprise, cachet de,
-      facture réglée par, facture encaissée, facture client, tjm, solde de la mission,
-      cours donné, cours donnés, au black, travail au noir`,
+      freelance, mission, presta, prestation, pige, auto-entrepreneur, droits d'auteur,
+      honoraires reçus, consulting, malt, micro-entreprise, cachet de, facture réglée par,
+      facture encaissée, facture client, tjm, solde de la mission, cours donné, cours donnés,
+      au black, travail au noir`,
   },
   {
     category: 'refund',
@@ -237,7 +248,12 @@ export const FRENCH_MONEY: WordGroup[] = [
       recrédité, geste commercial`,
   },
   { category: 'refund', markers: ['generic'], phrases: 'retour' },
-  { category: 'investment', phrases: 'intérêts, dividende, plus-value, coupons, rendement' },
+  {
+    category: 'investment',
+    phrases: `
+      intérêts, dividende, plus-value, coupons, rendement, obligations, obligation, coupon, scpi,
+      intérêts livret`,
+  },
   { category: 'investment', markers: ['generic'], phrases: 'actions, crypto, pea, placement' },
   {
     category: 'gift_income',
@@ -292,4 +308,10 @@ export const FRENCH_MONEY: WordGroup[] = [
       commande client`,
   },
   { markers: ['earn'], phrases: 'gagné, empoché' },
+  { category: 'freelance', markers: ['generic', 'payer'], phrases: 'client, cliente' },
+  {
+    category: 'other_income',
+    markers: ['dominant'],
+    phrases: "prime de parrainage, prime de bienvenue, prime d'ouverture",
+  },
 ];

@@ -52,7 +52,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       croquettes de crevettes, dagobert, rösti, röstis, papet, filets de perche, bircher, harira,
       msemen, pastilla, brik, chorba, mafé, yassa, thieb, thiéboudienne, attiéké, alloco, garba,
       ndolé, bokit, accras, colombo, rougail, cari, sandwich grec, crousty, tenders, brochette,
-      potée, petit salé, bouillon, pot au feu`,
+      potée, petit salé, bouillon, pot au feu, pokebowl, poké, buddha bowl, tonkatsu, udon, soba,
+      donburi, okonomiyaki, sashimi, chirashi, yakitori, bao, dim sum, raviolis chinois,
+      canard laqué, tom yum, loc lac, mezzé, mezze, manouché, moussaka, focaccia, burrata,
+      antipasti, ceviche, empanadas, quesadilla, nachos, menu dégustation, assiette`,
   },
   {
     category: 'coffee',
@@ -116,7 +119,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       poissonnier, fromagerie, fromager, primeur, maraîcher, caviste, magasin bio, dépanneur,
       casino, inter, marche, dep, super c, couche-tard, saq, fruiterie, marché public,
       chez metro, night shop, la coop, volg, manor food, marjane, label vie, hanout, souk,
-      à la ferme, producteur, biocop, intermarche`,
+      à la ferme, producteur, biocop, intermarche, tang frères, paris store, épicerie asiatique,
+      épicerie fine, cave`,
   },
   {
     category: 'groceries',
@@ -142,7 +146,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       raviolis, moutarde, mayonnaise, olives, cornichons, houmous, gâteaux apéro,
       barre de céréales, porridge, granola, chausson aux pommes, pain aux raisins,
       pain de campagne, crémant, rosé, tradition, pistolet, couque, cramique, tresse, miche,
-      ficelle, petits pains, pain complet, chicon, scarole, pruneaux, maroilles, herve, cougnou`,
+      ficelle, petits pains, pain complet, chicon, scarole, pruneaux, maroilles, herve, cougnou,
+      chablis, bourgogne, beaujolais, sancerre, côtes du rhône, muscadet, riesling, prosecco,
+      porto, cognac, calva, gin, vodka, mezcal, vin nature, kimchi, miso, kombucha,
+      gels énergétiques, purée d'amande`,
   },
   {
     category: 'fuel',
@@ -221,7 +228,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     phrases: `
       loyer, crédit immobilier, crédit immo, prêt immobilier, prêt immo, caution,
       dépôt de garantie, mensualité du prêt, hypothèque, kot, loyer du kot, bail,
-      versement hypothécaire, traite de la maison`,
+      versement hypothécaire, traite de la maison, sous-loc, sous-location, sous loc`,
   },
   {
     category: 'rent',
@@ -280,7 +287,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       chaise de bureau, pouf, tabouret, buffet bas, table de chevet, chevet, meuble tv,
       tête de lit, lit superposé, penderie, dressing, bibliothèque billy, billy, luminaire,
       lampadaire, paillasson, salon de jardin, clic-clac, plaque de cuisson, hotte, surmatelas,
-      traversin, nappe`,
+      traversin, nappe, bureau assis-debout, bureau réglable, bureau debout, nouveau bureau,
+      fauteuil de bureau, caisson`,
   },
   {
     category: 'utilities',
@@ -396,7 +404,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       enceinte, barre de son, chargeur, câble, adaptateur, coque, batterie, batterie externe,
       piles, appareil photo, imprimante, cartouche d'encre, encre, télé, télévision, console,
       manette, montre connectée, disque dur, clé usb, carte graphique, micro, liseuse,
-      vidéoprojecteur`,
+      vidéoprojecteur, usb-c, dongle, station d'accueil, trackpad, tablette graphique, carte sd,
+      barrette, clavier mécanique, casque vr, prise connectée, gps, compteur, platine, ampli`,
   },
   {
     category: 'shopping',
@@ -419,7 +428,9 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       bébelles, cossins, bricoles, babioles, gadget, jardinerie, pépinière, plants, bulbes,
       semis, sécateur, brouette, arrosoir, canne à pêche, appâts, pelote, pelotes, aiguilles,
       mercerie, canne, loupe, déambulateur, essuies, torchons, drap de bain, ressourcerie,
-      emmaüs, noz, stokomani, centrakor, foir'fouille, bazar, kruidvat, galaxus, digitec, jumia`,
+      emmaüs, noz, stokomani, centrakor, foir'fouille, bazar, kruidvat, galaxus, digitec, jumia,
+      ficus, monstera, pothos, cactus, bonsaï, fougère, terrarium, encens, diffuseur, céramique,
+      pellicule, moleskine, stylo plume, sac de voyage, lampe frontale, tirage`,
   },
   {
     category: 'shopping',
@@ -452,11 +463,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       loisirs, place de ciné, place de concert, avant-première, séance de ciné, dvd, disque,
       tombola, grattage, ticket à gratter, tiercé, vestiaire, manège, grande roue, foire,
       feu d'artifice, son et lumière, trampoline park, parc aquatique, ludothèque, audioguide,
-      récital, humoriste, cabaret, dlc, extension, soirée étudiante, prévente, loisir, journal,
-      revue, presse, aux vues, gratteux, loto-québec, bingo, quine, loto du village,
-      billets de hockey, match de hockey, village du père noël, glissades, quilles,
-      salle de quilles, temple, ruines, citadelle, abbaye, cathédrale, monument, grotte,
-      parc national, programme télé`,
+      récital, humoriste, cabaret, dlc, soirée étudiante, prévente, loisir, journal, revue,
+      presse, aux vues, gratteux, loto-québec, bingo, quine, loto du village, billets de hockey,
+      match de hockey, village du père noël, glissades, quilles, salle de quilles, temple,
+      ruines, citadelle, abbaye, cathédrale, monument, grotte, parc national, programme télé`,
   },
   {
     category: 'entertainment',
@@ -615,7 +625,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       pipette, anti-tiques, stérilisation, castration, puce électronique, éducateur canin,
       dressage, foin, graines pour oiseaux, aquariophilie, garde du chien, garde du chat,
       pension canine, moulée, maréchal-ferrant, maréchal, grain pour les poules, mondou, tom&co,
-      fressnapf, qualipet`,
+      fressnapf, qualipet, hôtel pour chien, hôtel pour chat, pension du chien, pension du chat`,
   },
   {
     category: 'pets',
@@ -654,7 +664,9 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       amende de stationnement, flashé, radar, huissier, frais de notaire, frais de relance,
       ticket de vitesse, ticket de stationnement, constat d'infraction, frais de compte,
       frais mensuels, frais de guichet, frais de transaction, frais de rappel, amende d'ordre,
-      pv de stationnement, frais d'envoi d'argent, frais de transfert, timbre amende`,
+      pv de stationnement, frais d'envoi d'argent, frais de transfert, timbre amende, apostille,
+      frais swift, frais de visa, frais de plateforme, consulat, traduction assermentée,
+      titre de séjour`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'frais, cotisation, commission' },
   {
@@ -664,7 +676,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       vapoteuse, e-liquide, photocopies, impression, double de clés, retouche, photomaton,
       divers, coworking, cartes de visite, flyers, pub facebook, impressions, reliure,
       photos d'identité, ourlet, ressemelage, pile de montre, encadrement, obsèques,
-      cotisation syndicale, puff, cigare, affranchissement, lettre recommandée, envoi`,
+      cotisation syndicale, puff, cigare, affranchissement, lettre recommandée, envoi,
+      double des clés, double de clé, clés, clé minute`,
   },
   {
     category: 'other_expense',
@@ -679,4 +692,5 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     phrases: 'tim, un tim, chez tim, van houtte, mccafé',
   },
   { category: 'internet_phone', markers: ['device'], phrases: 'téléphone, tel, portable' },
+  { category: 'groceries', markers: ['generic'], phrases: "bouteille de, bouteille d'" },
 ];

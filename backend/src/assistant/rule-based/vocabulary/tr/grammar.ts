@@ -118,12 +118,10 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       internetten, online, sen, sana, beni, bende, benden, burada, orada, olarak, olan, arada,
       ara, son, ilk, başka, karşı, doğru, günü, an, ad, at, it, hat, mal, not ettim, pas,
       sana da, kara, bi tık, bayaa, çook, şimdiden, hepten, iyice, epeyce, azıcık, birazcık,
-      accık, gine, habire`,
+      accık, gine, habire, de, da, yüzünden, yüzüne, yüzde yüz, altında, altına, altından,
+      aferin, binde, binası, üstünde`,
   },
   { markers: ['or'], phrases: 'veya, ya da' },
-  { markers: ['dative'], phrases: 'e, a, ye' },
-  { markers: ['locative'], phrases: 'de, da, te, ta' },
-  { markers: ['ablative'], phrases: 'den, dan, ten, tan' },
   {
     markers: ['reminiscence'],
     phrases: `
@@ -131,4 +129,5 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       çocukluğumda, o zamanlar, bir zamanlar, vaktiyle, hatırlıyorum, hatırlarım, yıllar önce,
       sene önce, yıl önce, rüyamda, haberlerde, gazetede, duydum ki, diyelim ki, farz et`,
   },
+  { markers: ['adjective'], phrases: 'yeni, küçük, büyük, ayrı, farklı' },
 ];

@@ -78,8 +78,9 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       bekle-, otur-, getir-, koy-, sok-, kaçır-, unut-, bozul-, kır-, aç-, topla-, temizle-,
       yaz-, de-, iste-, düşün-, dinlen-, taşın-, öğren-, kullan-, seç-, çıkar-, karar ver-, iş,
       ofis, toplantı, ev, havalimanı, havaalanı, otogar, park, sahil, plaj, kütüphane, şehir,
-      orman, hava, para, randevu, sunum, mülakat, trafik, mesai, yurt dışı, gidiş dönüş, zaman,
-      vakit, yer, salon, kapı, bura, ora, insan, durum, konu, yoğun, ön, kas, sağ, sol, kaybet-`,
+      orman, hava, para, randevu, sunum, mülakat, trafik, mesai, yurt dışı, zaman, vakit, yer,
+      salon, kapı, bura, ora, insan, durum, konu, yoğun, ön, kas, sağ, sol, kaybet-, standup,
+      deadline, tak-`,
   },
   {
     markers: ['eat'],
@@ -214,7 +215,8 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       cinlerim tepemde, sigortam at-, canımdan bez-, illallah, gına gel-, kafayı ye-, kafam şiş-,
       moralim yok, neşem yok, tadım tuzum yok, hasret, yalnızlık, sıkıntılı, sıkıntı bas-,
       efkar bas-, ayar ol-, uyuz ol-, tilt ol-, canım burnumda, sinirim tepemde, sinirden,
-      sinir küpü, barut gibi, burnumdan solu-, tepem attı, öfkelen-, hiddetli`,
+      sinir küpü, barut gibi, burnumdan solu-, tepem attı, öfkelen-, hiddetli, huysuz, tükenmiş,
+      gıcık, aksi`,
   },
   {
     mood: 1,
@@ -240,7 +242,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   },
   { mood: 1, markers: ['evaluation'], phrases: 'berbat, rezalet, korkunç' },
   { activityKey: 'study', markers: ['pastime'], phrases: 'ödev' },
-  { markers: ['escort'], phrases: 'götür-, çıkar-' },
+  { markers: ['escort'], phrases: 'götür-, çıkar-, ısmarla-' },
   { activityKey: 'swim', category: 'fitness', markers: ['pastime'], phrases: 'yüzme kursu' },
   { markers: ['employer'], phrases: 'patron, müdür, işveren, ustabaşı' },
   {
@@ -249,4 +251,5 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       oğlum, oğul, oğlan, kızım, kız, çocuk, çocuklar, torun, torunlar, yeğen, ufaklık,
       bizim oğlan, bizim kız`,
   },
+  { markers: ['negation'], phrases: 'skip et-, pas geç-' },
 ];

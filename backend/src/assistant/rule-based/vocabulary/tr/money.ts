@@ -23,12 +23,12 @@ export const TURKISH_MONEY: WordGroup[] = [
       döşet-, sildir-, baktır-`,
   },
   { markers: ['obtain'], phrases: 'al-, bırak-, kap-, getirt-' },
-  { markers: ['cost'], phrases: 'tut-, mal ol-, patla-, tutar, fiyat, uç-' },
+  { markers: ['cost'], phrases: 'tut-, mal ol-, patla-, tutar, fiyat, uç-, çık-' },
   { markers: ['charge'], phrases: 'kes-, tahsil et-, çekil-, otomatik ödeme, kesinti' },
   {
     markers: ['give'],
     phrases: `
-      ver-, gönder-, yolla-, at-, havale et-, havale yap-, eft yap-, tak-, sıkıştır-, borç ver-,
+      ver-, gönder-, yolla-, at-, havale et-, havale yap-, eft yap-, sıkıştır-, borç ver-,
       havale, eft, papara, fast`,
   },
   {
@@ -38,8 +38,12 @@ export const TURKISH_MONEY: WordGroup[] = [
       ödeme al-, ödeme gel-, para gel-, ödemesi gel-, parası gel-, ödemesini al-, parasını al-,
       kazanç, kâr et-, yat-, cebe gir-, kasaya gir-, hasılat, ciro, siftah`,
   },
-  { markers: ['arrive'], phrases: 'gel-, çık-, bul-' },
-  { category: 'other_income', markers: ['dominant', 'sell'], phrases: 'sat-, satış, elden çıkar-' },
+  { markers: ['arrive'], phrases: 'gel-, bul-' },
+  {
+    category: 'other_income',
+    markers: ['dominant', 'sell'],
+    phrases: 'sat-, satış, elden çıkar-, okut-, devret-, elden çıkart-',
+  },
   { markers: ['withdraw'], phrases: 'çek-, atm, bankamatik, para çek-' },
   { markers: ['deposit'], phrases: 'yatır-' },
   {
@@ -65,14 +69,15 @@ export const TURKISH_MONEY: WordGroup[] = [
     markers: ['total'],
     phrases: `
       toplam, toplamda, hepsi, tamamı, hepsine, bahşiş dahil, her şey dahil, ikisi, ikisine,
-      indirimle, topu topu`,
+      indirimle, topu topu, ikimiz, ikimize, ikimizin, üçümüz, dördümüz, hepimiz, masanın hesabı,
+      gidiş dönüş`,
   },
   {
     markers: ['each'],
     phrases: `
       kişi başı, adam başı, tanesi, kelle başı, geceliği, kişi başına, her biri, günlüğü, aylığı,
       seansı, çuvalı, kasası, tenekesi, metresi, adedi, çifti, porsiyonu, şişesi, tane başı,
-      ders başı`,
+      ders başı, gecesi, saat başı`,
   },
   {
     markers: ['share'],
@@ -97,19 +102,21 @@ export const TURKISH_MONEY: WordGroup[] = [
       tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi, istemesin mi, diyorlarmış, istiyormuş,
       istiyorlarmış, fiyat biç-, değer biç-, ediyormuş, satıyorlar, satıyor, satılık, etiketi,
       uçmuş, fırlamış, yükselmiş, dayanmış, bulmuş, piyasası, fatura kestim, fatura kes-,
-      veresiye`,
+      veresiye, san-, zannet-, şu an, şu anda, şuan, şimdilik, etikette, yazıyordu, bekliyordum`,
   },
   {
     markers: ['abandoned'],
     phrases: `
       vazgeç-, almadım, almadık, alamadım, ödemedim, ödemedik, bedava, ücretsiz, beleş,
       karar vermedim, geri koy-, geri bırak-, cay-, kalsın, kendimi tut-, para almadı,
-      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-, tükenmiş, kalmamış,
+      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-, kalmamış,
       stokta yok, almadan çıktım, almadan döndüm, iptal ettim, iptal oldu, elim gitmedi,
       kıyamadım, düşüneceğim, düşünücem, sonraya kaldı, başka zaman, almaktan vazgeçtim,
       yerine koydum, ücret almadı, çekilmedi, para vermedim, daha neler, kalsın dedim, almam,
       vermem, hayatta almam, olmaz dedim, elimi sürmedim, bakıp çıktım, yanından geçtim,
-      işime gelmedi, kafama yatmadı`,
+      işime gelmedi, kafama yatmadı, diren-, indirim bekliyorum, düşmesini bekliyorum,
+      bekliyorum, kart geçmedi, kart reddedildi, reddedil-, limit yetmedi, sepette kaldı,
+      kendimi frenle-, tükenmişti`,
   },
   {
     markers: ['other_paid'],
@@ -119,19 +126,24 @@ export const TURKISH_MONEY: WordGroup[] = [
       hediye etti, hediye aldı, hediye almış, ödememe izin vermedi, bana ödetmedi,
       şirket karşılıyor, şirket ödüyor, patron ödedi, ondan oldu, hesabı ödedi, hesabı çekti,
       hesabı kapattı, hediye geldi, sigorta ödedi, sigorta karşıladı, sgk karşıladı,
-      devlet karşıladı, devlet ödedi, firma ödedi, firma karşıladı`,
+      devlet karşıladı, devlet ödedi, firma ödedi, firma karşıladı, onun kartından,
+      onun kartıyla, kendi kartıyla ödedi, ona yazıldı, şirket kartıyla, masraf yazdı,
+      bana ödettirmedi`,
   },
   {
     markers: ['self_paid'],
-    phrases: 'bendendi, hesap benden, ben ısmarladım, ben ödedim, hesabı ben',
+    phrases: 'bendendi, hesap benden, ben ısmarladım, ben ödedim, hesabı ben, kasada',
   },
   {
     markers: ['limit'],
     phrases: `
-      en fazla, en çok, maksimum, geçme-, aşma-, altında, fazla harcama-, geçmemek, aşmamak`,
+      en fazla, en çok, maksimum, geçme-, aşma-, fazla harcama-, geçmemek, aşmamak, altında kal-`,
   },
   { markers: ['save'], phrases: 'biriktir-, tasarruf et-' },
-  { markers: ['membership'], phrases: 'üyelik, abonelik, aylık, yıllık, kayıt, paketi' },
+  {
+    markers: ['membership'],
+    phrases: 'üyelik, abonelik, aylık, yıllık, kayıt, paketi, kaydı, katılım ücreti',
+  },
   {
     category: 'salary',
     phrases: `
@@ -144,8 +156,8 @@ export const TURKISH_MONEY: WordGroup[] = [
   {
     category: 'freelance',
     phrases: `
-      freelance, müşteri, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi,
-      hakediş, bionluk, logo işi, proje ödemesi, fatura tahsilatı, serbest meslek, ders verdim,
+      freelance, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi, hakediş,
+      bionluk, logo işi, proje ödemesi, fatura tahsilatı, serbest meslek, ders verdim,
       reklam geliri, sponsorluk`,
   },
   {
@@ -164,7 +176,9 @@ export const TURKISH_MONEY: WordGroup[] = [
   },
   {
     category: 'investment',
-    phrases: 'faiz, temettü, mevduat faizi, kâr payı, getiri, nema, fon getirisi',
+    phrases: `
+      faiz, temettü, mevduat faizi, kâr payı, getiri, nema, fon getirisi, kupon ödemesi, tahvil,
+      bono, eurobond`,
   },
   { category: 'investment', markers: ['generic'], phrases: 'hisse, borsa, fon, kripto, mevduat' },
   { category: 'gift_income', phrases: 'harçlık, bayram harçlığı, miras' },
@@ -183,4 +197,10 @@ export const TURKISH_MONEY: WordGroup[] = [
   { category: 'investment', markers: ['sell'], phrases: 'bozdur-' },
   { markers: ['earn'], phrases: 'kazan-' },
   { phrases: 'yarım kilosu' },
+  { category: 'freelance', markers: ['generic', 'payer'], phrases: 'müşteri' },
+  {
+    category: 'other_income',
+    markers: ['dominant'],
+    phrases: 'davet bonusu, hoş geldin bonusu, referans bonusu',
+  },
 ];

@@ -43,7 +43,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       nohut pilav, kuru pilav, tarhana çorbası, şakşuka, piyaz, cacık, humus, haydari,
       acılı ezme, ciğer şiş, şırdan, mumbar, büryan, hamsili pilav, karalahana, yarım ekmek,
       ekmek arası, çeyrek kokoreç, patates tava, soğan halkası, halka tatlı, şambali, bici bici,
-      kazan dibi`,
+      kazan dibi, pokebowl, bowl, tonkatsu, udon, bao, pad thai, nachos, focaccia, risotto,
+      tadım menüsü, avokado tost`,
   },
   {
     category: 'coffee',
@@ -237,8 +238,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       eczane, eczacı, ilaç, reçete, hap, antibiyotik, ağrı kesici, parol, aspirin, majezik,
       arveles, nurofen, şurup, pastil, vitamin, takviye, magnezyum, merhem, yara bandı,
       göz damlası, burun spreyi, ateş ölçer, grip ilacı, serum, alerji ilacı, mide ilacı,
-      tansiyon ilacı, öksürük şurubu, gargara, boğaz spreyi, gripin, aferin, tylol, theraflu,
-      calpol, dolorex, apranax, talcid, rennie, bepanthen, batikon, sargı bezi, dizlik, korse,
+      tansiyon ilacı, öksürük şurubu, gargara, boğaz spreyi, gripin, tylol, theraflu, calpol,
+      dolorex, apranax, talcid, rennie, bepanthen, batikon, sargı bezi, dizlik, korse,
       gebelik testi, balık yağı, omega, probiyotik, demir hapı, d vitamini, b12, fitil, medikal`,
   },
   {
@@ -295,7 +296,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       bilgisayar, dizüstü, tablet, monitör, ekran, klavye, mouse, fare, kulaklık, hoparlör,
       şarj aleti, şarj kablosu, kablo, adaptör, kılıf, telefon kılıfı, ekran koruyucu, pil,
       batarya, kamera, fotoğraf makinesi, yazıcı, kartuş, modem, televizyon, konsol, oyun kolu,
-      akıllı saat, harddisk, ekran kartı, mikrofon, elektronik, flash bellek`,
+      akıllı saat, harddisk, ekran kartı, mikrofon, elektronik, flash bellek, usb-c, dönüştürücü,
+      çoklayıcı, çizim tableti, hafıza kartı, mekanik klavye, akıllı priz, araç kamerası, pikap`,
   },
   {
     category: 'shopping',
@@ -314,7 +316,9 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       toka, kostümü, yılbaşı kostümü, milyoncu, bir milyoncu, japon pazarı, sosyete pazarı,
       bit pazarı, tuhafiye, manifatura, örgü ipi, orlon, baston, büyüteç, fide, fidan,
       ilaçlama pompası, budama makası, el arabası, olta, misina, soba, soba borusu,
-      mangal kömürü, leğen, kova, mandal, kavanoz, sofra bezi, nazar boncuğu, radyo`,
+      mangal kömürü, leğen, kova, mandal, kavanoz, sofra bezi, nazar boncuğu, radyo, monstera,
+      deve tabanı, kaktüs, sukulent, bonsai, teraryum, tütsü, difüzör, dolma kalem, kafa lambası,
+      poster`,
   },
   {
     category: 'shopping',
@@ -325,9 +329,9 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'entertainment',
     markers: ['pastime'],
     phrases: `
-      film, konser, gösteri, müzikal, opera, bale, stand-up, standup, festival, sergi, bowling,
-      karaoke, kaçış oyunu, paintball, go-kart, bilardo, dart, oyun, kutu oyunu, yapboz, puzzle,
-      sirk, maç, derbi, okey, tavla, canlı müzik`,
+      film, konser, gösteri, müzikal, opera, bale, stand-up, festival, sergi, bowling, karaoke,
+      kaçış oyunu, paintball, go-kart, bilardo, dart, oyun, kutu oyunu, yapboz, puzzle, sirk,
+      maç, derbi, okey, tavla, canlı müzik`,
   },
   {
     category: 'entertainment',
@@ -448,7 +452,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       kedime, köpeğe, köpeğime, kedinin, kedimin, köpeğin, köpeğimin, kedilere, ödül maması,
       kemik, mama kabı, kedi evi, taşıma çantası, kum kabı, pire damlası, parazit aşısı,
       kuduz aşısı, karma aşı, kısırlaştırma, çip, köpek eğitimi, pet otel, akvaryum filtresi,
-      kafes, yem, malt macunu, saman, küspe, kepek, tavuk yemi, hayvan yemi, baytar`,
+      kafes, yem, malt macunu, saman, küspe, kepek, tavuk yemi, hayvan yemi, baytar, köpek oteli,
+      kedi oteli, köpek pansiyonu, kedi pansiyonu`,
   },
   { category: 'pets', markers: ['dominant', 'provider'], phrases: 'veteriner, vet' },
   { category: 'pets', phrases: 'mama, kum' },
@@ -479,7 +484,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       otopark cezası, hgs cezası, kaçak geçiş, tapu harcı, pasaport harcı, ehliyet harcı,
       vekalet, icra, bsmv, kantar cezası, emniyet kemeri cezası, kırmızı ışık cezası,
       pos komisyonu, oda aidatı, ruhsat harcı, havale masrafı, işlem masrafı, hesap masrafı,
-      kart masrafı`,
+      kart masrafı, swift, swift masrafı, apostil, konsolosluk, yeminli tercüme, ikamet izni,
+      platform komisyonu`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'ücret, bedel' },
   {
@@ -497,4 +503,5 @@ export const TURKISH_PURCHASES: WordGroup[] = [
   },
   { category: 'rent', markers: ['generic'], phrases: 'kapora' },
   { category: 'internet_phone', markers: ['device'], phrases: 'telefon, cep telefonu' },
+  { category: 'home_repair', markers: ['merchant'], phrases: 'armuttan, armut.com' },
 ];

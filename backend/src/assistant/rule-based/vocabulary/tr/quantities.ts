@@ -109,4 +109,5 @@ export const TURKISH_QUANTITIES: WordGroup[] = [
       oda, daire, no, numara, kapı, peron, koltuk, hat, sayfa, bölüm, yüzde, ateşim, tansiyon,
       nabız, kilom, skor, blok, salon no`,
   },
+  { markers: ['indefinite'], phrases: 'yüz, on, yedi, altı, bin' },
 ];
