@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { LOCALES } from '@/lib/i18n/languages';
 import { formatAmountInput } from './format-money';
 import { parseAmount, parseSignedAmount } from './parse-amount';
 
@@ -47,4 +49,22 @@ describe('parseSignedAmount', () => {
   it('accepts a negative balance', () => {
     expect(parseSignedAmount('−412,35', 'EUR', 'fr')).toEqual({ amountMinor: -41235 });
   });
+});
+
+it('reads arbitrary Unicode as a whole number of minor units or as an error', () => {
+  const textArbitrary = fc.string({
+    unit: fc.oneof(
+      { weight: 9, arbitrary: fc.constantFrom(...'0199.,- €\0', '9'.repeat(2000)) },
+      { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 1 }) },
+    ),
+  });
+
+  fc.assert(
+    fc.property(textArbitrary, fc.constantFrom(...LOCALES), (text, locale) => {
+      const { amountMinor, error } = parseSignedAmount(text, 'EUR', locale);
+
+      return error !== undefined || Number.isSafeInteger(amountMinor);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

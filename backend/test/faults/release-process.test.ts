@@ -15,6 +15,8 @@ const MEGABYTE = 1024 * 1024;
 
 const [application] = await Promise.all([createTestApplication(), compileReleaseServer()]);
 const { database } = application;
+// The release server reads the system clock, so test sessions must date from the present.
+application.clock.set(new Date().toISOString());
 const smtpSink = new SmtpSink();
 const environment = { DATABASE_URL: application.databaseUrl, SMTP_URL: await smtpSink.start() };
 const server = await ServerProcess.start(environment);
