@@ -21,7 +21,7 @@ export const MODAL_OPTIONS: StackNavigationOptions = {
   presentation: 'modal',
 };
 
-/** A sheet over the dimmed previous screen. Its screen's root is `<Sheet>`. */
+/** A sheet over the dimmed previous screen. Its screen's root is `<Sheet>` or `<BottomPanel>`. */
 export const SHEET_OPTIONS: StackNavigationOptions = {
   ...TransitionPresets.ModalSlideFromBottomIOS,
   presentation: 'transparentModal',

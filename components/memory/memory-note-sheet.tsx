@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { BottomPanel } from '@/components/ui/bottom-panel';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Sheet } from '@/components/ui/sheet';
 import { useToast } from '@/components/ui/toast';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useRouteParams } from '@/hooks/use-route-params';
@@ -21,6 +22,7 @@ import { MAX_NOTE_LENGTH, saveMemoryNote, type MemoryNoteFields } from '@/lib/me
 
 export function MemoryNoteSheet(): ReactElement {
   const { t } = useTranslation(['memory', 'common']);
+  const navigation = useNavigation();
   const { note } = useRouteParams<'MemoryNote'>();
   const userData = useUserData();
   const showToast = useToast();
@@ -55,7 +57,7 @@ export function MemoryNoteSheet(): ReactElement {
   });
 
   return (
-    <Sheet
+    <BottomPanel
       title={note ? t('form.editTitle') : t('add')}
       action={
         note && (
@@ -67,6 +69,7 @@ export function MemoryNoteSheet(): ReactElement {
           />
         )
       }
+      onClose={navigation.goBack}
       footer={
         <Button
           label={t('common:actions.save')}
@@ -110,6 +113,6 @@ export function MemoryNoteSheet(): ReactElement {
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
-    </Sheet>
+    </BottomPanel>
   );
 }

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/ui/banner';
+import { BottomPanel } from '@/components/ui/bottom-panel';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Sheet } from '@/components/ui/sheet';
 import { useToast } from '@/components/ui/toast';
 import { useSetServerAccount } from '@/hooks/use-server-account';
 import { useUserData } from '@/hooks/use-user-data';
@@ -50,8 +50,9 @@ export function RedeemReferralSheet(): ReactElement {
   );
 
   return (
-    <Sheet
+    <BottomPanel
       title={t('redeem.title')}
+      onClose={navigation.goBack}
       footer={
         <Button
           label={t('redeem.submit')}
@@ -72,6 +73,6 @@ export function RedeemReferralSheet(): ReactElement {
         returnKeyType="done"
         onSubmitEditing={submitCode}
       />
-    </Sheet>
+    </BottomPanel>
   );
 }

@@ -1,38 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { Modal, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { BottomPanel, type BottomPanelProps } from './bottom-panel';
 
-interface BottomSheetProps {
+interface BottomSheetProps extends BottomPanelProps {
   visible: boolean;
-  title: string;
-  onClose: () => void;
-  /** Fills the screen and does not scroll, for content that has its own virtualized list. */
-  fullHeight?: boolean;
-  /** Pinned below the content. */
-  footer?: ReactNode;
-  children?: ReactNode;
 }
 
 /** A sheet over the current screen, for pickers and confirmations. A route uses `Sheet`. */
-export function BottomSheet({
-  visible,
-  title,
-  onClose,
-  fullHeight = false,
-  footer,
-  children,
-}: BottomSheetProps): ReactElement | null {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactElement | null {
   const styles = useStyles();
 
   // Unmounting, unlike an animated dismissal, lets iOS present the next modal at once.
@@ -45,72 +23,15 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={panelProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}
-      >
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          entering={FadeInDown.duration(200)}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            fullHeight && styles.fill,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="section" style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
-          {fullHeight ? (
-            <View style={[styles.content, styles.fill]}>{children}</View>
-          ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <View style={styles.scrim}>
+        <BottomPanel {...panelProps} />
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxs,
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.xs,
-  },
-  content: {
-    gap: spacing.cardGap,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xxs,
-  },
-  footer: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
 }));
