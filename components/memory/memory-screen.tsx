@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LastSeenText } from '@/components/people/last-seen-text';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -16,13 +18,16 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useLocale } from '@/hooks/use-locale';
+import { usePeople } from '@/hooks/use-people';
 import { useSettings } from '@/hooks/use-settings';
 import { MEMORY_GROUPS, type MemoryGroup } from '@/lib/database/enums';
 import type { MemoryNote } from '@/lib/database/schema';
 import { formatShortDate } from '@/lib/dates/format-date';
 import { convertToLocalDateTime } from '@/lib/dates/time-zones';
 import type { Appearance } from '@/lib/entries/entry-appearance';
+import { findNamedPerson } from '@/lib/memory/find-named-person';
 import { listMemoryNotes } from '@/lib/memory/memory-notes';
+import type { PersonSummary } from '@/lib/people/people-queries';
 
 const GROUP_APPEARANCES: Record<MemoryGroup, Appearance> = {
   habit: { icon: 'event-repeat', hue: 'teal' },
@@ -30,13 +35,32 @@ const GROUP_APPEARANCES: Record<MemoryGroup, Appearance> = {
   person: { icon: 'person', hue: 'purple' },
 };
 
-function MemoryNoteRow({ note }: { note: MemoryNote }): ReactElement {
+interface MemoryNoteRowProps {
+  note: MemoryNote;
+  people: readonly PersonSummary[];
+}
+
+function MemoryNoteRow({ note, people }: MemoryNoteRowProps): ReactElement {
   const { t } = useTranslation('memory');
   const navigation = useNavigation();
   const locale = useLocale();
   const today = useToday();
   const { date } = convertToLocalDateTime(new Date(note.updatedAt), useSettings().timeZone);
+  const person = note.group === 'person' ? findNamedPerson(note.text, people) : undefined;
+  const openNote = (): void => navigation.navigate('MemoryNote', { note });
 
+  if (person) {
+    return (
+      <ListRow
+        title={note.text}
+        leading={<PersonAvatar name={person.name} />}
+        chevron
+        onPress={openNote}
+      >
+        <LastSeenText date={person.lastSeenDate} />
+      </ListRow>
+    );
+  }
   return (
     <ListRow
       title={note.text}
@@ -47,7 +71,7 @@ function MemoryNoteRow({ note }: { note: MemoryNote }): ReactElement {
       }
       leading={<IconTile {...GROUP_APPEARANCES[note.group]} round={note.group === 'person'} />}
       chevron
-      onPress={() => navigation.navigate('MemoryNote', { note })}
+      onPress={openNote}
     />
   );
 }
@@ -56,6 +80,7 @@ export function MemoryScreen(): ReactElement {
   const { t } = useTranslation('memory');
   const navigation = useNavigation();
   const { data: notes } = useLocalQuery(['memoryNotes'], listMemoryNotes);
+  const people = usePeople() ?? [];
   const addNote = (): void => navigation.navigate('MemoryNote', {});
   const groups = MEMORY_GROUPS.map((group) => ({
     group,
@@ -84,7 +109,7 @@ export function MemoryScreen(): ReactElement {
             <SectionHeader title={t(`groups.${group}`)} value={String(groupNotes.length)} />
             <ListGroup>
               {groupNotes.map((note) => (
-                <MemoryNoteRow key={note.id} note={note} />
+                <MemoryNoteRow key={note.id} note={note} people={people} />
               ))}
             </ListGroup>
           </View>
