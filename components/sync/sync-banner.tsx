@@ -9,12 +9,18 @@ import { useLocale } from '@/hooks/use-locale';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { formatPercent } from '@/lib/money/format-money';
 
+import { useIsSustained } from './use-is-sustained';
+
+/** A normal upload ends sooner, so a save does not shift the screen. */
+const SLOW_UPLOAD_MS = 3000;
+
 /** Shows the most urgent sync state under a tab's header, and nothing while sync is healthy. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const locale = useLocale();
   const { isOffline, downloadProgress, pendingCount, rejectedCount } = useSyncStatus();
+  const isUploadSlow = useIsSustained(pendingCount > 0, SLOW_UPLOAD_MS);
 
   if (rejectedCount > 0) {
     return (
@@ -46,6 +52,15 @@ export function SyncBanner(): ReactElement | null {
         icon="cloud-download"
         title={t('download.title')}
         message={t('download.progress', { percent: formatPercent(downloadProgress, locale) })}
+        style={styles.banner}
+      />
+    );
+  }
+  if (isUploadSlow) {
+    return (
+      <Banner
+        icon="cloud-upload"
+        title={t('uploading', { count: pendingCount })}
         style={styles.banner}
       />
     );
