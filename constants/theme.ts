@@ -47,6 +47,7 @@ const lightColors = {
   income: '#137333',
   /** The budget bar from 80%. Text takes `caution`, which has enough contrast. */
   warning: '#F2A100',
+  onWarning: '#202124',
   caution: '#8F5700',
   cautionTint: '#FEF7E0',
   cautionOutline: '#F6E3A8',

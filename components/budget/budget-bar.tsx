@@ -5,36 +5,64 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
+import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { getDisplayedProgress } from '@/lib/budget/budget-pace';
 import type { BudgetStatus } from '@/lib/budget/budget-status';
+import { formatPercent } from '@/lib/money/format-money';
 
 import { LEVEL_COLORS } from './level-colors';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 20;
+/** Below this, the fill is too short to hold the percentage. */
+const MIN_LABELED_PROGRESS = 0.16;
 const MARKER_OVERHANG = 5;
 
 interface BudgetBarProps {
   status: BudgetStatus;
   /** Where the marker for today stands. A month that has ended has none. */
-  elapsedFraction?: number;
+  expectedProgress?: number;
 }
 
-export function BudgetBar({ status, elapsedFraction }: BudgetBarProps): ReactElement {
+function PercentLabel({ status }: { status: BudgetStatus }): ReactElement {
+  const { colors } = useTheme();
+  const locale = useLocale();
+  const styles = useStyles();
+  const { bar, onBar } = LEVEL_COLORS[status.level];
+  const isOnFill = status.progress >= MIN_LABELED_PROGRESS;
+
+  return (
+    <View style={[styles.percentTrack, !isOnFill && styles.trackEnd]}>
+      <Text
+        tabular
+        variant="label"
+        weight="semibold"
+        maxFontSizeMultiplier={1.2}
+        color={isOnFill ? colors[onBar] : colors.textSecondary}
+        style={{ backgroundColor: isOnFill ? colors[bar] : colors.fill }}
+      >
+        {formatPercent(getDisplayedProgress(status), locale)}
+      </Text>
+    </View>
+  );
+}
+
+export function BudgetBar({ status, expectedProgress }: BudgetBarProps): ReactElement {
   const { t } = useTranslation(['budget', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
     <View style={styles.container}>
-      {elapsedFraction !== undefined && (
+      {expectedProgress !== undefined && (
         <View aria-hidden style={styles.flagRow}>
-          <View style={{ flexGrow: elapsedFraction }} />
+          <View style={{ flexGrow: expectedProgress }} />
           <View style={styles.flag}>
             <Text variant="tab" weight="semibold" color={colors.onInverse}>
               {t('common:dates.today')}
             </Text>
           </View>
-          <View style={{ flexGrow: 1 - elapsedFraction }} />
+          <View style={{ flexGrow: 1 - expectedProgress }} />
         </View>
       )}
       <View>
@@ -44,11 +72,12 @@ export function BudgetBar({ status, elapsedFraction }: BudgetBarProps): ReactEle
           height={BAR_HEIGHT}
           color={colors[LEVEL_COLORS[status.level].bar]}
         />
-        {elapsedFraction !== undefined && (
+        {expectedProgress !== undefined && (
           <View style={styles.markerTrack}>
-            <View style={[styles.marker, { left: `${elapsedFraction * 100}%` }]} />
+            <View style={[styles.marker, { left: `${expectedProgress * 100}%` }]} />
           </View>
         )}
+        <PercentLabel status={status} />
       </View>
     </View>
   );
@@ -64,6 +93,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: spacing.xs,
     backgroundColor: colors.inverse,
   },
+  percentTrack: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  trackEnd: { justifyContent: 'flex-end' },
   markerTrack: {
     position: 'absolute',
     top: -MARKER_OVERHANG,

@@ -15,14 +15,13 @@ import { useLocale } from '@/hooks/use-locale';
 import {
   getBudgetOutlook,
   getBudgetPace,
-  getDisplayedProgress,
   type BudgetOutlook,
   type BudgetPace,
 } from '@/lib/budget/budget-pace';
 import type { BudgetStatus } from '@/lib/budget/budget-status';
 import { getMonth, getMonthRange } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
-import { formatMoney, formatPercent } from '@/lib/money/format-money';
+import { formatMoney } from '@/lib/money/format-money';
 
 import { BudgetBar } from './budget-bar';
 import { BudgetFigure } from './budget-figure';
@@ -72,10 +71,10 @@ export function BudgetCard({ status, month }: BudgetCardProps): ReactElement {
         amountMinor={Math.abs(remainingMinor)}
         currency={currency}
       />
-      <BudgetBar status={status} elapsedFraction={pace?.elapsedFraction} />
+      <BudgetBar status={status} expectedProgress={pace?.expectedProgress} />
       <View style={[styles.line, styles.figures]}>
         <BudgetFigure
-          label={t('card.spent', { percent: formatPercent(getDisplayedProgress(status), locale) })}
+          label={t('card.spent')}
           amount={formatMoney({ amountMinor: spentMinor, currency }, locale)}
           action={{
             label: t('actions.transactions'),

@@ -2,8 +2,8 @@ import { countDaysBetween, getMonth, getMonthRange } from '@/lib/dates/calendar'
 import type { BudgetStatus } from './budget-status';
 
 export interface BudgetPace {
-  /** The part of the month that has passed by the end of today. */
-  elapsedFraction: number;
+  /** The progress by the end of today, with fixed costs as paid and the rest spent evenly. */
+  expectedProgress: number;
   /** Includes today. */
   remainingDayCount: number;
   /** Rounded down, so that spending it every day stays within the budget. */
@@ -13,11 +13,14 @@ export interface BudgetPace {
 export type BudgetOutlook = 'onTrack' | 'fast' | 'warning' | 'exceeded' | 'met';
 
 /** `status` is for the month of `today`. */
-export function getBudgetPace({ remainingMinor }: BudgetStatus, today: string): BudgetPace {
+export function getBudgetPace(status: BudgetStatus, today: string): BudgetPace {
+  const { limitMinor, fixedCostsMinor, remainingMinor } = status;
   const { from, to } = getMonthRange(getMonth(today));
   const remainingDayCount = countDaysBetween(today, to) + 1;
+  const elapsedFraction = (countDaysBetween(from, today) + 1) / (countDaysBetween(from, to) + 1);
+  const fixedFraction = Math.min(1, fixedCostsMinor / limitMinor);
   return {
-    elapsedFraction: (countDaysBetween(from, today) + 1) / (countDaysBetween(from, to) + 1),
+    expectedProgress: fixedFraction + (1 - fixedFraction) * elapsedFraction,
     remainingDayCount,
     dailyAllowanceMinor: Math.max(0, Math.floor(remainingMinor / remainingDayCount)),
   };
@@ -34,7 +37,7 @@ export function getBudgetOutlook(
   if (level !== 'normal') {
     return level;
   }
-  return progress > pace.elapsedFraction ? 'fast' : 'onTrack';
+  return progress > pace.expectedProgress ? 'fast' : 'onTrack';
 }
 
 /** Rounds to a whole percent that is on the same side of 80% and 100% as the level. */

@@ -58,6 +58,19 @@ describe('the pace', () => {
     expect(getBudgetOutlook(status, getBudgetPace(status, today))).toBe(outlook);
   });
 
+  it.each([
+    ['rent', { categoryId: BUILT_IN_CATEGORY_IDS.rent }],
+    ['a recurring payment', { source: 'recurring' as const }],
+  ])('is on track after %s of half the budget on the first day', async (_name, fields) => {
+    const { store, accountId, listStatuses } = await createLedger();
+    await setBudget(store, '2026-12');
+    await addTransaction(store, { accountId, amountMinor: 25_000, date: '2026-12-01', ...fields });
+
+    const status = (await listStatuses())[0]!;
+
+    expect(getBudgetOutlook(status, getBudgetPace(status, '2026-12-01'))).toBe('onTrack');
+  });
+
   it('counts a past month that used exactly its budget as met', async () => {
     expect(getBudgetOutlook(await getStatusAfterSpending(50_000), null)).toBe('met');
   });

@@ -1,7 +1,7 @@
 import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import { getMonthRange } from '@/lib/dates/calendar';
-import { getPeriodTotals } from '@/lib/ledger/period-totals';
+import { getPeriodTotals, type PeriodFilter } from '@/lib/ledger/period-totals';
 import { listBudgets } from './budgets';
 
 /** `warning` is from 80% to 100% of the limit, both inclusive. `exceeded` is above it. */
@@ -16,6 +16,8 @@ export interface BudgetStatus {
   currency: string;
   limitMinor: number;
   spentMinor: number;
+  /** The part of `spentMinor` that is rent or recurring payments. */
+  fixedCostsMinor: number;
   /** Negative once the budget is exceeded. */
   remainingMinor: number;
   /** Above 1 once the budget is exceeded. */
@@ -40,18 +42,21 @@ export async function listBudgetStatuses(
   const catalog = new CategoryCatalog(await listCustomCategories(database), String);
   const statuses = await Promise.all(
     budgets.map(async ({ categoryId, currency, amountMinor: limitMinor }) => {
-      const { amountMinor: spentMinor, unconvertedCount } = await getPeriodTotals(database, {
+      const filter: PeriodFilter = {
         ...getMonthRange(month),
         type: 'expense',
         currency,
         categoryIds: categoryId === null ? undefined : catalog.listFamilyIds(categoryId),
-      });
+      };
+      const { amountMinor: spentMinor, unconvertedCount } = await getPeriodTotals(database, filter);
+      const fixedCosts = await getPeriodTotals(database, { ...filter, onlyFixedCosts: true });
       const progress = spentMinor / limitMinor;
       return {
         categoryId,
         currency,
         limitMinor,
         spentMinor,
+        fixedCostsMinor: fixedCosts.amountMinor,
         remainingMinor: limitMinor - spentMinor,
         progress,
         level: getBudgetLevel(progress),

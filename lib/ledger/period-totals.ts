@@ -1,4 +1,5 @@
-import { and, between, count, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { accounts, entries, transactions, type Account } from '@/lib/database/schema';
@@ -15,6 +16,8 @@ export interface PeriodFilter extends DateRange {
   accountId?: string;
   /** Keeps the costs of entries with this person. */
   personId?: string;
+  /** Keeps rent and posted recurring payments. */
+  onlyFixedCosts?: boolean;
 }
 
 export interface Total {
@@ -51,6 +54,11 @@ const SUM_COLUMNS = {
   transactionCount: count(),
 };
 
+const IS_FIXED_COST = or(
+  eq(transactions.source, 'recurring'),
+  eq(transactions.categoryId, BUILT_IN_CATEGORY_IDS.rent),
+);
+
 function buildCondition({
   type,
   from,
@@ -58,12 +66,14 @@ function buildCondition({
   categoryIds,
   accountId,
   personId,
+  onlyFixedCosts,
 }: PeriodFilter): SQL | undefined {
   return and(
     eq(transactions.type, type),
     between(transactions.date, from, to),
     categoryIds && inArray(transactions.categoryId, categoryIds),
     accountId === undefined ? undefined : eq(transactions.accountId, accountId),
+    onlyFixedCosts ? IS_FIXED_COST : undefined,
     personId === undefined
       ? undefined
       : sql`${transactions.entryId} in (select ${entries.id} from ${entries} where ${includesPerson(personId)})`,
