@@ -55,7 +55,7 @@ const CELL_PADDING = spacing.cardGap / 2;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '50%', padding: CELL_PADDING },
+  cell: { flexGrow: 1, width: '50%', padding: CELL_PADDING },
   card: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: spacing.sm },
   title: { marginTop: spacing.sm },
 });

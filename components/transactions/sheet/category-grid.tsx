@@ -97,5 +97,5 @@ export function CategoryGrid({ type, usage, value, onChange }: CategoryGridProps
 const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
   regularGrid: { gap: spacing.md, paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 });

@@ -10,6 +10,9 @@ import type { Category } from '@/lib/categories/category-catalog';
 
 export const COLUMN_COUNT = 5;
 
+/** A word of this length, such as "Entertainment", fills the tile at the regular size. */
+const LONG_WORD = /\S{11}/;
+
 interface CategoryTileProps {
   appearance: Pick<Category, 'name' | 'icon' | 'hue'>;
   /** Undefined for a tile that is an action. */
@@ -39,7 +42,7 @@ export function CategoryTile({
         numberOfLines={name.includes(' ') ? 2 : 1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
-        style={styles.name}
+        style={[styles.name, LONG_WORD.test(name) && styles.longName]}
       >
         {name}
       </Text>
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
   tile: { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 2 },
   ring: { borderWidth: 2, borderRadius: radii.control },
   name: { alignSelf: 'stretch', letterSpacing: -0.2 },
+  longName: { fontSize: 10, letterSpacing: -0.3 },
 });
