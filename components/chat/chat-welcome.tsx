@@ -9,15 +9,16 @@ import { NotebookIllustration } from '@/components/ui/notebook-illustration';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
+import { getExamplePrice } from '@/lib/chat/example-price';
 import { formatMoney } from '@/lib/money/format-money';
-import { getMinorDigits } from '@/lib/money/money';
 
 const EXAMPLES = [
-  { key: 'several', icon: 'directions-run', hue: 'teal', amount: 6 },
-  { key: 'expense', icon: 'shopping-basket', hue: 'green', amount: 64 },
-  { key: 'question', icon: 'forum', hue: 'blue', amount: 0 },
+  { key: 'several', icon: 'directions-run', hue: 'teal', dollars: 6 },
+  { key: 'expense', icon: 'shopping-basket', hue: 'green', dollars: 64 },
+  { key: 'question', icon: 'forum', hue: 'blue', dollars: 0 },
 ] as const;
 
 interface ChatWelcomeProps {
@@ -30,11 +31,11 @@ export function ChatWelcome({ eveningCard, onSelectExample }: ChatWelcomeProps):
   const { t } = useTranslation('chat');
   const locale = useLocale();
   const { mainCurrency: currency } = useSettings();
+  const isCompact = useIsCompact();
 
-  function formatExample({ key, amount }: (typeof EXAMPLES)[number]): string {
-    const amountMinor = amount * 10 ** getMinorDigits(currency);
+  function formatExample({ key, dollars }: (typeof EXAMPLES)[number]): string {
     return t(`examples.${key}.text`, {
-      amount: formatMoney({ amountMinor, currency }, locale, { trimsZeroDecimals: true }),
+      amount: formatMoney(getExamplePrice(dollars, currency), locale, { trimsZeroDecimals: true }),
     });
   }
 
@@ -43,8 +44,13 @@ export function ChatWelcome({ eveningCard, onSelectExample }: ChatWelcomeProps):
       <View style={styles.introduction}>
         {eveningCard ?? (
           <View style={styles.centered}>
-            <NotebookIllustration />
-            <Text role="heading" variant="display" align="center" style={styles.title}>
+            {!isCompact && <NotebookIllustration />}
+            <Text
+              role="heading"
+              variant={isCompact ? 'title' : 'display'}
+              align="center"
+              style={styles.title}
+            >
               {t('welcome.title')}
             </Text>
             <Text tone="secondary" align="center" style={styles.message}>

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { MessageBubble } from '@/components/ui/message-bubble';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -14,6 +14,8 @@ import { formatShortDate } from '@/lib/dates/format-date';
 import { AssistantReply } from './assistant-reply';
 import { UnsentBubble } from './unsent-bubble';
 import type { SendAttempt } from './use-message-sender';
+
+const NEAR_END_DISTANCE = 160;
 
 interface MessageListProps {
   items: ChatItem[];
@@ -46,6 +48,7 @@ export function MessageList({
   onEdit,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatItem>>(null);
+  const isNearEndRef = useRef(true);
   const lastItemId = items.at(-1)?.id;
 
   useEffect(() => {
@@ -58,6 +61,22 @@ export function MessageList({
     );
     return () => subscription.remove();
   }, []);
+
+  function trackScrollPosition({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isNearEndRef.current = distanceToEnd < NEAR_END_DISTANCE;
+  }
+
+  /** A banner or a taller composer shrinks the list, which would hide the latest message. */
+  function keepEndVisible(): void {
+    if (isNearEndRef.current) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   function renderItem(item: ChatItem): ReactElement {
     switch (item.type) {
@@ -82,25 +101,29 @@ export function MessageList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListFooterComponent={eveningCard && <View style={styles.item}>{eveningCard}</View>}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: 0.2,
-      }}
-      onStartReached={onLoadOlder}
-      onStartReachedThreshold={1}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-    />
+    <View style={styles.container} onLayout={keepEndVisible}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        ListFooterComponent={eveningCard && <View style={styles.item}>{eveningCard}</View>}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: 0.2,
+        }}
+        onScroll={({ nativeEvent }) => trackScrollPosition(nativeEvent)}
+        onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   item: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });
