@@ -1,7 +1,7 @@
 import { and, eq, sql, sum } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { accounts, transactions } from '../database/schema/money.js';
-import { loadRateTable } from './rates.js';
+import { LATEST_RATE_DATE, loadRateTable } from './rates.js';
 
 export interface AccountBalance {
   id: string;
@@ -32,10 +32,12 @@ export async function getBalances(
     .where(eq(accounts.userId, userId))
     .orderBy(accounts.name);
   const movements = await selectMovements(database, userId);
-  const rates = await loadRateTable(database, userId, [
-    mainCurrency,
-    ...accountRows.map(({ currency }) => currency),
-  ]);
+  const rates = await loadRateTable(
+    database,
+    userId,
+    [mainCurrency, ...accountRows.map(({ currency }) => currency)],
+    [LATEST_RATE_DATE],
+  );
 
   const balances = accountRows.map(({ id, name, currency, archived, openingBalanceMinor }) => {
     const balanceMinor = movements
@@ -44,6 +46,7 @@ export async function getBalances(
     const convertedMinor = rates.convertMoney(
       { amountMinor: balanceMinor, currency },
       mainCurrency,
+      LATEST_RATE_DATE,
     );
     return { id, name, currency, archived, balanceMinor, convertedMinor };
   });

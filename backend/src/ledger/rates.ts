@@ -1,7 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { convertAmount, type Money } from '../common/money.js';
 import type { Database } from '../database/database.js';
 import { customRates, fxRates } from '../database/schema/money.js';
+
+/** Follows every date, so it selects the latest stored rate. */
+export const LATEST_RATE_DATE = '9999-12-31';
 
 interface DatedRate {
   currency: string;
@@ -9,7 +12,7 @@ interface DatedRate {
   perEur: string;
 }
 
-/** The stored rates of some currencies. Wherever `date` is omitted, the latest rate applies. */
+/** The stored rates of some currencies. */
 export class RateTable {
   private readonly ratesByCurrency = new Map<string, DatedRate[]>();
 
@@ -24,17 +27,16 @@ export class RateTable {
   }
 
   /** Returns the units per euro: the latest rate on or before `date`, else the earliest. */
-  findRate(currency: string, date?: string): string | null {
+  findRate(currency: string, date: string): string | null {
     if (currency === 'EUR') {
       return '1';
     }
     const rates = this.ratesByCurrency.get(currency) ?? [];
-    const rate = date === undefined ? rates.at(-1) : rates[findRateIndex(rates, date)];
-    return rate?.perEur ?? null;
+    return rates[findRateIndex(rates, date)]?.perEur ?? null;
   }
 
   /** Returns minor units of `toCurrency`, or null when either currency has no rate. */
-  convertMoney(money: Money, toCurrency: string, date?: string): number | null {
+  convertMoney(money: Money, toCurrency: string, date: string): number | null {
     if (money.currency === toCurrency) {
       return money.amountMinor;
     }
@@ -66,11 +68,28 @@ function findRateIndex(rates: DatedRate[], date: string): number {
   return low;
 }
 
-/** Runs no query when `currencies` holds a single currency, since nothing then needs a rate. */
+/** Matches every feed rate of `currency` that can apply from the first to the last of `dates`. */
+function matchApplicableRates(currency: string, dates: string[]): SQL | undefined {
+  const sortedDates = dates.toSorted();
+  const isCurrency = eq(fxRates.currency, currency);
+  const earliestDate = sql`(select min(date) from ${fxRates} where ${isCurrency})`;
+  const dateInEffect = sql`(select max(date) from ${fxRates} where ${isCurrency} and date <= ${sortedDates[0]})`;
+  return and(
+    isCurrency,
+    gte(fxRates.date, sql`coalesce(${dateInEffect}, ${earliestDate})`),
+    lte(fxRates.date, sql`greatest(${sortedDates.at(-1)}, ${earliestDate})`),
+  );
+}
+
+/**
+ * The table converts on any date from the first to the last of `dates`. Runs no query when
+ * `currencies` holds a single currency, since nothing then needs a rate.
+ */
 export async function loadRateTable(
   database: Database,
   userId: string,
   currencies: string[],
+  dates: string[],
 ): Promise<RateTable> {
   const distinctCurrencies = [...new Set(currencies)];
   if (distinctCurrencies.length < 2) {
@@ -79,7 +98,7 @@ export async function loadRateTable(
   const feedRates = await database
     .select()
     .from(fxRates)
-    .where(inArray(fxRates.currency, distinctCurrencies))
+    .where(or(...distinctCurrencies.map((currency) => matchApplicableRates(currency, dates))))
     .orderBy(fxRates.date);
   const userRates = await database
     .select()
@@ -101,6 +120,6 @@ export async function convertMoneyOnDate(
   toCurrency: string,
   date: string,
 ): Promise<number | null> {
-  const rates = await loadRateTable(database, userId, [money.currency, toCurrency]);
+  const rates = await loadRateTable(database, userId, [money.currency, toCurrency], [date]);
   return rates.convertMoney(money, toCurrency, date);
 }

@@ -78,10 +78,12 @@ export async function findExtremeTransaction(
     .where(and(condition, ne(accounts.currency, currency)))
     .orderBy(transactions.date, accounts.currency, byAmount);
 
-  const rates = await loadRateTable(database, userId, [
-    currency,
-    ...foreignRecords.map((record) => record.currency),
-  ]);
+  const rates = await loadRateTable(
+    database,
+    userId,
+    [currency, ...foreignRecords.map((record) => record.currency)],
+    foreignRecords.map((record) => record.date),
+  );
   const candidates = [...domesticRecords, ...foreignRecords]
     .flatMap((record) => {
       const amountMinor = rates.convertMoney(record, currency, record.date);

@@ -4,7 +4,7 @@ import { entries } from '../database/schema/journal.js';
 import { accounts, transactions } from '../database/schema/money.js';
 import { loadCategories } from './category-tree.js';
 import { matchTransactions, type TransactionFilter } from './filters.js';
-import { loadRateTable } from './rates.js';
+import { LATEST_RATE_DATE, loadRateTable } from './rates.js';
 
 export interface PeriodTotal {
   amountMinor: number;
@@ -103,12 +103,14 @@ async function selectSubtotals(
     .where(matchTransactions(userId, filter))
     .groupBy(sql`1, 2, 3, 4`);
 
-  const rates = await loadRateTable(database, userId, [
-    currency,
-    ...rows.map((row) => row.currency),
-  ]);
+  const rates = await loadRateTable(
+    database,
+    userId,
+    [currency, ...rows.map((row) => row.currency)],
+    rows.flatMap((row) => row.rateDate ?? []),
+  );
   return rows.map((row) => {
-    const amountMinor = rates.convertMoney(row, currency, row.rateDate ?? undefined);
+    const amountMinor = rates.convertMoney(row, currency, row.rateDate ?? LATEST_RATE_DATE);
     return amountMinor === null
       ? { key: row.key, amountMinor: 0, recordCount: 0, unconvertedCount: row.recordCount }
       : { key: row.key, amountMinor, recordCount: row.recordCount, unconvertedCount: 0 };

@@ -8,7 +8,7 @@ import { accounts, recurringPayments, transactions } from '../database/schema/mo
 import { settings } from '../database/schema/settings.js';
 import { tombstones } from '../database/schema/sync.js';
 import { users } from '../database/schema/users.js';
-import { loadRateTable } from '../ledger/rates.js';
+import { LATEST_RATE_DATE, loadRateTable } from '../ledger/rates.js';
 import type { LockedUsers } from '../sync/locked-users.js';
 import { RecordWriter } from '../sync/record-writer.js';
 import type { Row } from '../sync/sync-tables.js';
@@ -108,7 +108,10 @@ export class RecurringService {
     for (const due of await findDuePayments(lockedUsers, paymentIds)) {
       const { payment, accountCurrency } = due;
       const currencies = [payment.currency, accountCurrency];
-      const rates = await loadRateTable(lockedUsers.transaction, payment.userId, currencies);
+      const rates = await loadRateTable(lockedUsers.transaction, payment.userId, currencies, [
+        payment.nextDate,
+        LATEST_RATE_DATE,
+      ]);
       const built = buildOccurrences(due, rates, lockedUsers.now);
       if (built.transactions.length === 0) {
         this.logger.warn(`Payment ${payment.id} has no usable rate for ${currencies.join('/')}`);

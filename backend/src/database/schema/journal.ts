@@ -43,6 +43,7 @@ export const entries = pgTable(
     index().on(table.userId, table.version),
     index().on(table.userId, table.date),
     index().on(table.placeId),
+    index().using('gin', table.personIds),
   ],
 );
 

@@ -11,6 +11,12 @@ export interface TermMatch {
   end: number;
 }
 
+interface PreparedText {
+  text: string;
+  normalizedText: string;
+  vocabularies: MemoryVocabulary[];
+}
+
 const VOCABULARIES = [
   ENGLISH_MEMORY_VOCABULARY,
   FRENCH_MEMORY_VOCABULARY,
@@ -18,6 +24,7 @@ const VOCABULARIES = [
 ];
 
 const patternCache = new Map<string, RegExp>();
+let lastPreparedText: PreparedText | undefined;
 
 export function getTermLists(listName: TermListName): string[] {
   return VOCABULARIES.map((vocabulary) => vocabulary[listName]);
@@ -37,13 +44,27 @@ function selectVocabularies(normalizedText: string): MemoryVocabulary[] {
   return detected.length > 0 ? detected : VOCABULARIES;
 }
 
+/** The rules ask about one text many times in a row, so the last result is kept. */
+function prepareText(text: string): PreparedText {
+  if (lastPreparedText?.text !== text) {
+    const normalizedText = normalizeKeepingOffsets(text);
+    lastPreparedText = { text, normalizedText, vocabularies: selectVocabularies(normalizedText) };
+  }
+  return lastPreparedText;
+}
+
 /** Finds the terms of a list in order. The offsets refer to `text` as it was typed. */
 export function findTerms(text: string, listName: TermListName): TermMatch[] {
-  const normalizedText = normalizeKeepingOffsets(text);
-  return selectVocabularies(normalizedText)
-    .flatMap((vocabulary) => [...normalizedText.matchAll(getPattern(vocabulary[listName]))])
-    .map((match) => ({ start: match.index, end: match.index + match[0].length }))
-    .toSorted((first, second) => first.start - second.start || second.end - first.end);
+  const { normalizedText, vocabularies } = prepareText(text);
+  return (
+    vocabularies
+      .map((vocabulary) => getPattern(vocabulary[listName]))
+      // `matchAll` copies its pattern, which costs more than a search that finds nothing.
+      .filter((pattern) => normalizedText.search(pattern) >= 0)
+      .flatMap((pattern) => [...normalizedText.matchAll(pattern)])
+      .map((match) => ({ start: match.index, end: match.index + match[0].length }))
+      .toSorted((first, second) => first.start - second.start || second.end - first.end)
+  );
 }
 
 export function hasTerm(text: string, ...listNames: TermListName[]): boolean {

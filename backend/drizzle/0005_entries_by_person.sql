@@ -1,0 +1,1 @@
+CREATE INDEX "entries_person_ids_index" ON "entries" USING gin ("person_ids");
