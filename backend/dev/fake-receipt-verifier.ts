@@ -2,7 +2,7 @@ import type { Clock } from '../src/common/clock.js';
 import { addMilliseconds, DAY_MS } from '../src/common/durations.js';
 import { ReceiptVerifier, type VerifiedPurchase } from '../src/subscriptions/receipt-verifier.js';
 
-const RECEIPT_PATTERN = /^dev\.(monthly|yearly)\.[0-9a-f-]{36}$/i;
+const RECEIPT_PATTERN = /^dev\.(monthly|yearly)\.[0-9a-fA-F-]{36}$/;
 
 /** Accepts `dev.<monthly|yearly>.<uuid>`. A period starts when this process first sees its receipt. */
 export class FakeReceiptVerifier extends ReceiptVerifier {

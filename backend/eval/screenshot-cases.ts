@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { apiErrorSchema } from '../src/common/api-error.js';
-import { importResponseSchema, type ImportResponse } from '../src/imports/dto/import.dto.js';
+import { importResponseSchema, type ImportResponse } from '../src/imports/imports.dto.js';
 import { createAccount } from '../test/support/records.js';
 import type { TestApplication } from '../test/support/test-application.js';
 import { createTestUser } from '../test/support/test-user.js';

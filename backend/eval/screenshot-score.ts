@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BUILT_IN_CATEGORIES_BY_ID } from '../src/categories/built-in-categories.js';
 import { ACCOUNT_KINDS, CATEGORY_TYPES, LOCALES } from '../src/common/enums.js';
 import { convertToMinorUnits } from '../src/common/money.js';
-import type { ImportResponse } from '../src/imports/dto/import.dto.js';
+import type { ImportResponse } from '../src/imports/imports.dto.js';
 import type { CaseOutcome } from './run-cases.js';
 
 const expectedRowSchema = z.object({

@@ -11,7 +11,6 @@ import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InsightsModule } from './insights/insights.module.js';
-import { LedgerModule } from './ledger/ledger.module.js';
 import { MemoryModule } from './memory/memory.module.js';
 import { MessagesModule } from './messages/messages.module.js';
 import { RatesModule } from './rates/rates.module.js';
@@ -43,7 +42,6 @@ export interface AppModuleOptions {
     HealthModule,
     ImportsModule,
     InsightsModule,
-    LedgerModule,
     MemoryModule,
     MessagesModule,
     RatesModule,

@@ -1,4 +1,4 @@
-import { addMonths } from '../../src/common/dates.js';
+import { addMonths, getMonth } from '../../src/common/dates.js';
 import type { MemoryGroup } from '../../src/common/enums.js';
 import type { NewRow } from '../../src/sync/sync-tables.js';
 import type { DemoCategoryKey, DemoDataset } from './demo-dataset.js';
@@ -81,7 +81,7 @@ export function buildBudgets(dataset: DemoDataset): NewRow<'budgets'>[] {
   return BUDGETS.map(({ dollars, monthsAgo, category }) => ({
     amountMinor: dataset.convertPrice(dollars),
     currency: dataset.economy.mainCurrency,
-    effectiveMonth: addMonths(dataset.options.today, -monthsAgo).slice(0, 7),
+    effectiveMonth: getMonth(addMonths(dataset.options.today, -monthsAgo)),
     categoryId: category ? dataset.getCategoryId(category) : null,
   }));
 }

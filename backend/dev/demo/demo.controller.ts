@@ -1,12 +1,13 @@
 import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { z } from 'zod';
+import { emailSchema } from '../../src/auth/auth.dto.js';
 import { Public } from '../../src/auth/public.decorator.js';
 import { LOCALES } from '../../src/common/enums.js';
 import { timeZoneSchema } from '../../src/common/field-schemas.js';
 import { DemoService, type DemoAccount } from './demo.service.js';
 
 const demoAccountSchema = z.object({
-  email: z.email().toLowerCase(),
+  email: emailSchema,
   locale: z.enum(LOCALES).default('en'),
   timeZone: timeZoneSchema.optional(),
 });

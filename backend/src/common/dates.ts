@@ -51,6 +51,11 @@ export function getWeekday(date: string): number {
   return Temporal.PlainDate.from(date).dayOfWeek;
 }
 
+/** Returns the `YYYY-MM` month of `date`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
 /** Returns the day, the week from Monday, the month or the year that contains `date`. */
 export function getCalendarRange(date: string, unit: CalendarUnit): DateRange {
   const day = Temporal.PlainDate.from(date);

@@ -11,7 +11,6 @@ export const TRANSACTION_TYPES = ['expense', 'income', 'transfer'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
 export const TRANSACTION_SOURCES = ['chat', 'manual', 'screenshot', 'recurring'] as const;
-export type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
 
 export const RECURRING_INTERVALS = ['weekly', 'monthly', 'yearly'] as const;
 export type RecurringInterval = (typeof RECURRING_INTERVALS)[number];
@@ -40,10 +39,8 @@ export const GOAL_METRICS = ['count', 'distance', 'amount', 'minutes'] as const;
 export type GoalMetric = (typeof GOAL_METRICS)[number];
 
 export const GOAL_PERIODS = ['day', 'week', 'month'] as const;
-export type GoalPeriod = (typeof GOAL_PERIODS)[number];
 
 export const GOAL_DIRECTIONS = ['at_least', 'at_most'] as const;
-export type GoalDirection = (typeof GOAL_DIRECTIONS)[number];
 
 export const MEMORY_GROUPS = ['habit', 'goal', 'person'] as const;
 export type MemoryGroup = (typeof MEMORY_GROUPS)[number];

@@ -3,10 +3,9 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { type AuthenticatedUser, CurrentUser } from '../auth/authenticated-user.js';
 import { RateLimited } from '../auth/rate-limited.decorator.js';
-import { ApiError } from '../common/api-error.js';
 import { dateSchema, idSchema } from '../common/field-schemas.js';
 import { JsonResponse } from '../common/json-response.decorator.js';
-import { type ImportResponse, importResponseSchema, MAX_IMAGE_BYTES } from './dto/import.dto.js';
+import { type ImportResponse, importResponseSchema, MAX_IMAGE_BYTES } from './imports.dto.js';
 import { ImportsService } from './imports.service.js';
 
 @Controller('imports')
@@ -39,13 +38,10 @@ export class ImportsController {
     @Body('localDate', { schema: dateSchema }) localDate: string,
     @UploadedFile() image: Express.Multer.File | undefined,
   ): Promise<ImportResponse> {
-    if (!image) {
-      throw new ApiError('invalid_upload', 'The multipart field "image" is missing');
-    }
     return this.importsService.importScreenshot(user, {
       accountId,
       localDate,
-      image: image.buffer,
+      image: image?.buffer,
     });
   }
 }

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, inArray, or } from 'drizzle-orm';
-import { MIN_RULE_HIT_COUNT } from '../categories/category-rules.js';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { listApplicableRules } from '../categories/category-rules.js';
 import { type Database, InjectDatabase } from '../database/database.js';
-import { accounts, categoryRules, transactions } from '../database/schema/money.js';
+import { accounts, transactions } from '../database/schema/money.js';
 import { loadCategories } from '../ledger/category-tree.js';
 import type { AccountMovement } from './find-duplicates.js';
 import type { LearnedRule } from './suggest-category.js';
@@ -21,14 +21,9 @@ export class ImportsRepository {
     return account;
   }
 
-  /** Returns the rules that have enough corrections, the most recently changed first. */
   async listLearnedRules(userId: string): Promise<LearnedRule[]> {
     const categoriesById = await loadCategories(this.database, userId);
-    const rules = await this.database
-      .select({ pattern: categoryRules.pattern, categoryId: categoryRules.categoryId })
-      .from(categoryRules)
-      .where(and(eq(categoryRules.userId, userId), gte(categoryRules.hitCount, MIN_RULE_HIT_COUNT)))
-      .orderBy(desc(categoryRules.version));
+    const rules = await listApplicableRules(this.database, userId);
     return rules.flatMap((rule) => {
       const category = categoriesById.get(rule.categoryId);
       return category ? { ...rule, categoryType: category.type } : [];

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { ApiError } from '../common/api-error.js';
 import { UsageService } from '../usage/usage.service.js';
-import type { ImportRequest, ImportResponse } from './dto/import.dto.js';
+import type { ImportRequest, ImportResponse } from './imports.dto.js';
 import { findDuplicates } from './find-duplicates.js';
 import { ImportsRepository } from './imports.repository.js';
 import { ScreenshotReader } from './screenshot-reader.js';
@@ -25,6 +25,9 @@ export class ImportsService {
     user: AuthenticatedUser,
     { image, accountId, localDate }: ImportRequest,
   ): Promise<ImportResponse> {
+    if (!image) {
+      throw new ApiError('invalid_upload', 'The multipart body has no file part "image"');
+    }
     await this.assertImportAllowed(user);
     const account = await this.repository.findAccount(user.id, accountId);
     if (!account) {

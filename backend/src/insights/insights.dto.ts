@@ -13,7 +13,6 @@ const tipTargetSchema = z
     z.object({ screen: z.literal('person'), personId: z.string() }),
   ])
   .meta({ id: 'TipTarget' });
-export type TipTarget = z.infer<typeof tipTargetSchema>;
 
 const tipSchema = z
   .object({ kind: z.string(), text: z.string(), target: tipTargetSchema })

@@ -3,7 +3,7 @@ import { getPrecedingPeriod } from '../answers/period-math.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { addDays, getCalendarRange, type DateRange } from '../common/dates.js';
+import { addDays, getCalendarRange, getMonth, type DateRange } from '../common/dates.js';
 import { InjectDatabase, type Database } from '../database/database.js';
 import { getCachedReport } from '../reports/report-cache.js';
 import { createReportContext, type ReportContext } from '../reports/report-context.js';
@@ -47,7 +47,7 @@ export class InsightsService {
       summary,
       currentWeek: currentWeeks[0] ?? null,
       earlierWeeks: history?.weeks ?? null,
-      reportMonth: month.from.slice(0, 7),
+      reportMonth: getMonth(month.from),
     };
   }
 

@@ -26,3 +26,11 @@ export async function loadCategories(
 export function getCategoryName(category: Category, locale: Locale): string {
   return 'key' in category ? getBuiltInCategoryName(category.key, locale) : category.name;
 }
+
+export function getTopLevelCategory(
+  categories: Map<string, Category>,
+  id: string | null,
+): Category | undefined {
+  const category = id === null ? undefined : categories.get(id);
+  return category?.parentId ? categories.get(category.parentId) : category;
+}

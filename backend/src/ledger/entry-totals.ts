@@ -1,4 +1,5 @@
 import { and, asc, count, desc, eq, gt, max, min, sql } from 'drizzle-orm';
+import { getMonth } from '../common/dates.js';
 import type { Database } from '../database/database.js';
 import { entries } from '../database/schema/journal.js';
 import { matchEntries, type EntryFilter } from './filters.js';
@@ -88,7 +89,7 @@ export async function getGroupedEntryTotals(
     .groupBy(sql`1`)
     .orderBy(desc(count()), desc(max(entries.date)), sql`1`);
   return rows.flatMap(({ key, ...totals }) =>
-    key === null ? [] : [{ ...totals, key: grouping === 'month' ? key.slice(0, 7) : key }],
+    key === null ? [] : [{ ...totals, key: grouping === 'month' ? getMonth(key) : key }],
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type {
   InterpreterContext,
   PreviousTurn,
@@ -7,12 +7,12 @@ import type {
 } from '../assistant/interpreter.js';
 import type { AuthenticatedUser } from '../auth/authenticated-user.js';
 import { BUILT_IN_CATEGORIES_BY_ID } from '../categories/built-in-categories.js';
-import { MIN_RULE_HIT_COUNT } from '../categories/category-rules.js';
+import { listApplicableRules } from '../categories/category-rules.js';
 import { convertToMajorUnits } from '../common/money.js';
 import { isAnyOf, type Database } from '../database/database.js';
 import { memoryNotes } from '../database/schema/assistant.js';
 import { entries, goals, people, places } from '../database/schema/journal.js';
-import { accounts, categories, categoryRules, transactions } from '../database/schema/money.js';
+import { accounts, categories, transactions } from '../database/schema/money.js';
 import type { Row } from '../sync/sync-tables.js';
 import type { IncomingMessage } from './incoming-message.js';
 import type { ReplyState } from './messages.repository.js';
@@ -108,12 +108,7 @@ export async function loadInterpreterContext(
       .select({ id: categories.id, name: categories.name, type: categories.type })
       .from(categories)
       .where(eq(categories.userId, user.id)),
-    database
-      .select()
-      .from(categoryRules)
-      .where(
-        and(eq(categoryRules.userId, user.id), gte(categoryRules.hitCount, MIN_RULE_HIT_COUNT)),
-      ),
+    listApplicableRules(database, user.id),
     database.select({ name: people.name }).from(people).where(eq(people.userId, user.id)),
     user.shareLocationWithAI
       ? database.select({ label: places.label }).from(places).where(eq(places.userId, user.id))

@@ -1,5 +1,5 @@
 import { getTrendPeriod } from '../answers/period-math.js';
-import type { DateRange } from '../common/dates.js';
+import { getMonth, type DateRange } from '../common/dates.js';
 import { getBudgetStatus } from '../ledger/budget-status.js';
 import { getGroupedEntryTotals } from '../ledger/entry-totals.js';
 import { getPeriodTotal } from '../ledger/transaction-totals.js';
@@ -19,7 +19,7 @@ export async function buildMonthlyReport(
     context.tier === 'pro' ? buildProCards(context, period) : {},
   ]);
   return {
-    month: period.from.slice(0, 7),
+    month: getMonth(period.from),
     isInProgress: context.today <= period.to,
     currency: context.mainCurrency,
     cards: { spending, ...proCards },
@@ -44,7 +44,7 @@ async function buildSpendingCard(context: ReportContext, period: DateRange): Pro
   const [total, previousTotal, budget, categoryTotals] = await Promise.all([
     getPeriodTotal(database, userId, { type: 'expense', period }, mainCurrency),
     getPeriodTotal(database, userId, { type: 'expense', period: previousPeriod }, mainCurrency),
-    getBudgetStatus(database, userId, period.from.slice(0, 7)),
+    getBudgetStatus(database, userId, getMonth(period.from)),
     listCategoryTotals(context, period),
   ]);
   return {

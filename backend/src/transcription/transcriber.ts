@@ -12,7 +12,9 @@ export abstract class Transcriber {
 export class UnavailableTranscriber extends Transcriber {
   readonly isAvailable = false;
 
-  transcribeAudio(): Promise<string> {
-    throw new ApiError('transcription_unavailable', 'TRANSCRIPTION_BASE_URL is not set');
+  transcribeAudio(): Promise<never> {
+    return Promise.reject(
+      new ApiError('transcription_unavailable', 'TRANSCRIPTION_BASE_URL is not set'),
+    );
   }
 }

@@ -4,6 +4,7 @@ import { DAY_MS } from '../../src/common/durations.js';
 import type { Tip } from '../../src/insights/insights.dto.js';
 import { getInsights } from '../support/insights.js';
 import {
+  createAccount,
   createEntry,
   createRecord,
   createRecurringPayment,
@@ -132,6 +133,15 @@ describe('the daily tip', () => {
   it('never names a muted friend', async () => {
     const user = await createTestUser(application);
     await createUnseenFriend(user, true);
+
+    expect((await getTip(user)).kind).toBe('logDay');
+  });
+
+  it('says nothing of a budget whose spending includes an amount with no rate', async () => {
+    const user = await createTestUser(application);
+    const { id: accountId } = await createAccount(user, { currency: 'MAD' });
+    await createTransaction(user, { accountId, currency: 'MAD', amountMinor: 2_000_000 });
+    await createBudget(user, 25_000);
 
     expect((await getTip(user)).kind).toBe('logDay');
   });

@@ -1,3 +1,4 @@
+import { getMonth } from '../../common/dates.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
 import { listGoals } from '../../ledger/goal-progress.js';
 import type { ReportContext } from '../../reports/report-context.js';
@@ -40,7 +41,7 @@ function createGeneralRule(kind: keyof typeof GENERAL_TIP_SCREENS): TipRule {
 }
 
 async function buildSetBudgetTip(context: ReportContext): Promise<TipContent | null> {
-  const budget = await getBudgetStatus(context.database, context.userId, context.today.slice(0, 7));
+  const budget = await getBudgetStatus(context.database, context.userId, getMonth(context.today));
   return budget
     ? null
     : { text: context.translateInsight('tips.setBudget'), target: { screen: 'budget' } };

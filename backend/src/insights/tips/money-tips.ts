@@ -3,7 +3,7 @@ import { countDays, getElapsedPeriod, getPrecedingPeriod } from '../../answers/p
 import { describeDate } from '../../answers/wording/periods.js';
 import { describeMoney } from '../../answers/wording/quantities.js';
 import { getTrailingDays } from '../../coaching/coaching-context.js';
-import { addDays, getCalendarRange } from '../../common/dates.js';
+import { addDays, getCalendarRange, getMonth } from '../../common/dates.js';
 import { recurringPayments } from '../../database/schema/money.js';
 import { formatPercent } from '../../i18n/format.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
@@ -63,17 +63,22 @@ function getBudgetTipKind(spentRatio: number, elapsedRatio: number): BudgetTipKi
 function createBudgetRule(kind: BudgetTipKind, priority: TipRule['priority']): TipRule {
   async function buildTip(context: ReportContext): Promise<TipContent | null> {
     const { database, userId, today, locale } = context;
-    const budget = await getBudgetStatus(database, userId, today.slice(0, 7));
+    const budget = await getBudgetStatus(database, userId, getMonth(today));
     const month = getCalendarRange(today, 'month');
     const elapsedRatio = countDays(getElapsedPeriod(month, today)) / countDays(month);
-    if (!budget || getBudgetTipKind(budget.spentMinor / budget.limitMinor, elapsedRatio) !== kind) {
+    // An expense with no rate is missing from `spentMinor`, so every figure below would be wrong.
+    if (!budget || budget.unconvertedCount > 0) {
+      return null;
+    }
+    const spentRatio = budget.spentMinor / budget.limitMinor;
+    if (getBudgetTipKind(spentRatio, elapsedRatio) !== kind) {
       return null;
     }
     const dailyMinor = Math.floor(budget.remainingMinor / countDays({ from: today, to: month.to }));
     const text = context.translateInsight(`tips.${kind}`, {
       amount: describeMoney(context, Math.abs(budget.remainingMinor), budget.currency),
       daily: describeMoney(context, dailyMinor, budget.currency),
-      percent: formatPercent(budget.spentMinor / budget.limitMinor, locale),
+      percent: formatPercent(spentRatio, locale),
     });
     return { text, target: { screen: 'budget' } };
   }

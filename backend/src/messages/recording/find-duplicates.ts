@@ -3,9 +3,8 @@ import { addDays, type DateRange } from '../../common/dates.js';
 import { normalizeText } from '../../common/text.js';
 import { entries } from '../../database/schema/journal.js';
 import { recurringPayments, transactions } from '../../database/schema/money.js';
-import type { Category } from '../../ledger/category-tree.js';
+import { getTopLevelCategory, type Category } from '../../ledger/category-tree.js';
 import type { Row } from '../../sync/sync-tables.js';
-import { getTopLevelCategory } from './operation-values.js';
 import type { RecordingScope } from './recording-scope.js';
 
 /** Banks move a recurring payment by up to a weekend and a holiday. */

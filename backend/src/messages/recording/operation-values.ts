@@ -81,11 +81,3 @@ export function resolveCategoryId(
   const category = findCategory(categories, reference);
   return category?.type === type ? category.id : getOtherCategoryId(type);
 }
-
-export function getTopLevelCategory(
-  categories: Map<string, Category>,
-  id: string | null,
-): Category | undefined {
-  const category = id === null ? undefined : categories.get(id);
-  return category?.parentId ? categories.get(category.parentId) : category;
-}

@@ -1,16 +1,15 @@
 import { eq } from 'drizzle-orm';
-import { getCalendarRange, type CalendarUnit } from '../../common/dates.js';
+import { getCalendarRange, getMonth, type CalendarUnit } from '../../common/dates.js';
 import type { GoalMetric } from '../../common/enums.js';
 import { formatMoney } from '../../common/money.js';
 import { people } from '../../database/schema/journal.js';
 import { formatNumber } from '../../i18n/format.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
-import { getCategoryName } from '../../ledger/category-tree.js';
+import { getCategoryName, getTopLevelCategory } from '../../ledger/category-tree.js';
 import { getEntryTotals } from '../../ledger/entry-totals.js';
 import { getGoalProgress, listGoals } from '../../ledger/goal-progress.js';
 import { getPeriodTotal } from '../../ledger/transaction-totals.js';
 import type { Row } from '../../sync/sync-tables.js';
-import { getTopLevelCategory } from '../recording/operation-values.js';
 import type { RecordingScope } from '../recording/recording-scope.js';
 
 /** From this share of the budget on, what is left matters more than any other fact. */
@@ -122,7 +121,7 @@ async function describeBudget({
   message,
   t,
 }: RecordingScope): Promise<{ text: string; isUrgent: boolean } | null> {
-  const budget = await getBudgetStatus(batch.transaction, user.id, message.today.slice(0, 7));
+  const budget = await getBudgetStatus(batch.transaction, user.id, getMonth(message.today));
   if (!budget || budget.unconvertedCount > 0) {
     return null;
   }

@@ -1,5 +1,6 @@
 export const SENSITIVE_TOPICS = [
   'health',
+  'healthFrames', // phrasings and word parts that imply a condition without naming it
   'medication',
   'pregnancy',
   'disability',

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { CATEGORY_TYPES } from '../../common/enums.js';
-import { amountMinorSchema, idSchema } from '../../common/field-schemas.js';
+import { CATEGORY_TYPES } from '../common/enums.js';
+import { amountMinorSchema, idSchema } from '../common/field-schemas.js';
 
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 
 export interface ImportRequest {
-  image: Buffer;
+  image: Buffer | undefined;
   accountId: string;
   /** The phone's date, which "Today" and dates without a year resolve against. */
   localDate: string;
