@@ -1,15 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { MessageBubble } from '@/components/ui/message-bubble';
 import { Text } from '@/components/ui/text';
+import { VirtualList, type VirtualListRef } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocale } from '@/hooks/use-locale';
 import type { ChatItem } from '@/lib/chat/chat-items';
 import type { UnsentMessage } from '@/lib/database/schema';
-import { addDays } from '@/lib/dates/calendar';
+import { getRelativeDayName } from '@/lib/dates/day-names';
 import { formatShortDate } from '@/lib/dates/format-date';
 import { AssistantReply } from './assistant-reply';
 import { UnsentBubble } from './unsent-bubble';
@@ -27,14 +26,12 @@ interface MessageListProps {
 }
 
 function DateLabel({ date }: { date: string }): ReactElement {
-  const { t } = useTranslation();
   const locale = useLocale();
   const today = useToday();
-  const relativeLabels = { [today]: t('dates.today'), [addDays(today, -1)]: t('dates.yesterday') };
 
   return (
     <Text variant="label" weight="medium" tone="secondary" align="center">
-      {relativeLabels[date] ?? formatShortDate(date, locale, today)}
+      {getRelativeDayName(date, today) ?? formatShortDate(date, locale, today)}
     </Text>
   );
 }
@@ -47,7 +44,7 @@ export function MessageList({
   onRetry,
   onEdit,
 }: MessageListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ChatItem>>(null);
+  const listRef = useRef<VirtualListRef<ChatItem>>(null);
   const isNearEndRef = useRef(true);
   const lastItemId = items.at(-1)?.id;
 
@@ -102,7 +99,7 @@ export function MessageList({
 
   return (
     <View style={styles.container} onLayout={keepEndVisible}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
@@ -117,7 +114,6 @@ export function MessageList({
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { ListCell } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { useBottomInset } from '@/components/ui/screen-body';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useUserData } from '@/hooks/use-user-data';
@@ -32,7 +32,7 @@ export function WeeklyHistoryScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t('history.title')} />
-      <FlashList
+      <VirtualList
         data={weeks}
         keyExtractor={({ period }) => period.from}
         renderItem={({ item, index }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,6 +10,7 @@ import { ScreenBody, useBottomInset } from '@/components/ui/screen-body';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-people';
 import { normalizeText } from '@/lib/text/normalize-text';
@@ -47,11 +47,9 @@ export function PeopleScreen(): ReactElement {
       ) : (
         <ScreenBody scrollable={false}>
           <SearchField placeholder={t('search')} value={search} onChangeText={setSearch} />
-          <FlashList
+          <VirtualList
             data={matchingPeople}
             keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item: person, index }) => (
               <ListCell isFirst={index === 0} isLast={person === matchingPeople?.at(-1)}>
                 <ListRow

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenBody, useBottomInset } from '@/components/ui/screen-body';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { useUserData } from '@/hooks/use-user-data';
 import { listRejectedChanges } from '@/lib/sync/outbox-status';
@@ -50,7 +50,7 @@ export function SyncIssuesScreen(): ReactElement {
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={changes}
         keyExtractor={(change) => String(change.id)}
         renderItem={({ item }) => <RejectedChangeCard change={item} />}

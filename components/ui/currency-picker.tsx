@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing, type Hue } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
@@ -14,6 +14,7 @@ import { RadioRow } from './radio-row';
 import { SearchField } from './search-field';
 import { SectionHeader } from './section-header';
 import { Text } from './text';
+import { VirtualList } from './virtual-list';
 
 interface CurrencyPickerProps {
   value: string | null;
@@ -99,9 +100,8 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
     );
   }
 
-  // FlashList throws when a row reports its layout after a keystroke has shortened the list.
   return (
-    <FlatList
+    <VirtualList
       ListHeaderComponent={
         <>
           {query === '' && header ? <View style={styles.header}>{header}</View> : null}
@@ -116,8 +116,7 @@ export function CurrencyPicker({ value, onChange, header }: CurrencyPickerProps)
       extraData={value}
       renderItem={renderRow}
       keyExtractor={(row) => (row.type === 'header' ? row.section : row.currency)}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      getItemType={(row) => row.type}
       showsVerticalScrollIndicator={false}
       ListEmptyComponent={
         <Text tone="secondary" align="center" style={styles.noMatch}>

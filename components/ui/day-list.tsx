@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
@@ -10,6 +9,7 @@ import { ListCell } from './list-group';
 import { useBottomInset } from './screen-body';
 import { ListSkeleton } from './skeleton';
 import { SwipeToDelete, type DeleteActionProps } from './swipe-to-delete';
+import { VirtualList } from './virtual-list';
 
 interface DayListProps<Row> {
   pages: LocalPages<Row>;
@@ -62,16 +62,12 @@ export function DayList<Row extends { id: string; date: string }>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderCell(item, index)}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      // Otherwise a new row is inserted above the viewport, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={renderPlaceholder()}
       contentContainerStyle={{

@@ -21,7 +21,7 @@ interface SwipeToDeleteProps {
   children: (deleteActionProps: DeleteActionProps) => ReactNode;
 }
 
-/** In a FlashList, give it the record's id as `key`, or a recycled cell stays open. */
+/** In a `VirtualList`, give it the record's id as `key`, or a recycled cell stays open. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
