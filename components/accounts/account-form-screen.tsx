@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { CurrencyField } from '@/components/ui/currency-field';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useLocale } from '@/hooks/use-locale';
@@ -41,7 +41,7 @@ export function AccountFormScreen(): ReactElement {
 }
 
 function AccountForm({ account }: { account?: AccountBalance }): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation('accounts');
   const locale = useLocale();
   const { mainCurrency } = useSettings();
   // `account` follows later syncs, whereas the form edits the account as it was when opened.
@@ -81,13 +81,7 @@ function AccountForm({ account }: { account?: AccountBalance }): ReactElement {
     <FormScreen
       title={t(original ? 'form.editTitle' : 'form.newTitle')}
       dismiss="close"
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={form.handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <AccountKindChoice value={kind.value} onChange={changeKind} />
       <FormTextField

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { FormScreen } from '@/components/ui/form-screen';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { ACCOUNT_KIND_APPEARANCE } from '@/lib/accounts/account-kinds';
 import type { AccountBalance } from '@/lib/ledger/balances';
@@ -18,8 +17,7 @@ interface AccountLoaderProps {
 
 /** Shows a screen's loading, error and not-found states until the account is available. */
 export function AccountLoader({ accountId, children }: AccountLoaderProps): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('accounts');
   const { data: balances, isError, refetch } = useBalances();
   const account = balances?.accounts.find(({ id }) => id === accountId);
 
@@ -31,11 +29,10 @@ export function AccountLoader({ accountId, children }: AccountLoaderProps): Reac
   }
   return (
     <FormScreen>
-      <EmptyState
+      <MissingRecordState
         tiles={Object.values(ACCOUNT_KIND_APPEARANCE)}
         title={t('missing.title')}
         message={t('missing.message')}
-        action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
       />
     </FormScreen>
   );

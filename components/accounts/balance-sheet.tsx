@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
+import { SaveButton } from '@/components/ui/save-button';
 import { Text } from '@/components/ui/text';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useLocale } from '@/hooks/use-locale';
@@ -20,7 +20,7 @@ interface BalanceSheetProps {
 }
 
 export function BalanceSheet({ account, onClose }: BalanceSheetProps): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation('accounts');
   const locale = useLocale();
   const form = useForm({
     resolver: zodResolver(createBalanceSchema(locale)),
@@ -30,7 +30,8 @@ export function BalanceSheet({ account, onClose }: BalanceSheetProps): ReactElem
     ),
   });
   const saving = useRecordWrite({
-    write: (writer, balanceMinor: number) => setCurrentBalance(writer, account.id, balanceMinor),
+    write: (writer, { balanceMinor }: { balanceMinor: number }) =>
+      setCurrentBalance(writer, account.id, balanceMinor),
     successMessage: t('balance.saved'),
     onSuccess: onClose,
   });
@@ -40,13 +41,7 @@ export function BalanceSheet({ account, onClose }: BalanceSheetProps): ReactElem
       visible
       title={t('balance.set')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={saving.isPending}
-          onPress={form.handleSubmit(({ balanceMinor }) => saving.mutate(balanceMinor))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <Text tone="secondary">{t('balance.setHint')}</Text>
       <FormProvider {...form}>

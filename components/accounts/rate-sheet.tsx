@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { Text } from '@/components/ui/text';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useToday } from '@/hooks/use-local-clock';
@@ -35,16 +35,17 @@ interface RateFormProps {
 }
 
 function RateForm({ editableRates, onClose }: RateFormProps): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation('accounts');
   const { mainCurrency } = useSettings();
   const locale = useLocale();
   const today = useToday();
-  const { control, handleSubmit } = useForm<Record<string, string>, unknown, EnteredRates>({
+  const form = useForm<Record<string, string>, unknown, EnteredRates>({
     resolver: zodResolver(createRatesSchema(locale)),
     defaultValues: Object.fromEntries(
       editableRates.map(({ currency, rate }) => [currency, formatRateInput(rate, locale)]),
     ),
   });
+  const { control } = form;
   const saving = useRecordWrite({
     write: (writer, rates: EnteredRates) =>
       saveCustomRates(writer, { mainCurrency, date: today, rates }),
@@ -57,13 +58,7 @@ function RateForm({ editableRates, onClose }: RateFormProps): ReactElement {
       visible
       title={t('rate.title')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={saving.isPending}
-          onPress={handleSubmit((rates) => saving.mutate(rates))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <Text tone="secondary">{t('rate.description')}</Text>
       {editableRates.map(({ currency }, index) => (

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { ErrorState } from '@/components/ui/error-state';
 import { FormScreen } from '@/components/ui/form-screen';
+import { SaveButton } from '@/components/ui/save-button';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useCategories } from '@/hooks/use-categories';
@@ -52,7 +53,7 @@ interface BudgetFormProps {
 }
 
 function BudgetForm({ month, currentBudgets }: BudgetFormProps): ReactElement {
-  const { t } = useTranslation(['budget', 'common']);
+  const { t } = useTranslation('budget');
   const locale = useLocale();
   const catalog = useCategories();
   const { mainCurrency } = useSettings();
@@ -63,10 +64,11 @@ function BudgetForm({ month, currentBudgets }: BudgetFormProps): ReactElement {
     budgets.find((budget) => budget.categoryId === id);
   const original = requiresCategory ? undefined : findBudget(categoryId);
   const currency = original?.currency ?? mainCurrency;
-  const { control, formState, handleSubmit } = useForm<BudgetFormValues, unknown, BudgetFields>({
+  const form = useForm<BudgetFormValues, unknown, BudgetFields>({
     resolver: zodResolver(createBudgetSchema({ currency, locale, requiresCategory })),
     defaultValues: { categoryId, amount: original ? formatAmountInput(original, locale) : '' },
   });
+  const { control, formState } = form;
   const { field: category } = useController({ control, name: 'categoryId' });
   const { discardSheet, closeScreen } = useDiscardGuard(formState.isDirty);
   const removeBudget = useRemoveBudget(closeScreen);
@@ -83,13 +85,7 @@ function BudgetForm({ month, currentBudgets }: BudgetFormProps): ReactElement {
     <FormScreen
       title={requiresCategory ? t('form.categoryTitle') : scopeName}
       dismiss="close"
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       {requiresCategory && (
         <CategoryField

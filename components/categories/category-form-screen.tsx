@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { FormScreen } from '@/components/ui/form-screen';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useCategories } from '@/hooks/use-categories';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -14,8 +13,7 @@ import { listCustomCategories } from '@/lib/categories/category-catalog';
 import { CategoryForm } from './category-form';
 
 export function CategoryFormScreen(): ReactElement {
-  const { t } = useTranslation(['categories', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('categories');
   const { categoryId, parentId, type = 'expense' } = useRouteParams<'CategoryForm'>() ?? {};
   const catalog = useCategories();
   // The catalog has only the built-in categories until this query has finished.
@@ -46,11 +44,7 @@ export function CategoryFormScreen(): ReactElement {
   if (!category) {
     return (
       <FormScreen dismiss="close">
-        <EmptyState
-          title={t('missing.title')}
-          message={t('missing.message')}
-          action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
-        />
+        <MissingRecordState title={t('missing.title')} message={t('missing.message')} />
       </FormScreen>
     );
   }

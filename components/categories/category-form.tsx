@@ -4,12 +4,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconTile } from '@/components/ui/icon-tile';
 import { OptionField } from '@/components/ui/option-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useCategories } from '@/hooks/use-categories';
 import type { Category } from '@/lib/categories/category-catalog';
@@ -34,12 +34,13 @@ const NO_PARENT = 'none';
 const PREVIEW_SIZE = 64;
 
 export function CategoryForm({ initialValues, edited }: CategoryFormProps): ReactElement {
-  const { t } = useTranslation(['categories', 'common']);
+  const { t } = useTranslation('categories');
   const catalog = useCategories();
-  const { control, formState, handleSubmit } = useForm<CategoryFields, unknown, CategoryFields>({
+  const form = useForm<CategoryFields, unknown, CategoryFields>({
     resolver: zodResolver(createCategorySchema(catalog, edited?.id)),
     defaultValues: initialValues,
   });
+  const { control, formState } = form;
   const { field: type } = useController({ control, name: 'type' });
   const { field: parentId } = useController({ control, name: 'parentId' });
   const { field: icon } = useController({ control, name: 'icon' });
@@ -72,13 +73,7 @@ export function CategoryForm({ initialValues, edited }: CategoryFormProps): Reac
       title={t(edited ? 'form.editTitle' : 'list.add')}
       dismiss="close"
       action={edited && <DeleteCategoryButton category={edited} onDeleted={closeScreen} />}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <View style={styles.preview}>
         <IconTile icon={icon.value} hue={hue.value} size={PREVIEW_SIZE} />

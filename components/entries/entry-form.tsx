@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
+import { SaveButton } from '@/components/ui/save-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
@@ -35,10 +35,11 @@ export function EntryForm({ entryId, defaultValues, context }: EntryFormProps): 
   const { t: tCommon } = useTranslation();
   const today = useToday();
   const [initialValues] = useState(defaultValues);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues,
     resolver: zodResolver(createEntryFormSchema(t, context.locale)),
   });
+  const { control, formState } = form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: date } = useController({ control, name: 'date' });
   const { field: time } = useController({ control, name: 'time' });
@@ -74,13 +75,7 @@ export function EntryForm({ entryId, defaultValues, context }: EntryFormProps): 
           />
         ) : undefined
       }
-      footer={
-        <Button
-          label={tCommon('actions.save')}
-          loading={saving.isPending || saving.isSuccess}
-          onPress={handleSubmit((values) => saving.mutate(values))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <ChipRow wrap>
         {ENTRY_KINDS.map((value) => (

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -15,8 +14,7 @@ import { createEmptyEntryForm } from '@/lib/entries/entry-form';
 import { EntryForm } from './entry-form';
 
 export function EntrySheet(): ReactElement {
-  const { t } = useTranslation(['timeline', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('timeline');
   const { entryId, date } = useRouteParams<'EntrySheet'>() ?? {};
   const context = { locale: useLocale(), timeZone: useSettings().timeZone };
   const {
@@ -36,11 +34,7 @@ export function EntrySheet(): ReactElement {
   if (values === null) {
     return (
       <Sheet>
-        <EmptyState
-          title={t('form.missing.title')}
-          message={t('form.missing.message')}
-          action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
-        />
+        <MissingRecordState title={t('form.missing.title')} message={t('form.missing.message')} />
       </Sheet>
     );
   }

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { FormScreen } from '@/components/ui/form-screen';
 import type { HeaderProps } from '@/components/ui/header';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import type { IllustrationTile } from '@/components/ui/notebook-illustration';
 import { ListSkeleton } from '@/components/ui/skeleton';
 
@@ -21,19 +20,17 @@ interface GoalFallbackProps extends Pick<HeaderProps, 'dismiss'> {
 
 /** Stands for a screen whose goal is loading, unreadable or deleted. */
 export function GoalFallback({ query, dismiss }: GoalFallbackProps): ReactElement {
-  const { t } = useTranslation(['goals', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('goals');
 
   return (
     <FormScreen dismiss={dismiss}>
       {query.isPending && <ListSkeleton />}
       {query.isError && <ErrorState onRetry={query.refetch} />}
       {!query.isPending && !query.isError && (
-        <EmptyState
+        <MissingRecordState
           tiles={GOAL_TILES}
           title={t('missing.title')}
           message={t('missing.message')}
-          action={{ label: t('common:actions.back'), onPress: () => navigation.goBack() }}
         />
       )}
     </FormScreen>

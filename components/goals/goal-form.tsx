@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DeleteRecordButton } from '@/components/ui/delete-record-button';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { useRecordWrite } from '@/components/ui/use-record-write';
-import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
 import { useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import type { CategoryCatalog } from '@/lib/categories/category-catalog';
@@ -40,7 +40,7 @@ interface GoalFormProps {
 }
 
 export function GoalForm({ original, templateKey, catalog }: GoalFormProps): ReactElement {
-  const { t } = useTranslation(['goals', 'common']);
+  const { t } = useTranslation('goals');
   const { mainCurrency } = useSettings();
   const context = { locale: useLocale(), currency: original?.currency ?? mainCurrency };
 
@@ -59,7 +59,6 @@ export function GoalForm({ original, templateKey, catalog }: GoalFormProps): Rea
   });
   const { formState } = form;
   const { discardSheet, closeScreen } = useDiscardGuard(formState.isDirty);
-  const deleteRecord = useUndoableDelete({ message: t('form.deleted'), onDeleted: closeScreen });
   const saving = useRecordWrite<GoalFields>({
     write: (writer, fields) =>
       original
@@ -73,13 +72,7 @@ export function GoalForm({ original, templateKey, catalog }: GoalFormProps): Rea
     <FormScreen
       title={t(original ? 'detail.edit' : 'newGoal')}
       dismiss="close"
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={form.handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       {!original && (
         <ChipRow>
@@ -105,11 +98,12 @@ export function GoalForm({ original, templateKey, catalog }: GoalFormProps): Rea
         <TargetFields currency={context.currency} />
       </FormProvider>
       {original && (
-        <Button
-          variant="destructiveText"
-          size="medium"
+        <DeleteRecordButton
+          table="goals"
+          id={original.id}
           label={t('form.delete')}
-          onPress={() => deleteRecord('goals', original.id)}
+          message={t('form.deleted')}
+          onDeleted={closeScreen}
         />
       )}
       {discardSheet}

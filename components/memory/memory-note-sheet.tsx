@@ -6,11 +6,11 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { BottomPanel } from '@/components/ui/bottom-panel';
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { IconButton } from '@/components/ui/icon-button';
+import { SaveButton } from '@/components/ui/save-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useToast } from '@/components/ui/toast';
 import { useRecordWrite } from '@/components/ui/use-record-write';
@@ -27,7 +27,7 @@ export function MemoryNoteSheet(): ReactElement {
   const userData = useUserData();
   const showToast = useToast();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { control, formState, handleSubmit, setError } = useForm<MemoryNoteFields>({
+  const form = useForm<MemoryNoteFields>({
     defaultValues: { group: note?.group ?? 'habit', text: note?.text ?? '' },
     resolver: zodResolver(
       z.object({
@@ -40,6 +40,7 @@ export function MemoryNoteSheet(): ReactElement {
       }),
     ),
   });
+  const { control, formState, setError } = form;
   const { discardSheet, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const saving = useMutation({
@@ -70,13 +71,7 @@ export function MemoryNoteSheet(): ReactElement {
         )
       }
       onClose={navigation.goBack}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={saving.isPending}
-          onPress={handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <Controller
         control={control}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TimelineList } from '@/components/timeline/timeline-list';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -22,7 +22,7 @@ export function PersonScreen(): ReactElement {
     return (
       <Screen>
         <Header />
-        {people && <EmptyState title={t('missing.title')} message={t('missing.message')} />}
+        {people && <MissingRecordState title={t('missing.title')} message={t('missing.message')} />}
       </Screen>
     );
   }

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import type { Person } from '@/lib/database/schema';
 import { MAX_NAME_LENGTH } from '@/lib/entries/entry-form';
@@ -18,19 +18,20 @@ interface RenameSheetProps {
 }
 
 export function RenameSheet({ person, otherPeople, onClose }: RenameSheetProps): ReactElement {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
   const takenNames = otherPeople.map(({ name }) => normalizeText(name));
   const nameSchema = z
     .string()
     .trim()
     .min(1, t('rename.required'))
     .refine((name) => !takenNames.includes(normalizeText(name)), t('rename.taken'));
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { name: person.name },
     resolver: zodResolver(z.object({ name: nameSchema })),
   });
+  const { control } = form;
   const renaming = useRecordWrite({
-    write: (writer, name: string) => writer.update('people', person.id, { name }),
+    write: (writer, fields: { name: string }) => writer.update('people', person.id, fields),
     successMessage: t('rename.done'),
     onSuccess: onClose,
   });
@@ -40,13 +41,7 @@ export function RenameSheet({ person, otherPeople, onClose }: RenameSheetProps):
       visible
       title={t('rename.action')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={renaming.isPending}
-          onPress={handleSubmit(({ name }) => renaming.mutate(name))}
-        />
-      }
+      footer={<SaveButton form={form} saving={renaming} />}
     >
       <FormTextField
         control={control}

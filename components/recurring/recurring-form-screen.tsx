@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { FormScreen } from '@/components/ui/form-screen';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useRouteParams } from '@/hooks/use-route-params';
@@ -42,8 +41,7 @@ interface LoadedRecurringFormProps {
 }
 
 function LoadedRecurringForm({ accounts, payment }: LoadedRecurringFormProps): ReactElement {
-  const { t } = useTranslation(['recurring', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('recurring');
   const { recurringId, draft } = useRouteParams<'RecurringForm'>() ?? {};
   const { defaultAccountId } = useSettings();
   // `payment` follows later syncs, whereas the form edits the payment as it was when opened.
@@ -63,11 +61,10 @@ function LoadedRecurringForm({ accounts, payment }: LoadedRecurringFormProps): R
   const stateName = defaultAccount ? 'missing' : 'noAccount';
   return (
     <FormScreen dismiss="close">
-      <EmptyState
+      <MissingRecordState
         tiles={RECURRING_TILES}
         title={t(`${stateName}.title`)}
         message={t(`${stateName}.message`)}
-        action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
       />
     </FormScreen>
   );

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FormAmountField } from '@/components/ui/amount-field';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { DeleteRecordButton } from '@/components/ui/delete-record-button';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { SaveButton } from '@/components/ui/save-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useRecordWrite } from '@/components/ui/use-record-write';
-import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { TRANSACTION_TYPES, type TransactionType } from '@/lib/database/enums';
@@ -41,7 +41,7 @@ export function RecurringForm({
   accounts,
   defaultAccount,
 }: RecurringFormProps): ReactElement {
-  const { t } = useTranslation(['recurring', 'transactions', 'common']);
+  const { t } = useTranslation(['recurring', 'transactions']);
   const locale = useLocale();
   const today = useToday();
   const isPaused = original?.active === false;
@@ -57,7 +57,6 @@ export function RecurringForm({
   const { control, formState } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
   const { discardSheet, closeScreen } = useDiscardGuard(formState.isDirty);
-  const deleteRecord = useUndoableDelete({ message: t('deleted'), onDeleted: closeScreen });
   const saving = useRecordWrite<RecurringFields>({
     write: (writer, fields) =>
       original
@@ -79,13 +78,7 @@ export function RecurringForm({
     <FormScreen
       title={t(original ? 'form.editTitle' : 'form.newTitle')}
       dismiss="close"
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={form.handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       {isPaused && <Banner icon="pause" title={t('row.paused')} message={t('menu.pauseHint')} />}
       <SegmentedControl
@@ -116,11 +109,12 @@ export function RecurringForm({
         <ScheduleFields isPaused={isPaused} />
       </FormProvider>
       {original && (
-        <Button
-          variant="destructiveText"
-          size="medium"
+        <DeleteRecordButton
+          table="recurringPayments"
+          id={original.id}
           label={t('form.delete')}
-          onPress={() => deleteRecord('recurringPayments', original.id)}
+          message={t('deleted')}
+          onDeleted={closeScreen}
         />
       )}
       {discardSheet}

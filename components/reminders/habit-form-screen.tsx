@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
+import { DeleteRecordButton } from '@/components/ui/delete-record-button';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
 import { Field } from '@/components/ui/field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ListGroup } from '@/components/ui/list-group';
+import { SaveButton } from '@/components/ui/save-button';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useRecordWrite } from '@/components/ui/use-record-write';
-import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useRouteParams } from '@/hooks/use-route-params';
 import {
@@ -30,16 +30,16 @@ import { WeekdayField } from './weekday-field';
 const NEW_HABIT: HabitFields = { title: '', time: '20:00', weekdays: WEEKDAYS, active: true };
 
 export function HabitFormScreen(): ReactElement {
-  const { t } = useTranslation(['reminders', 'common']);
+  const { t } = useTranslation('reminders');
   const habit = useRouteParams<'HabitForm'>()?.habit;
   const { setKindEnabled } = useReminderSwitches();
   const { data: suggestions = [] } = useLocalQuery(['habitSuggestions'], listHabitSuggestions);
-  const { control, formState, handleSubmit, setValue } = useForm<HabitFields>({
+  const form = useForm<HabitFields>({
     resolver: zodResolver(createHabitSchema()),
     defaultValues: habit ?? NEW_HABIT,
   });
+  const { control, formState, setValue } = form;
   const { discardSheet, closeScreen } = useDiscardGuard(formState.isDirty);
-  const deleteRecord = useUndoableDelete({ message: t('habits.deleted'), onDeleted: closeScreen });
   const saving = useRecordWrite<HabitFields>({
     write: (writer, fields) =>
       habit
@@ -59,13 +59,7 @@ export function HabitFormScreen(): ReactElement {
     <FormScreen
       title={t(habit ? 'form.editTitle' : 'form.newTitle')}
       dismiss="close"
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          loading={formState.isSubmitting || saving.isPending || saving.isSuccess}
-          onPress={handleSubmit((fields) => saving.mutate(fields))}
-        />
-      }
+      footer={<SaveButton form={form} saving={saving} />}
     >
       <FormTextField
         control={control}
@@ -126,11 +120,12 @@ export function HabitFormScreen(): ReactElement {
               )}
             />
           </ListGroup>
-          <Button
-            variant="destructiveText"
-            size="medium"
+          <DeleteRecordButton
+            table="habitReminders"
+            id={habit.id}
             label={t('form.delete')}
-            onPress={() => deleteRecord('habitReminders', habit.id)}
+            message={t('habits.deleted')}
+            onDeleted={closeScreen}
           />
         </>
       )}

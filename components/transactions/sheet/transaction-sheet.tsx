@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
+import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useToday } from '@/hooks/use-local-clock';
@@ -22,7 +23,7 @@ import { TransactionForm } from './transaction-form';
 const USAGE_MONTH_COUNT = 6;
 
 export function TransactionSheet(): ReactElement {
-  const { t } = useTranslation(['transactions', 'common', 'accounts']);
+  const { t } = useTranslation(['transactions', 'accounts']);
   const navigation = useNavigation();
   const locale = useLocale();
   const today = useToday();
@@ -55,11 +56,10 @@ export function TransactionSheet(): ReactElement {
   if (transactionId) {
     return (
       <Sheet>
-        <EmptyState
+        <MissingRecordState
           tiles={MONEY_TILES}
           title={t('sheet.missing.title')}
           message={t('sheet.missing.message')}
-          action={{ label: t('common:actions.done'), onPress: () => navigation.goBack() }}
         />
       </Sheet>
     );
