@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SignInScreen } from '@/components/auth/sign-in-screen';
@@ -47,6 +48,8 @@ export function RootNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
+          // Without an animation, the library would turn swipe back off.
+          gestureEnabled: Platform.OS === 'ios',
           ...(isMotionReduced && { animation: 'none' }),
         }}
       >

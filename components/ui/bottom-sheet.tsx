@@ -5,6 +5,8 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import { BottomPanel, type BottomPanelProps } from './bottom-panel';
 
+const ENTER_DURATION_MS = 200;
+
 interface BottomSheetProps extends BottomPanelProps {
   visible: boolean;
 }
@@ -13,7 +15,6 @@ interface BottomSheetProps extends BottomPanelProps {
 export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactElement | null {
   const styles = useStyles();
 
-  // Unmounting, unlike an animated dismissal, lets iOS present the next modal at once.
   if (!visible) {
     return null;
   }
@@ -22,7 +23,8 @@ export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): React
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present the next sheet during the native animation of a dismissal.
+      animationType="none"
       onRequestClose={panelProps.onClose}
     >
       <View style={styles.scrim}>

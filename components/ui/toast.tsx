@@ -1,4 +1,13 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -28,12 +37,35 @@ const ICONS = { success: 'check-circle', error: 'error', info: 'info' } as const
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+interface ModalOutlets {
+  /** The outlet that shows `toastView`. Undefined shows it over the screen. */
+  activeId: string | undefined;
+  toastView: ReactNode;
+  setIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const ModalOutletsContext = createContext<ModalOutlets | null>(null);
+
+/** A native modal covers the app's root, so the topmost one shows error toasts itself. */
+export function ModalToastOutlet(): ReactNode {
+  const id = useId();
+  const { activeId, toastView, setIds } = useRequiredContext(ModalOutletsContext, 'ToastProvider');
+
+  useEffect(() => {
+    setIds((ids) => [...ids, id]);
+    return () => setIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, setIds]);
+
+  return activeId === id && toastView;
+}
+
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
 
   useEffect(() => {
     if (!toast) {
@@ -52,10 +84,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     toast?.action?.onPress();
   }
 
+  const toastView = toast && <Toast toast={toast} onAction={runAction} />;
+  const activeId = toast?.variant === 'error' ? outletIds.at(-1) : undefined;
+
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast toast={toast} onAction={runAction} />}
+      <ModalOutletsContext value={{ activeId, toastView, setIds: setOutletIds }}>
+        {children}
+      </ModalOutletsContext>
+      {activeId === undefined && toastView}
     </ToastContext>
   );
 }
