@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
+import { useReminderSwitches } from '@/components/reminders/use-reminder-switches';
 import { Amount } from '@/components/ui/amount';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -21,6 +24,7 @@ const EARLIEST_DATE = '0001-01-01';
 
 export function PersonSummaryCard({ person }: { person: PersonSummary }): ReactElement {
   const { t } = useTranslation('people');
+  const navigation = useNavigation();
   const { mainCurrency: currency } = useSettings();
   const filter = {
     type: 'expense',
@@ -32,6 +36,8 @@ export function PersonSummaryCard({ person }: { person: PersonSummary }): ReactE
   const { data: spending } = useLocalQuery(['personSpending', filter], (database) =>
     getPeriodTotals(database, filter),
   );
+  const { isLoaded, enabledKinds } = useReminderSwitches();
+  const isReminderBlocked = isLoaded && !enabledKinds.includes('friend') && !person.remindersMuted;
   const muting = useRecordWrite({
     write: (writer, remindersMuted: boolean) =>
       writer.update('people', person.id, { remindersMuted }),
@@ -73,6 +79,16 @@ export function PersonSummaryCard({ person }: { person: PersonSummary }): ReactE
           onChange={(isOn) => muting.mutate(!isOn)}
         />
       </Card>
+      {isReminderBlocked && (
+        <Banner
+          icon="notifications-off"
+          title={t('remindersOff.title')}
+          action={{
+            label: t('remindersOff.action'),
+            onPress: () => navigation.navigate('Reminders'),
+          }}
+        />
+      )}
       <MissingRateBanner count={spending?.unconvertedCount ?? 0} />
     </>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ import { usePurchase, type Purchase } from './use-purchase';
 
 function PaywallContent({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation(['subscription', 'common']);
+  const navigation = useNavigation();
   const { billing } = useServices();
   const accountQuery = useServerAccount();
   const offerQuery = useQuery({
@@ -36,7 +38,10 @@ function PaywallContent({ purchase }: { purchase: Purchase }): ReactElement {
 
   if (account?.tier === 'pro' && account.proUntil) {
     return (
-      <PaywallBody status={<ActivePlanCard proUntil={account.proUntil} />}>
+      <PaywallBody
+        status={<ActivePlanCard proUntil={account.proUntil} />}
+        footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}
+      >
         <ReferralCard />
       </PaywallBody>
     );

@@ -31,7 +31,7 @@ export function usePurchase(): Purchase {
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
 
   /** Returns false when the subscription has expired. */
-  async function activateEntitlement(entitlement: Entitlement, message: string): Promise<boolean> {
+  async function activateEntitlement(entitlement: Entitlement): Promise<boolean> {
     const account = await verifyEntitlement(api, entitlement);
     setServerAccount(account);
     setNotice(null);
@@ -39,7 +39,6 @@ export function usePurchase(): Purchase {
       return false;
     }
     playHaptic('success');
-    showToast({ message });
     return true;
   }
 
@@ -51,9 +50,7 @@ export function usePurchase(): Purchase {
         setNotice('cancelled');
         return;
       }
-      await activateEntitlement(entitlement, t('outcomes.purchased')).catch(() =>
-        setNotice('unverified'),
-      );
+      await activateEntitlement(entitlement).catch(() => setNotice('unverified'));
     },
     onError: () => setNotice('failed'),
   });
@@ -61,11 +58,12 @@ export function usePurchase(): Purchase {
   const restoration = useMutation({
     async mutationFn() {
       const entitlement = await billing.restore();
-      const isActive =
-        entitlement && (await activateEntitlement(entitlement, t('outcomes.restored')));
-      if (!isActive) {
-        showToast({ variant: 'info', message: t('nothingToRestore') });
-      }
+      const isActive = entitlement && (await activateEntitlement(entitlement));
+      showToast(
+        isActive
+          ? { message: t('outcomes.restored') }
+          : { variant: 'info', message: t('nothingToRestore') },
+      );
     },
     onError: (error) => showToast({ variant: 'error', message: translateError(error) }),
   });
