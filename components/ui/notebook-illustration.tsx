@@ -44,16 +44,16 @@ export function NotebookIllustration({
         />
         <Path
           d="M78 19H145Q158 19 158 32V107Q158 120 145 120H113L92 136Q88 138 88 133V120H78Q65 120 65 107V32Q65 19 78 19Z"
-          fill={colors.raised}
+          fill={logoColors.page}
           stroke={colors.inactive}
           strokeWidth={1.5}
         />
-        <Path d="M133 19H147V45L140 39L133 45Z" fill={colors.chart} />
-        <Path d="M87 49H123" stroke={colors.chart} strokeWidth={6} strokeLinecap="round" />
+        <Path d="M133 19H147V45L140 39L133 45Z" fill={logoColors.lines} />
+        <Path d="M87 49H123" stroke={logoColors.lines} strokeWidth={6} strokeLinecap="round" />
         <Path
           d="M87 67H141M87 83H133M87 99H113"
-          stroke={colors.chartMuted}
-          strokeOpacity={0.55}
+          stroke={logoColors.binding}
+          strokeOpacity={0.4}
           strokeWidth={6}
           strokeLinecap="round"
         />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
@@ -41,6 +42,7 @@ export function MonthlyReportScreen(): ReactElement {
       />
       <ScreenBody
         gap={spacing.lg}
+        contentStyle={styles.content}
         footer={
           report && (
             <>
@@ -79,3 +81,7 @@ export function MonthlyReportScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

@@ -53,6 +53,6 @@ export function CategoryTile({
 const styles = StyleSheet.create({
   tile: { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: 2 },
   ring: { borderWidth: 2, borderRadius: radii.control },
-  name: { alignSelf: 'stretch', letterSpacing: -0.2 },
-  longName: { fontSize: 10, letterSpacing: -0.3 },
+  name: { alignSelf: 'stretch', paddingHorizontal: 2, letterSpacing: -0.2 },
+  longName: { paddingHorizontal: 0, fontSize: 10, letterSpacing: -0.3 },
 });

@@ -64,7 +64,7 @@ export function TransferAccounts({
           <Text variant="label" tone="secondary" align="center">
             {label}
           </Text>
-          <Text weight="semibold" align="center" numberOfLines={2}>
+          <Text weight="semibold" align="center" numberOfLines={isCompact ? 1 : 2}>
             {name}
           </Text>
         </View>
