@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { BottomPanel, type BottomPanelProps } from './bottom-panel';
+import { ModalToastOutlet } from './toast';
 
-const ENTER_DURATION_MS = 200;
+const FADE_DURATION_MS = 200;
 
 interface BottomSheetProps extends BottomPanelProps {
   visible: boolean;
@@ -27,13 +29,16 @@ export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): React
       animationType="none"
       onRequestClose={panelProps.onClose}
     >
-      <View style={styles.scrim}>
-        <BottomPanel {...panelProps} />
-      </View>
+      <Animated.View
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <BottomPanel {...panelProps} />
+      <ModalToastOutlet />
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
 }));
