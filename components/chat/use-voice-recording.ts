@@ -1,18 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/hooks/use-services';
 import { useUserData } from '@/hooks/use-user-data';
 import { ApiError, getErrorCode } from '@/lib/api/api-error';
 import { isSilence } from '@/lib/voice/recording-levels';
 import { transcribeRecording } from '@/lib/voice/transcribe-recording';
+import { useRecorder } from './use-recorder';
 
-const RECORDING_OPTIONS = {
-  ...RecordingPresets.HIGH_QUALITY,
-  numberOfChannels: 1,
-  bitRate: 64_000,
-  isMeteringEnabled: true,
-};
 const METER_INTERVAL_MS = 100;
 /** The server takes two minutes. */
 const MAX_DURATION_MS = 118_000;
@@ -32,35 +27,25 @@ interface VoiceRecording {
   error: Error | null;
   /** Stops and transcribes. After a failure, it sends the same recording again. */
   finish: () => void;
-  cancel: () => Promise<void>;
+  cancel: () => Promise<unknown>;
 }
 
 /** Records from the moment that it mounts. The microphone permission must have been granted. */
 export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): VoiceRecording {
   const { api } = useUserData();
   const { files } = useServices();
-  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const isFocused = useIsFocused();
+  const recorder = useRecorder(() => onFailure('microphone_failed'));
   const [durationMs, setDurationMs] = useState(0);
   const [decibelReadings, setDecibelReadings] = useState<number[]>([]);
 
-  async function stopRecorder(): Promise<string> {
-    if (recorder.isRecording) {
-      await recorder.stop();
-      await setAudioModeAsync({ allowsRecording: false });
-    }
-    return recorder.uri ?? '';
-  }
-
   const transcription = useMutation({
     async mutationFn() {
-      const uri = await stopRecorder();
+      const uri = await recorder.stop();
       if (isSilence(decibelReadings)) {
-        await files.deleteFile(uri);
         throw new ApiError('no_speech');
       }
-      const text = await transcribeRecording(api, files, uri);
-      await files.deleteFile(uri);
-      return text;
+      return transcribeRecording(api, files, uri);
     },
   });
 
@@ -72,26 +57,17 @@ export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): 
     });
   }
 
-  const reportMicrophoneFailure = useEffectEvent(() => onFailure('microphone_failed'));
   const readMeter = useEffectEvent(() => {
     const { durationMillis, metering } = recorder.getStatus();
     setDurationMs(durationMillis);
     if (metering !== undefined) {
       setDecibelReadings((readings) => [...readings, metering]);
     }
-    if (durationMillis >= MAX_DURATION_MS) {
+    // A tab stays mounted, so leaving it would otherwise leave the microphone on.
+    if (durationMillis >= MAX_DURATION_MS || !isFocused) {
       finish();
     }
   });
-
-  useEffect(() => {
-    async function startRecorder(): Promise<void> {
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-      await recorder.prepareToRecordAsync();
-      recorder.record();
-    }
-    startRecorder().catch(() => reportMicrophoneFailure());
-  }, [recorder]);
 
   useEffect(() => {
     const timer = transcription.isIdle
@@ -107,6 +83,6 @@ export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): 
     decibelReadings,
     error: transcription.error,
     finish,
-    cancel: async () => files.deleteFile(await stopRecorder()),
+    cancel: recorder.stop,
   };
 }

@@ -10,6 +10,7 @@ async function pressMicrophone({
   decibels = -10,
   hasSpeechServer = true,
   transcribe = jest.fn(),
+  recorderOverrides = {},
 }) {
   const recorder = {
     uri: 'file:///recording.m4a',
@@ -18,6 +19,7 @@ async function pressMicrophone({
     record: jest.fn(),
     stop: jest.fn(),
     getStatus: () => ({ durationMillis: 4000, metering: decibels }),
+    ...recorderOverrides,
   };
   jest.mocked(useAudioRecorder).mockReturnValue(recorder as never);
   jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted } as never);
@@ -30,7 +32,7 @@ async function pressMicrophone({
   });
   await screen.findByText('9 questions left today');
   await fireEventAsync.press(screen.getByRole('button', { name: 'Record your voice' }));
-  return rendered;
+  return { ...rendered, recorder };
 }
 
 async function finishRecording() {
@@ -75,6 +77,43 @@ it('deletes a cancelled recording', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
 
   await screen.findByLabelText('Message');
+  expect(services.files.deleteFile).toHaveBeenCalledWith('file:///recording.m4a');
+});
+
+it('closes the file of a recording that the system has paused', async () => {
+  const { recorder } = await pressMicrophone({
+    transcribe: jest.fn(() => ({ text: 'Ran 5 km' })),
+    recorderOverrides: { isRecording: false },
+  });
+
+  await finishRecording();
+
+  await screen.findByDisplayValue('Ran 5 km');
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+});
+
+it('stops a recording that is cancelled before it has started', async () => {
+  let finishPreparation = () => {};
+  const preparation = new Promise<void>((resolve) => (finishPreparation = resolve));
+  const { recorder } = await pressMicrophone({
+    recorderOverrides: { prepareToRecordAsync: () => preparation },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  finishPreparation();
+
+  await screen.findByLabelText('Message');
+  expect(recorder.stop.mock.invocationCallOrder[0]).toBeGreaterThan(
+    recorder.record.mock.invocationCallOrder[0]!,
+  );
+});
+
+it('deletes the recording when the screen unmounts', async () => {
+  const { services } = await pressMicrophone({});
+  await screen.findByText('0:04');
+
+  screen.unmount();
+
   expect(services.files.deleteFile).toHaveBeenCalledWith('file:///recording.m4a');
 });
 
