@@ -27,6 +27,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       shareTextFile: jest.fn(),
       shareText: jest.fn(),
       shareImage: jest.fn(),
+      deleteSharedFiles: jest.fn(async () => undefined),
     },
     dateTimePicker: { presentation: 'inline', Picker: () => null },
     push: createTestPush(),

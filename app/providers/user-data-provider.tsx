@@ -10,14 +10,14 @@ import { SyncTriggers } from './sync-triggers';
 /** Gives `children` the signed-in user's data. While signed out, it renders them without any. */
 export function UserDataProvider({ children }: { children: ReactNode }): ReactNode {
   const { userData } = useSession();
-  const { push } = useServices();
+  const { files, push } = useServices();
 
-  // Notices name goals and people, so none outlives the session. A failure is retried at launch.
+  // Notices and exported files hold records, so none outlives the session. A failure is retried at launch.
   useEffect(() => {
     if (!userData) {
-      push.clear().catch(() => undefined);
+      void Promise.allSettled([push.clear(), files.deleteSharedFiles()]);
     }
-  }, [push, userData]);
+  }, [files, push, userData]);
 
   if (!userData) {
     return children;

@@ -17,5 +17,7 @@ export const browserFiles: Files = {
     downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
   },
   shareText: async (message) => window.alert(message),
-  shareImage: async (uri) => downloadFile(uri, 'deftera.png'),
+  shareImage: async (pngBase64) =>
+    downloadFile(`data:image/png;base64,${pngBase64}`, 'deftera.png'),
+  deleteSharedFiles: async () => undefined,
 };

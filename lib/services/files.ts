@@ -14,6 +14,8 @@ export interface Files {
   shareTextFile(file: TextFile): Promise<void>;
   /** Opens the share sheet for a message. */
   shareText(message: string): Promise<void>;
-  /** Opens the share sheet for the PNG at `uri`. */
-  shareImage(uri: string): Promise<void>;
+  /** Opens the share sheet for an image. */
+  shareImage(pngBase64: string): Promise<void>;
+  /** Deletes the copies that `shareTextFile` and `shareImage` left in the cache. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -29,7 +29,8 @@ export function ShareControls({
   const showToast = useToast();
   const [sharedKinds, setSharedKinds] = useState<readonly ReportCardKind[] | null>(null);
   const sharing = useMutation({
-    mutationFn: async (view: View) => files.shareImage(await captureRef(view, { format: 'png' })),
+    mutationFn: async (view: View) =>
+      files.shareImage(await captureRef(view, { format: 'png', result: 'base64' })),
     onError: () => showToast({ variant: 'error', message: t('report.shareFailed') }),
     onSettled: () => setSharedKinds(null),
   });

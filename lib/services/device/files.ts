@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -6,6 +6,15 @@ import {
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Files } from '../files';
+
+/** On Android the receiving app reads a file after the share sheet has closed, so it is kept. */
+const SHARED_DIRECTORY_NAME = 'shared';
+
+function createSharedFile(name: string): File {
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
 
 export const deviceFiles: Files = {
   async pickImage() {
@@ -20,13 +29,22 @@ export const deviceFiles: Files = {
   openUpload: async (uri) => new File(uri),
   deleteFile: async (uri) => new File(uri).delete(),
   async shareTextFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = createSharedFile(name);
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
   async shareText(message) {
     await Share.share({ message });
   },
-  shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' }),
+  async shareImage(pngBase64) {
+    const file = createSharedFile('deftera.png');
+    file.write(pngBase64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
+  },
+  async deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
 };
