@@ -32,6 +32,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     dateTimePicker: { presentation: 'inline', Picker: () => null },
     push: createTestPush(),
     storeReview: { requestReview: jest.fn() },
+    setColorScheme: jest.fn(),
     ...overrides,
   };
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/hooks/use-services';
-import { useTheme } from '@/hooks/use-theme';
 import type { DateTimePickerProps } from '@/lib/services/date-time-picker';
 
 import { BottomSheet } from './bottom-sheet';
@@ -30,10 +29,9 @@ export function DateTimeSheet({
 }: DateTimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { Picker, presentation } = useServices().dateTimePicker;
-  const { isDark } = useTheme();
   const locale = useLocale();
   const [draft, setDraft] = useState(value);
-  const pickerProps = { ...pickerOptions, locale, isDark, onDismiss: onClose };
+  const pickerProps = { ...pickerOptions, locale, onDismiss: onClose };
 
   function confirmValue(nextValue: string): void {
     onClose();

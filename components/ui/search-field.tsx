@@ -18,7 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const inputStyles = useInputStyles();
 
   return (
@@ -29,7 +29,6 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         value={value}
         onChangeText={onChangeText}
         autoCorrect={false}

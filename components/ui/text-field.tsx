@@ -27,7 +27,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -38,7 +38,6 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setIsFocused(true);

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme } from '@/constants/theme';
+import { useServices } from '@/hooks/use-services';
 import { ThemeContext } from '@/hooks/use-theme';
 
 interface ThemeProviderProps {
@@ -12,9 +13,14 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
+  const { setColorScheme } = useServices();
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference, setColorScheme]);
 
   // The root view is visible during screen transitions and behind the keyboard.
   useEffect(() => {

@@ -18,4 +18,5 @@ export const browserServices = {
   dateTimePicker: browserDateTimePicker,
   push: fakePush,
   storeReview: { requestReview: async () => console.info('A phone would ask for a store review.') },
+  setColorScheme: () => undefined,
 } satisfies Partial<DeviceServices>;

@@ -27,11 +27,14 @@ function getDeviceLocale(): Locale {
   return supportedLocales[0] ?? 'en';
 }
 
+/** An unreadable store gives the defaults, so that the app still starts. */
 export async function loadDevicePreferences(store: KeyValueStore): Promise<DevicePreferences> {
-  const storedPreferences: Partial<DevicePreferences> = JSON.parse(
-    (await store.getItem(STORAGE_KEY)) ?? '{}',
-  );
-  return { appearance: 'system', locale: getDeviceLocale(), ...storedPreferences };
+  const defaults: DevicePreferences = { appearance: 'system', locale: getDeviceLocale() };
+  try {
+    return { ...defaults, ...JSON.parse((await store.getItem(STORAGE_KEY)) ?? '{}') };
+  } catch {
+    return defaults;
+  }
 }
 
 export function saveDevicePreferences(

@@ -7,7 +7,6 @@ export interface DateTimePickerProps {
   minimumDate?: string;
   maximumDate?: string;
   locale: string;
-  isDark: boolean;
   onChange: (value: string) => void;
   onDismiss: () => void;
 }

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { DatabaseFiles } from '@/lib/database/sqlite-driver';
 import type { Billing } from './billing';
 import type { HealthSource, LocationSource } from './data-sources';
@@ -17,6 +18,8 @@ export interface DeviceServices {
   dateTimePicker: DateTimePickerService;
   push: Push;
   storeReview: StoreReview;
+  /** Themes the system's own views, such as the keyboard, pickers and the share sheet. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
 }
 
 /** What an entry point hands to `<App>`. */

@@ -36,7 +36,7 @@ const DATE_BOUNDS = { minimumDate: '1900-01-01', maximumDate: '2999-12-31' };
 /** The account, the date and the note. The note's input takes the whole row while it has focus. */
 export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): ReactElement {
   const { t } = useTranslation(['transactions', 'common']);
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const locale = useLocale();
   const today = useToday();
@@ -54,7 +54,6 @@ export function DetailsRow({ values, accounts, editValues }: DetailsRowProps): R
           aria-label={t('sheet.note')}
           placeholder={t('sheet.notePlaceholder')}
           placeholderTextColor={colors.textSecondary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           returnKeyType="done"
           maxLength={MAX_NOTE_LENGTH}
           maxFontSizeMultiplier={2}

@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import preferenceStore from 'expo-sqlite/kv-store';
+import { Appearance } from 'react-native';
 import type { DeviceServices } from '../services';
 import { deviceDatabaseFiles } from './database-files';
 import { deviceDateTimePicker } from './date-time-picker';
@@ -19,4 +20,5 @@ export const deviceServices: DeviceServices = {
   dateTimePicker: deviceDateTimePicker,
   push: devicePush,
   storeReview: deviceStoreReview,
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
 };
