@@ -14,7 +14,7 @@ export function buildChatItems(
   unsentMessages: readonly UnsentMessage[],
   timeZone: string,
 ): ChatItem[] {
-  // After a lost response, a pull can bring a message that is still in the unsent table.
+  // The two lists refresh separately, so a message that was just confirmed can be in both.
   const storedIds = new Set(storedMessages.map(({ id }) => id));
   const messageItems: MessageItem[] = [
     ...storedMessages.map((message) => ({

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { getResponseBody, type ApiSchemas } from '@/lib/api/api-client';
 import type { LocalDatabase } from '@/lib/database/local-database';
 import { messages, unsentMessages, type UnsentMessage } from '@/lib/database/schema';
@@ -33,13 +33,7 @@ export async function sendMessage(
   message: UnsentMessage,
 ): Promise<MessageResponse> {
   await recordStore.flushChanges();
-  return recordStore.applyRequest(
-    () => getResponseBody(api.POST('/messages', { body: message })),
-    (transaction) =>
-      transaction
-        .delete(unsentMessages)
-        .where(inArray(unsentMessages.id, transaction.select({ id: messages.id }).from(messages))),
-  );
+  return recordStore.applyRequest(() => getResponseBody(api.POST('/messages', { body: message })));
 }
 
 export function undoMessage(

@@ -1,7 +1,7 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
 import { isInList } from '@/lib/database/bulk-statements';
 import type { Database } from '@/lib/database/local-database';
-import { outbox, type OutboxChange } from '@/lib/database/schema';
+import { messages, outbox, unsentMessages, type OutboxChange } from '@/lib/database/schema';
 import { SYNCED_TABLES, type SyncedTableName } from '@/lib/database/synced-tables';
 import { removeRows, storeRows, type IdentifiedRow } from './stored-rows';
 import type { ServerChange } from './sync-transport';
@@ -34,6 +34,12 @@ async function applyDeletes(
   await transaction.delete(outbox).where(and(isInList(outbox.rowId, ids), isNull(outbox.sequence)));
 }
 
+/** An unsent message holds the text as typed, whereas the server's copy has its secrets masked. */
+async function removeConfirmedMessages(transaction: Database): Promise<void> {
+  const storedIds = transaction.select({ id: messages.id }).from(messages);
+  await transaction.delete(unsentMessages).where(inArray(unsentMessages.id, storedIds));
+}
+
 export async function applyServerChanges(
   transaction: Database,
   changes: readonly ServerChange[],
@@ -56,6 +62,9 @@ export async function applyServerChanges(
     }
     if (rows.length > 0) {
       await storeRows(transaction, table, rows);
+    }
+    if (table === 'messages' && rows.length > 0) {
+      await removeConfirmedMessages(transaction);
     }
     if (deletedIds.length > 0) {
       await applyDeletes(transaction, table, deletedIds);
