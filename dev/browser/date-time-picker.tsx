@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTheme } from '@/hooks/use-theme';
 import type { DateTimePickerProps, DateTimePickerService } from '@/lib/services/date-time-picker';
 
 function BrowserPicker({
@@ -6,9 +7,10 @@ function BrowserPicker({
   value,
   minimumDate,
   maximumDate,
-  isDark,
   onChange,
 }: DateTimePickerProps): ReactElement {
+  const { isDark } = useTheme();
+
   return (
     <input
       data-testid={`${mode}-picker`}
