@@ -59,6 +59,7 @@ export function UnsentBubble({
         label={message.text}
         accessibilityHint={t('failed.menuHint')}
         onPress={() => setIsMenuOpen(true)}
+        style={styles.message}
       >
         <MessageBubble text={message.text} hasFailed />
       </Touchable>
@@ -101,6 +102,7 @@ export function UnsentBubble({
 }
 
 const styles = StyleSheet.create({
+  message: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
   pending: { gap: spacing.md },
   pendingReply: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   retry: {

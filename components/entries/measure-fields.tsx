@@ -86,7 +86,7 @@ function MoodField({ control }: FieldsProps): ReactElement {
 
   return (
     <Field label={t('form.mood')}>
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" aria-label={t('form.mood')} style={styles.row}>
         {MOOD_SCORES.map((score) => {
           const isSelected = field.value === score;
           return (

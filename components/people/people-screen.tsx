@@ -12,7 +12,9 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/use-local-clock';
 import { usePeople } from '@/hooks/use-people';
+import { describeLastSeen } from '@/lib/people/absence';
 import { normalizeText } from '@/lib/text/normalize-text';
 import { LastSeenText } from './last-seen-text';
 import { PersonAvatar } from './person-avatar';
@@ -22,6 +24,7 @@ export function PeopleScreen(): ReactElement {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const people = usePeople();
+  const today = useToday();
   const [search, setSearch] = useState('');
   const matchingPeople = people?.filter(({ name }) =>
     normalizeText(name).includes(normalizeText(search)),
@@ -54,6 +57,7 @@ export function PeopleScreen(): ReactElement {
               <ListCell isFirst={index === 0} isLast={person === matchingPeople?.at(-1)}>
                 <ListRow
                   title={person.name}
+                  accessibilityHint={describeLastSeen(person.lastSeenDate, today).text}
                   value={t('entryCount', { count: person.entryCount })}
                   leading={<PersonAvatar name={person.name} />}
                   chevron

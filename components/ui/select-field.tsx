@@ -46,6 +46,7 @@ export function SelectField({
     <Field label={label} error={error} hint={hint}>
       <Touchable
         label={`${label}, ${text}`}
+        accessibilityHint={error ?? hint}
         onPress={openPicker}
         disabled={disabled}
         style={[inputStyles.box, Boolean(error) && inputStyles.invalid]}

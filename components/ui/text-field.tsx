@@ -37,6 +37,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
