@@ -1,5 +1,7 @@
 const sharedConfig = {
-  roots: ['app', 'components', 'hooks', 'lib', 'test'].map((directory) => `<rootDir>/${directory}`),
+  roots: ['app', 'components', 'constants', 'hooks', 'lib', 'test'].map(
+    (directory) => `<rootDir>/${directory}`,
+  ),
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // Metro bundles this source file. Babel misses the worklets of the prebuilt one.
