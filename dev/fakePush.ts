@@ -3,7 +3,7 @@ import { createStandInSetting } from './stand-in-setting';
 
 export const pushPermission = createStandInSetting(['granted', 'denied']);
 
-export interface FakeNotices {
+interface FakeNotices {
   pending: readonly LocalNotice[];
   delivered: readonly LocalNotice[];
 }

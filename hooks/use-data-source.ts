@@ -7,7 +7,7 @@ import {
 import { useLocalValue } from './use-local-value';
 import { useServices } from './use-services';
 
-export interface DataSourceState {
+interface DataSourceState {
   status: DataSourceStatus;
   /** Asks for the permission, and returns whether the source is now on. */
   turnOn: () => Promise<boolean>;

@@ -7,7 +7,7 @@ import { getEntryAppearance, type Appearance } from '@/lib/entries/entry-appeara
 import { formatQuantity } from '@/lib/entries/format-quantity';
 import { formatMoney } from '@/lib/money/format-money';
 
-export interface RecordSummary extends Appearance {
+interface RecordSummary extends Appearance {
   /** The record's key figure or name: "5 km", "Sam", "$6.00". */
   headline: string;
   /** Its kind or category. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useRouteParams } from '@/hooks/use-route-params';
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import { findGoal } from '@/lib/goals/goal-queries';
 
 import { GoalFallback } from './goal-fallback';
@@ -16,7 +16,7 @@ export function GoalFormScreen(): ReactElement {
   const { goalId, templateKey } = useRouteParams<'GoalForm'>() ?? {};
   const query = useLocalQuery(['goalForm', goalId], async (database) => ({
     original: goalId ? await findGoal(database, goalId) : null,
-    catalog: new CategoryCatalog(await listCustomCategories(database), (key) => t(key)),
+    catalog: await loadCategoryCatalog(database, (key) => t(key)),
   }));
   // The query follows later syncs, whereas the form edits the goal as it was when opened.
   const [initialData, setInitialData] = useState<InitialData | null>(null);

@@ -7,8 +7,9 @@ import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useToday } from '@/hooks/use-local-clock';
 import { RECURRING_INTERVALS } from '@/lib/database/enums';
+import { getDayOfMonth } from '@/lib/dates/calendar';
 import type { RecurringFormValues } from '@/lib/recurring/recurring-form';
-import { getDayOfMonth, listOccurrences } from '@/lib/recurring/schedule';
+import { listOccurrences } from '@/lib/recurring/schedule';
 
 export function ScheduleFields({ isPaused }: { isPaused: boolean }): ReactElement {
   const { t } = useTranslation('recurring');

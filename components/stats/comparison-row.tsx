@@ -4,28 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { formatMoney, formatPercent } from '@/lib/money/format-money';
+import { getTrendDirection } from '@/lib/money/trend';
 import type { Comparison, StatsQuery } from '@/lib/stats/stats';
 import { formatPeriod } from '@/lib/stats/stats-period';
 
-type Direction = 'more' | 'less' | 'same';
-
-const DIRECTION_ICONS: Record<Direction, IconName> = {
-  more: 'trending-up',
-  less: 'trending-down',
-  same: 'trending-flat',
-};
-
-/** A change that rounds to 0% has no direction. */
-function getDirection(change: number): Direction {
-  if (Math.abs(change) < 0.005) {
-    return 'same';
-  }
-  return change > 0 ? 'more' : 'less';
-}
+const COMPARISON_KEYS = { up: 'more', down: 'less', flat: 'same' } as const;
 
 interface ComparisonRowProps {
   comparison: Comparison;
@@ -36,15 +22,17 @@ export function ComparisonRow({ comparison, query }: ComparisonRowProps): ReactE
   const { t } = useTranslation('stats');
   const locale = useLocale();
   const { change, previousMinor, previousRange } = comparison;
-  const direction = getDirection(change);
-  const isFavorable = direction === (query.type === 'income' ? 'more' : 'less');
+  const direction = getTrendDirection(change);
+  const isFavorable = direction === (query.type === 'income' ? 'up' : 'down');
 
   return (
     <View accessible style={styles.row}>
       <Badge
-        icon={DIRECTION_ICONS[direction]}
+        icon={`trending-${direction}`}
         hue={isFavorable ? 'income' : 'slate'}
-        label={t(`comparison.${direction}`, { percent: formatPercent(Math.abs(change), locale) })}
+        label={t(`comparison.${COMPARISON_KEYS[direction]}`, {
+          percent: formatPercent(Math.abs(change), locale),
+        })}
         style={styles.badge}
       />
       <Text variant="label" tone="secondary" style={styles.text}>

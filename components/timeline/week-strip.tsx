@@ -6,7 +6,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { addDays, listDates } from '@/lib/dates/calendar';
+import { addDays, getDayOfMonth, listDates } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
 import { capitalize } from '@/lib/text/capitalize';
 import { listDayKinds } from '@/lib/timeline/day-summaries';
@@ -57,7 +57,7 @@ export function WeekStrip({ lastDate, highlightedDate, onSelect }: WeekStripProp
               tone={isHighlighted ? 'onPrimary' : 'default'}
               maxFontSizeMultiplier={1.3}
             >
-              {Number(date.slice(8))}
+              {getDayOfMonth(date)}
             </Text>
             <View style={styles.dots}>
               {kinds.map(({ kind }) => (

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
 
-export interface MiniBar {
+interface MiniBar {
   value: number;
   /** Shown below the bar. */
   label: string;

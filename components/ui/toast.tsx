@@ -21,7 +21,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   variant?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };

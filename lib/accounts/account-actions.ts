@@ -5,7 +5,7 @@ import { MissingRowError, type RecordWriter } from '@/lib/sync/record-writer';
 import type { AccountFields } from './account-form';
 import { involvesAccount, isAccountInUse, listAccounts } from './account-queries';
 
-export class AccountRuleError extends Error {
+class AccountRuleError extends Error {
   constructor(
     readonly code: 'last_active_account' | 'account_in_use' | 'amount_too_large',
     accountId: string,

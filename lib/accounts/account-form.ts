@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { ACCOUNT_KINDS, type AccountKind } from '@/lib/database/enums';
+import { addFieldIssues } from '@/lib/forms/add-field-issues';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
-import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { formatAmountInput } from '@/lib/money/format-money';
 import type { Money } from '@/lib/money/money';
 import { parseSignedAmount } from '@/lib/money/parse-amount';
@@ -48,7 +48,7 @@ function parseBalance(
 ): number {
   const { amountMinor, error } = parseSignedAmount(balance, currency, locale);
   if (error !== undefined) {
-    context.addIssue({ code: 'custom', path: ['balance'], message: translateErrorCode(error) });
+    addFieldIssues(context, { balance: error });
     return z.NEVER;
   }
   return isDebt && amountMinor > 0 ? -amountMinor : amountMinor;

@@ -1,11 +1,5 @@
-import type { IconName } from '@/constants/icons';
-import type { Hue } from '@/constants/theme';
 import type { AccountKind } from '@/lib/database/enums';
-
-interface Appearance {
-  icon: IconName;
-  hue: Hue;
-}
+import type { Appearance } from '@/lib/entries/entry-appearance';
 
 export const ACCOUNT_KIND_APPEARANCE: Record<AccountKind, Appearance> = {
   bank: { icon: 'account-balance', hue: 'blue' },

@@ -14,7 +14,7 @@ const IMPLIED_RATE_DIGITS = [6, 10, 20];
 /** Keys of the `errors` translations. */
 export type RateError = 'rate_required' | 'rate_invalid' | 'rate_out_of_range';
 
-export type ParsedRate = { rate: string; error?: never } | { rate?: never; error: RateError };
+type ParsedRate = { rate: string; error?: never } | { rate?: never; error: RateError };
 
 export function isRateInRange(rate: string): boolean {
   return Number(rate) >= MIN_RATE && Number(rate) <= MAX_RATE;

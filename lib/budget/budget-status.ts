@@ -1,4 +1,4 @@
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import { getMonthRange } from '@/lib/dates/calendar';
 import { getPeriodTotals, type PeriodFilter } from '@/lib/ledger/period-totals';
@@ -39,7 +39,7 @@ export async function listBudgetStatuses(
   month: string,
 ): Promise<BudgetStatus[]> {
   const budgets = await listBudgets(database, month);
-  const catalog = new CategoryCatalog(await listCustomCategories(database), String);
+  const catalog = await loadCategoryCatalog(database);
   const statuses = await Promise.all(
     budgets.map(async ({ categoryId, currency, amountMinor: limitMinor }) => {
       const filter: PeriodFilter = {

@@ -93,3 +93,11 @@ export class CategoryCatalog {
     return [id, ...this.listSubcategories(id).map((category) => category.id)];
   }
 }
+
+/** Without `translateName`, a built-in category's name is its key. */
+export async function loadCategoryCatalog(
+  database: Database,
+  translateName: (key: BuiltInCategoryKey) => string = (key) => key,
+): Promise<CategoryCatalog> {
+  return new CategoryCatalog(await listCustomCategories(database), translateName);
+}

@@ -37,7 +37,6 @@ export const GOAL_PERIODS = ['day', 'week', 'month'] as const;
 export type GoalPeriod = (typeof GOAL_PERIODS)[number];
 
 export const GOAL_DIRECTIONS = ['at_least', 'at_most'] as const;
-export type GoalDirection = (typeof GOAL_DIRECTIONS)[number];
 
 export const MEMORY_GROUPS = ['habit', 'goal', 'person'] as const;
 export type MemoryGroup = (typeof MEMORY_GROUPS)[number];

@@ -8,7 +8,7 @@ export interface DateRange {
   to: string;
 }
 
-export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
+type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
 function convertToDateString(date: Date): string {
   return dateFns.lightFormat(date, 'yyyy-MM-dd');
@@ -30,6 +30,10 @@ export function countDaysBetween(from: string, to: string): number {
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(date: string): number {
   return dateFns.getISODay(dateFns.parseISO(date));
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
 }
 
 export function getMonth(date: string): string {

@@ -16,7 +16,7 @@ const DATE_STYLES = {
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatterStyle = keyof typeof DATE_STYLES;
-export type DateStyle = Exclude<FormatterStyle, 'time'>;
+type DateStyle = Exclude<FormatterStyle, 'time'>;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

@@ -1,4 +1,4 @@
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import * as tables from '@/lib/database/schema';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
@@ -29,9 +29,7 @@ function compareText(first: string, second: string): number {
 export async function exportTransactionsCsv(database: Database): Promise<string> {
   const accounts = await readAllRows(database, tables.accounts);
   const accountNames = new Map(accounts.map(({ id, name }) => [id, name]));
-  const catalog = new CategoryCatalog(await listCustomCategories(database), (key) =>
-    i18n.t(`categories:${key}`),
-  );
+  const catalog = await loadCategoryCatalog(database, (key) => i18n.t(`categories:${key}`));
   const typeNames = i18n.t('transactions:types', { returnObjects: true });
   const rows = (await readAllRows(database, tables.transactions))
     .sort(

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import type { CategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Goal } from '@/lib/database/schema';
+import { formatQuantityInput } from '@/lib/entries/entry-form';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { translateErrorCode } from '@/lib/i18n/translate-error';
-import { formatAmountInput, getDecimalSeparator } from '@/lib/money/format-money';
+import { formatAmountInput } from '@/lib/money/format-money';
 import { parseDecimal, parseSignedAmount } from '@/lib/money/parse-amount';
 import {
   getGoalSubject,
@@ -28,7 +29,7 @@ export interface GoalFormValues extends Pick<
   target: string;
 }
 
-export interface GoalFormContext {
+interface GoalFormContext {
   /** Of an amount target. */
   currency: string;
   locale: Locale;
@@ -45,7 +46,7 @@ function formatTargetInput(
   }
   return metric === 'amount'
     ? formatAmountInput({ amountMinor: target, currency }, locale)
-    : String(target).replace('.', getDecimalSeparator(locale));
+    : formatQuantityInput(target, locale);
 }
 
 export function convertToGoalValues(

@@ -1,5 +1,5 @@
 import { and, between, count, eq, sql } from 'drizzle-orm';
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import { entries, type Goal } from '@/lib/database/schema';
 import type { DateRange } from '@/lib/dates/calendar';
@@ -41,7 +41,7 @@ async function measureTransactions(
   period: DateRange,
   mainCurrency: string,
 ): Promise<Measurement> {
-  const catalog = new CategoryCatalog(await listCustomCategories(database), String);
+  const catalog = await loadCategoryCatalog(database);
   const { amountMinor, transactionCount, unconvertedCount } = await getPeriodTotals(database, {
     ...period,
     type: catalog.getCategory(categoryId).type,

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { CATEGORY_TYPES, type CategoryType } from '@/lib/database/enums';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
-import { translateErrorCode } from '@/lib/i18n/translate-error';
-import { parseAmount } from '@/lib/money/parse-amount';
+import { createAmountSchema } from '@/lib/money/amount-schema';
 import type { RowEdits } from './import-review';
 
 export interface RowFormValues {
@@ -22,14 +21,7 @@ export function createRowSchema(
   return z
     .object({
       type: z.enum(CATEGORY_TYPES),
-      amount: z.string().transform((text, context) => {
-        const { amountMinor, error } = parseAmount(text, currency, locale);
-        if (error !== undefined) {
-          context.addIssue(translateErrorCode(error));
-          return z.NEVER;
-        }
-        return amountMinor;
-      }),
+      amount: createAmountSchema(currency, locale),
       description: z.string().trim(),
       categoryId: z.string().min(1, i18n.t('imports:row.categoryRequired')),
       date: z.string(),

@@ -3,13 +3,11 @@ import { formatDateRange } from '@/lib/dates/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { formatPercent } from '@/lib/money/format-money';
+import { getTrendDirection, type TrendDirection } from '@/lib/money/trend';
 import type { WeeklySummary } from './insight-types';
 
-/** A smaller change rounds to 0%. */
-const MIN_CHANGE_RATIO = 0.005;
-
-export interface SpendingTrend {
-  direction: 'up' | 'down' | 'flat';
+interface SpendingTrend {
+  direction: TrendDirection;
   /** The size of the change, never negative. */
   ratio: number;
 }
@@ -19,11 +17,8 @@ export function getSpendingTrend(spentMinor: number, previousMinor: number): Spe
   if (previousMinor === 0) {
     return null;
   }
-  const ratio = Math.abs(spentMinor - previousMinor) / previousMinor;
-  if (ratio < MIN_CHANGE_RATIO) {
-    return { direction: 'flat', ratio };
-  }
-  return { direction: spentMinor > previousMinor ? 'up' : 'down', ratio };
+  const change = (spentMinor - previousMinor) / previousMinor;
+  return { direction: getTrendDirection(change), ratio: Math.abs(change) };
 }
 
 /** Names the week relative to `today`, so that a response kept for offline use stays correct. */

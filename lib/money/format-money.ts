@@ -59,10 +59,6 @@ export function splitAtDecimals(
     : [formattedMoney.slice(0, separatorIndex), formattedMoney.slice(separatorIndex)];
 }
 
-export function getCurrencySymbol(currency: string, locale: Locale): string {
-  return getFormatter(locale, currency, 0).format(0).replace(/[0\s]/g, '');
-}
-
 /** The text that an amount field starts with. `parseAmount` reads it back to the same amount. */
 export function formatAmountInput(money: Money, locale: Locale): string {
   return convertToMajorUnits(money).replace(/\.0+$/, '').replace('.', getDecimalSeparator(locale));

@@ -37,7 +37,7 @@ export function convertToMajorUnits({ amountMinor, currency }: Money): string {
 }
 
 /** A currency with its units per one unit of a base currency, as a decimal string. */
-export interface CurrencyRate {
+interface CurrencyRate {
   currency: string;
   rate: string;
 }

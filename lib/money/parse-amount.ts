@@ -10,7 +10,7 @@ export type AmountError =
   | 'amount_too_many_decimals'
   | 'amount_too_large';
 
-export type ParsedAmount =
+type ParsedAmount =
   { amountMinor: number; error?: never } | { amountMinor?: never; error: AmountError };
 
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;

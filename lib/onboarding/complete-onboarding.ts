@@ -1,3 +1,4 @@
+import { saveBudget } from '@/lib/budget/budgets';
 import { getMonth } from '@/lib/dates/calendar';
 import { RecordWriter } from '@/lib/sync/record-writer';
 
@@ -27,11 +28,10 @@ export async function completeOnboarding(
     openingBalanceMinor: 0,
   });
   if (budgetMinor !== undefined) {
-    await writer.insert('budgets', {
+    await saveBudget(writer, getMonth(today), {
+      categoryId: null,
       amountMinor: budgetMinor,
       currency: mainCurrency,
-      effectiveMonth: getMonth(today),
-      createdAt: now,
     });
   }
   await writer.update('settings', userId, { mainCurrency, defaultAccountId, onboardedAt: now });

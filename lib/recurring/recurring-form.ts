@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { RecurringInterval, TransactionType } from '@/lib/database/enums';
 import type { Account, RecurringPayment } from '@/lib/database/schema';
+import { getDayOfMonth } from '@/lib/dates/calendar';
+import { addFieldIssues } from '@/lib/forms/add-field-issues';
 import type { Locale } from '@/lib/i18n/languages';
-import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { formatAmountInput } from '@/lib/money/format-money';
 import { parseAmount } from '@/lib/money/parse-amount';
 import { getDestinationError, getTargetCurrency } from '@/lib/transactions/transaction-form';
 import { findArchivedAccount, type RecurringFields } from './recurring-payments';
-import { getDayOfMonth } from './schedule';
 
 export const MAX_RECURRING_NAME_LENGTH = 120;
 
@@ -27,7 +27,7 @@ export interface RecurringFormValues {
   nextDate: string;
 }
 
-export interface RecurringFormContext {
+interface RecurringFormContext {
   accounts: readonly Account[];
   locale: Locale;
   /** A paused payment may stay on an archived account. */
@@ -98,25 +98,20 @@ export function createRecurringSchema({
   locale,
   isPaused,
 }: RecurringFormContext): z.ZodType<RecurringFields, RecurringFormValues> {
-  return z.custom<RecurringFormValues>().transform((values, { addIssue }) => {
+  return z.custom<RecurringFormValues>().transform((values, refinementContext) => {
     const amount = parseAmount(values.amount, values.currency, locale);
     const toCurrency = getReceivedCurrency(values, accounts);
     const toAmount = toCurrency ? parseAmount(values.toAmount, toCurrency, locale) : null;
     const archivedAccount = isPaused ? undefined : findArchivedAccount(values, accounts);
     const getArchivedError = (accountId: string | null): string | null =>
       archivedAccount?.id === accountId ? 'recurring_account_archived' : null;
-    const errorCodes = {
+    addFieldIssues(refinementContext, {
       name: values.name.trim() === '' ? 'name_required' : null,
       amount: amount.error,
       accountId: getArchivedError(values.accountId),
       toAccountId: getDestinationError(values) ?? getArchivedError(values.toAccountId),
       toAmount: toAmount?.error,
-    };
-    for (const [field, code] of Object.entries(errorCodes)) {
-      if (code) {
-        addIssue({ code: 'custom', path: [field], message: translateErrorCode(code) });
-      }
-    }
+    });
     return amount.amountMinor === undefined
       ? z.NEVER
       : buildFields(values, amount.amountMinor, toAmount?.amountMinor ?? amount.amountMinor);

@@ -25,12 +25,12 @@ export interface RecurringTotals {
   unconvertedCount: number;
 }
 
-export interface RecurringSection {
+interface RecurringSection {
   name: 'soon' | 'later' | 'paused';
   payments: RecurringPayment[];
 }
 
-export interface RecurringOverview {
+interface RecurringOverview {
   totals: RecurringTotals;
   /** Only those that have payments. */
   sections: RecurringSection[];

@@ -1,11 +1,7 @@
 import type { RecurringPayment } from '@/lib/database/schema';
-import { addDays, addMonths, getMonth, getMonthRange } from '@/lib/dates/calendar';
+import { addDays, addMonths, getDayOfMonth, getMonth, getMonthRange } from '@/lib/dates/calendar';
 
-export type Schedule = Pick<RecurringPayment, 'interval' | 'nextDate' | 'anchorDay'>;
-
-export function getDayOfMonth(date: string): number {
-  return Number(date.slice(8));
-}
+type Schedule = Pick<RecurringPayment, 'interval' | 'nextDate' | 'anchorDay'>;
 
 /** A month that is too short for `anchorDay` uses its last day, as in the server's job. */
 function getFollowingDate(date: string, { interval, anchorDay }: Schedule): string {

@@ -14,7 +14,7 @@ import type { BudgetState, ReachedGoal, ReminderFacts } from './reminder-facts';
 import type { ReminderKind } from './reminder-switches';
 
 /** iOS keeps only this many pending notices. */
-export const MAX_PENDING_COUNT = 64;
+const MAX_PENDING_COUNT = 64;
 const HORIZON_DAY_COUNT = 60;
 /** Longer than any event stays current, so that an expired record never repeats a notice. */
 const HISTORY_RETENTION_MS = 70 * 86_400_000;
@@ -38,7 +38,7 @@ export interface PlanInput {
   locale: Locale;
 }
 
-export interface NoticePlan {
+interface NoticePlan {
   notices: LocalNotice[];
   /** The `history` of the next run. */
   history: NoticeHistory;

@@ -1,5 +1,5 @@
 import { listBudgetStatuses, type BudgetLevel } from '@/lib/budget/budget-status';
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import type { HabitReminder } from '@/lib/database/schema';
 import { getMonth } from '@/lib/dates/calendar';
@@ -51,7 +51,7 @@ async function listBudgetStates(
   { today, locale }: FactsContext,
 ): Promise<BudgetState[]> {
   const t = i18n.getFixedT(locale, 'categories');
-  const catalog = new CategoryCatalog(await listCustomCategories(database), (key) => t(key));
+  const catalog = await loadCategoryCatalog(database, (key) => t(key));
   return (await listBudgetStatuses(database, getMonth(today))).map(({ categoryId, level }) => ({
     categoryId,
     categoryName: categoryId && catalog.getCategory(categoryId).name,

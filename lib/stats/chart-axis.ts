@@ -1,3 +1,4 @@
+import { getDayOfMonth } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
@@ -44,7 +45,7 @@ export function listAxisLabels({ unit, buckets }: TimeSeries, locale: Locale): s
     if (step === 1) {
       return formatDate(date, locale, 'shortWeekday');
     }
-    return isOneMonth ? String(Number(date.slice(8))) : formatDate(date, locale, 'dayMonth');
+    return isOneMonth ? String(getDayOfMonth(date)) : formatDate(date, locale, 'dayMonth');
   }
 
   // A label with both a day and a month is twice as wide, so it also avoids the plot's edges.

@@ -1,4 +1,4 @@
-import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import type { DateRange } from '@/lib/dates/calendar';
@@ -83,7 +83,7 @@ async function getComparison(
 
 export async function getStats(database: Database, query: StatsQuery): Promise<Stats> {
   const { period, type, categoryId, currency, today } = query;
-  const catalog = new CategoryCatalog(await listCustomCategories(database), String);
+  const catalog = await loadCategoryCatalog(database);
   const categoryIds = categoryId === null ? undefined : catalog.listFamilyIds(categoryId);
   const filter = { from: period.from, to: period.to, type, currency, categoryIds };
   const [totals, series, comparison] = await Promise.all([

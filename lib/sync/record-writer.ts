@@ -7,7 +7,7 @@ import { replaceCategoryReferences, replacePersonReferences } from './replace-re
 import { readRowFields, removeRows, storeRows } from './stored-rows';
 
 /** Longer than the Undo toast is shown. */
-export const UNDO_WINDOW_MS = 8000;
+const UNDO_WINDOW_MS = 8000;
 
 export class MissingRowError extends Error {
   readonly code = 'record_deleted';

@@ -1,4 +1,4 @@
-import { eq, like } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { BUILT_IN_CATEGORIES, BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Database } from '@/lib/database/local-database';
 import {
@@ -10,6 +10,7 @@ import {
   recurringPayments,
   transactions,
 } from '@/lib/database/schema';
+import { includesPerson } from '@/lib/people/people-queries';
 
 // The server moves the same references when it receives the delete, so these edits are not sent.
 
@@ -43,7 +44,7 @@ export async function replacePersonReferences(
   const affectedEntries = await database
     .select({ id: entries.id, personIds: entries.personIds })
     .from(entries)
-    .where(like(entries.personIds, `%${personId}%`));
+    .where(includesPerson(personId));
   for (const entry of affectedEntries) {
     const personIds = new Set(entry.personIds.map((id) => (id === personId ? replacementId : id)));
     await database

@@ -6,7 +6,7 @@ import type { RecordKind } from './timeline-records';
 
 const RECALL_YEAR_COUNT = 30;
 
-export interface DayKind {
+interface DayKind {
   date: string;
   kind: RecordKind;
 }
@@ -27,7 +27,7 @@ export async function listDayKinds(
   return [...entryKinds, ...moneyKinds];
 }
 
-export interface RecalledDay {
+interface RecalledDay {
   date: string;
   titles: string[];
 }

@@ -40,7 +40,7 @@ export type EntryRecord = SortKey & {
 export type TimelineRecord =
   EntryRecord | (SortKey & { table: 'transactions'; transaction: Transaction });
 
-export interface TimelinePageRequest {
+interface TimelinePageRequest {
   filter: TimelineFilter;
   /** For the search, which also matches a category's translated name. */
   categories: readonly Category[];

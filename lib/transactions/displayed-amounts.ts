@@ -1,7 +1,7 @@
 import type { Account, Transaction } from '@/lib/database/schema';
 import type { Money } from '@/lib/money/money';
 
-export interface DisplayedAmounts {
+interface DisplayedAmounts {
   /** Negative for money that left. A transfer is neither, unless it is seen from one account. */
   primary: Money;
   isIncoming: boolean;

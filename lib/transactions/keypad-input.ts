@@ -23,7 +23,7 @@ export function appendKey(text: string, key: string, currency: string, locale: L
   return whole.length < MAX_WHOLE_DIGITS ? text + key : text;
 }
 
-export interface TypedAmountParts {
+interface TypedAmountParts {
   /** The grouped digits, after the currency symbol if the locale puts it first. */
   whole: string;
   /** The separator and the decimals, exactly as typed. */

@@ -1,17 +1,19 @@
 import type { RecurringPayment } from '@/lib/database/schema';
-import { addMonths } from '@/lib/dates/calendar';
+import { addDays, addMonths, getDayOfMonth } from '@/lib/dates/calendar';
+import { getUpcomingOccurrence } from '@/lib/recurring/schedule';
 import type { TransactionFormValues } from './transaction-form';
 
 /** Returns the first monthly repetition of `date` that is after `today`. */
 export function getNextMonthlyDate(date: string, today: string): string {
-  let monthCount = 1;
-  while (addMonths(date, monthCount) <= today) {
-    monthCount += 1;
-  }
-  return addMonths(date, monthCount);
+  const schedule = {
+    interval: 'monthly',
+    nextDate: addMonths(date, 1),
+    anchorDay: getDayOfMonth(date),
+  } as const;
+  return getUpcomingOccurrence(schedule, addDays(today, 1));
 }
 
-export type RecurringDraft = Pick<RecurringPayment, 'type' | 'accountId' | 'nextDate'> & {
+type RecurringDraft = Pick<RecurringPayment, 'type' | 'accountId' | 'nextDate'> & {
   name?: string;
   amountMinor?: number;
   toAccountId?: string;

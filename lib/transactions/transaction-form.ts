@@ -3,8 +3,8 @@ import { applyRate, formatRateInput, getImpliedRate } from '@/lib/accounts/excha
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { TransactionType } from '@/lib/database/enums';
 import type { Account, Transaction } from '@/lib/database/schema';
+import { addFieldIssues } from '@/lib/forms/add-field-issues';
 import type { Locale } from '@/lib/i18n/languages';
-import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { formatAmountInput } from '@/lib/money/format-money';
 import { parseAmount } from '@/lib/money/parse-amount';
 import { resolveConversion, type Conversion, type ConversionInput } from './conversion';
@@ -164,19 +164,14 @@ function buildFields(
 export function createTransactionSchema(
   context: TransactionFormContext,
 ): z.ZodType<TransactionFields, TransactionFormValues> {
-  return z.custom<TransactionFormValues>().transform((values, { addIssue }) => {
+  return z.custom<TransactionFormValues>().transform((values, refinementContext) => {
     const { amountMinor, error } = parseAmount(values.amount, values.currency, context.locale);
     const conversion = getConversion(values, context);
-    const errorCodes = {
+    addFieldIssues(refinementContext, {
       amount: error,
       toAccountId: getDestinationError(values),
       conversion: conversion?.error,
-    };
-    for (const [field, code] of Object.entries(errorCodes)) {
-      if (code) {
-        addIssue({ code: 'custom', path: [field], message: translateErrorCode(code) });
-      }
-    }
+    });
     return amountMinor === undefined ? z.NEVER : buildFields(values, amountMinor, conversion);
   });
 }

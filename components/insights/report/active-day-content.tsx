@@ -5,7 +5,13 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { getCalendarRange, getMonth, getMonthRange, listDates } from '@/lib/dates/calendar';
+import {
+  getCalendarRange,
+  getDayOfMonth,
+  getMonth,
+  getMonthRange,
+  listDates,
+} from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
 import type { ActiveDay } from '@/lib/insights/insight-types';
 import { formatFigure } from '@/lib/insights/week-figures';
@@ -76,7 +82,7 @@ function ActivityCalendar({ day, loggedDays }: ActiveDayContentProps): ReactElem
               color={date === day.date ? accentColor : undefined}
               allowFontScaling={false}
             >
-              {Number(date.slice(8))}
+              {getDayOfMonth(date)}
             </Text>
           )}
         </View>

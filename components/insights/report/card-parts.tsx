@@ -59,7 +59,7 @@ export function CardPill({ gradient, icon, label }: CardPillProps): ReactElement
   );
 }
 
-export interface CardRow {
+interface CardRow {
   id: string;
   tile: ReactNode;
   title: string;
