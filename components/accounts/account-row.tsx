@@ -36,7 +36,7 @@ export function AccountRow({ account }: { account: AccountBalance }): ReactEleme
       subtitle={id === defaultAccountId ? `${currencyText} · ${t('default')}` : currencyText}
       label={[name, balance, convertedBalance, missingRateLabel].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} hue={archived ? 'slate' : hue} />}
-      trailing={
+      amounts={
         <RowAmounts
           amount={balance}
           tone={archived ? 'secondary' : 'default'}

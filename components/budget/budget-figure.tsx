@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface BudgetFigureProps {
   label: string;
@@ -20,7 +21,8 @@ export function BudgetFigure({
   align = 'left',
   action,
 }: BudgetFigureProps): ReactElement {
-  const style = [styles.figure, align === 'right' && styles.rightAligned];
+  const hasLargeText = useHasLargeText();
+  const style = [styles.figure, align === 'right' && !hasLargeText && styles.rightAligned];
   const content = (
     <>
       <Text variant="label" tone="secondary">

@@ -34,7 +34,7 @@ function SourceRow({ record }: { record: ChatRecord }): ReactElement {
       subtitle={subtitle}
       label={[title, headline, subtitle].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} hue={hue} />}
-      trailing={headline !== title && <RowAmounts amount={headline} />}
+      amounts={headline !== title && <RowAmounts amount={headline} />}
       onPress={open}
     />
   );

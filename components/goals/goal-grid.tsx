@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { GoalSummary } from '@/lib/goals/goal-queries';
 
 import { GoalRing } from './goal-ring';
@@ -15,6 +16,7 @@ import { useGoalDisplay } from './use-goal-display';
 function GoalCard({ summary }: { summary: GoalSummary }): ReactElement {
   const { t } = useTranslation('goals');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { goal, current } = summary;
   const progressText = useGoalDisplay(goal).formatProgress(current.value);
   const periodName = t(`currentPeriod.${goal.period}`);
@@ -23,7 +25,7 @@ function GoalCard({ summary }: { summary: GoalSummary }): ReactElement {
     <Touchable
       label={[goal.title, progressText, periodName, t(`statuses.${current.status}`)].join(', ')}
       onPress={() => navigation.navigate('Goal', { goalId: goal.id })}
-      style={styles.cell}
+      style={[styles.cell, hasLargeText && styles.fullWidth]}
     >
       <Card style={styles.card}>
         <GoalRing summary={summary} />
@@ -56,6 +58,7 @@ const CELL_PADDING = spacing.cardGap / 2;
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { flexGrow: 1, width: '50%', padding: CELL_PADDING },
+  fullWidth: { width: '100%' },
   card: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: spacing.sm },
   title: { marginTop: spacing.sm },
 });

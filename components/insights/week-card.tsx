@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocale } from '@/hooks/use-locale';
 import { formatDateRange } from '@/lib/dates/format-date';
@@ -22,6 +23,7 @@ export function WeekCard({ summary }: { summary: WeeklySummary }): ReactElement 
   const navigation = useNavigation();
   const locale = useLocale();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { period, figures, currency, discovery } = summary;
   const title = getWeekTitle(period, locale, today);
   const dates = formatDateRange(period, locale, today);
@@ -36,24 +38,24 @@ export function WeekCard({ summary }: { summary: WeeklySummary }): ReactElement 
     >
       <Card style={styles.card}>
         <View style={styles.header}>
-          <Text variant="heading" style={styles.fill}>
-            {title}
-          </Text>
-          {dates !== title && (
-            <Text variant="small" tone="secondary">
-              {dates}
-            </Text>
-          )}
+          <View style={styles.titles}>
+            <Text variant="heading">{title}</Text>
+            {dates !== title && (
+              <Text variant="small" tone="secondary">
+                {dates}
+              </Text>
+            )}
+          </View>
           <Icon name="chevron-right" size={20} />
         </View>
-        <View style={styles.spending}>
-          <View style={styles.fill}>
+        <View style={hasLargeText ? styles.card : styles.spending}>
+          <View style={!hasLargeText && styles.fill}>
             <Amount {...spent} />
             <Text variant="small" tone="secondary">
               {trend}
             </Text>
           </View>
-          <WeekChart summary={summary} style={styles.chart} />
+          <WeekChart summary={summary} style={!hasLargeText && styles.chart} />
         </View>
         {highlights.length > 0 && (
           <View style={styles.badges}>
@@ -80,6 +82,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginRight: -spacing.sm,
     marginBottom: -spacing.xs,
+  },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   spending: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   chart: { width: 108 },

@@ -90,7 +90,7 @@ function CategoryRow({ summary, total }: CategoryRowProps): ReactElement {
       subtitle={subtitle}
       label={[name, amount, subtitle].join(', ')}
       leading={<IconTile icon={icon} hue={hue} />}
-      trailing={<RowAmounts amount={amount} />}
+      amounts={<RowAmounts amount={amount} />}
       onPress={() =>
         navigation.navigate('TransactionList', { title: name, categoryId: id, ...period })
       }

@@ -60,7 +60,7 @@ export function RecurringRow({
       subtitle={subtitle}
       label={[name, amount, frequency, subtitle].join(', ')}
       leading={active ? <IconTile icon={icon} hue={hue} /> : <IconTile icon="pause" hue="slate" />}
-      trailing={
+      amounts={
         <RowAmounts amount={amount} tone={active ? activeTone : 'secondary'} detail={frequency} />
       }
       onPress={onPress}

@@ -54,6 +54,6 @@ export function RecurringSummary({ totals }: { totals: RecurringTotals }): React
 
 const styles = StyleSheet.create({
   divider: { marginVertical: spacing.md },
-  figures: { flexDirection: 'row', gap: spacing.md },
-  figure: { flex: 1, justifyContent: 'space-between', gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  figure: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between', gap: 2 },
 });

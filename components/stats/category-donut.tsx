@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
 import { Amount } from '@/components/ui/amount';
-import { Text } from '@/components/ui/text';
+import { MaxTextScaleContext, Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { useTheme } from '@/hooks/use-theme';
 import { formatMoney, formatPercent, splitAtDecimals } from '@/lib/money/format-money';
@@ -32,6 +33,7 @@ export function CategoryDonut({ title, total, shares }: CategoryDonutProps): Rea
   const { t } = useTranslation('stats');
   const locale = useLocale();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const slices = mergeSmallestSlices(shares, { name: t('others'), color: colors.inactive });
   const totalText = formatMoney(total, locale);
   const [wholePart] = splitAtDecimals(totalText, locale);
@@ -44,7 +46,7 @@ export function CategoryDonut({ title, total, shares }: CategoryDonutProps): Rea
       accessible
       role="img"
       aria-label={[`${title} ${totalText}`, ...sliceTexts].join(', ')}
-      style={styles.container}
+      style={[styles.container, !hasLargeText && styles.sideBySide]}
     >
       <View style={styles.chart}>
         <PieChart
@@ -57,23 +59,25 @@ export function CategoryDonut({ title, total, shares }: CategoryDonutProps): Rea
           strokeWidth={2}
         />
         <View style={styles.center}>
-          <Text variant="label" tone="secondary">
-            {title}
-          </Text>
-          {wholePart.length <= MAX_LARGE_FIGURE_LENGTH ? (
-            <Amount {...total} variant="title" />
-          ) : (
-            <Text variant="button" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
-              {totalText}
+          <MaxTextScaleContext value={1}>
+            <Text variant="label" tone="secondary">
+              {title}
             </Text>
-          )}
+            {wholePart.length <= MAX_LARGE_FIGURE_LENGTH ? (
+              <Amount {...total} variant="title" />
+            ) : (
+              <Text variant="button" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+                {totalText}
+              </Text>
+            )}
+          </MaxTextScaleContext>
         </View>
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, hasLargeText ? styles.fullWidth : styles.fill]}>
         {slices.map(({ name, color, fraction }, index) => (
           <View key={index} style={styles.legendRow}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <Text variant="label" numberOfLines={2} style={styles.name}>
+            <Text variant="label" numberOfLines={2} style={styles.fill}>
               {name}
             </Text>
             <Text tabular variant="label" tone="secondary">
@@ -100,12 +104,12 @@ function mergeSmallestSlices(
 
 const styles = StyleSheet.create({
   container: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
+  sideBySide: { flexDirection: 'row' },
   chart: { pointerEvents: 'none' },
   center: {
     position: 'absolute',
@@ -113,8 +117,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  legend: { flex: 1, gap: spacing.sm },
+  legend: { gap: spacing.sm },
+  fullWidth: { alignSelf: 'stretch' },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
-  name: { flex: 1 },
+  fill: { flex: 1 },
 });

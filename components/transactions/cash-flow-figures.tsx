@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMoney } from '@/lib/money/format-money';
@@ -17,6 +18,7 @@ export function CashFlowFigures({ cashFlow }: { cashFlow: CashFlow | undefined }
   const { t } = useTranslation('transactions');
   const locale = useLocale();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   if (!cashFlow) {
     return (
@@ -39,13 +41,15 @@ export function CashFlowFigures({ cashFlow }: { cashFlow: CashFlow | undefined }
   const variant = figures.some(({ text }) => text.length > MAX_BODY_LENGTH) ? 'small' : 'body';
 
   return (
-    <View style={styles.row}>
+    <View style={!hasLargeText && styles.row}>
       {figures.map(({ name, text }, index) => (
         <View
           key={name}
           accessible
           aria-label={`${t(`cashFlow.${name}`)}, ${text}`}
-          style={[styles.figure, styles.column, index > 0 && styles.divided]}
+          style={
+            hasLargeText ? styles.line : [styles.figure, styles.column, index > 0 && styles.divided]
+          }
         >
           <Text variant="label" tone="secondary">
             {t(`cashFlow.${name}`)}
@@ -69,6 +73,13 @@ export function CashFlowFigures({ cashFlow }: { cashFlow: CashFlow | undefined }
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   figure: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+  },
   column: { flex: 1 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

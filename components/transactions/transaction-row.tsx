@@ -57,7 +57,7 @@ export function TransactionRow({
       subtitle={subtitle}
       label={[title, subtitle, amount].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} hue={hue} />}
-      trailing={
+      amounts={
         <RowAmounts
           amount={amount}
           tone={isIncoming ? 'income' : 'default'}

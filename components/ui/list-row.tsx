@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -17,6 +18,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'label' | 'pressedSty
   leading?: ReactNode;
   /** Grey text at the end of the row, such as a setting's value or a time. */
   value?: string;
+  /** A `RowAmounts`. A screen reader needs `label` to include it. */
+  amounts?: ReactNode;
   /** Any other content at the end. A screen reader needs `label` to include it. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -31,6 +34,7 @@ export function ListRow({
   subtitle,
   leading,
   value,
+  amounts,
   trailing,
   chevron = false,
   label,
@@ -39,7 +43,18 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, subtitle !== undefined && styles.twoLineRow, style];
+  const details = (
+    <>
+      {value ? (
+        <Text tone="secondary" style={!hasLargeText && styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {amounts}
+    </>
+  );
   const content = (
     <>
       {leading}
@@ -52,13 +67,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && details}
         {children}
       </View>
-      {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && details}
       {trailing}
       {chevron && (
         <View style={styles.chevron}>
@@ -96,6 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   twoLineRow: { minHeight: 60 },
   pressed: { backgroundColor: colors.fill },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xxs },
 }));

@@ -29,7 +29,14 @@ export function PeriodSwitcher({
         disabled={!hasPrevious}
         onPress={() => onShift(-1)}
       />
-      <Text role="heading" aria-live="polite" variant="button" align="center" style={styles.title}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="button"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
       <IconButton

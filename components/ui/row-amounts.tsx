@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
 import { Text } from './text';
 import type { Tone } from './tone';
 
@@ -12,10 +14,12 @@ interface RowAmountsProps {
   children?: ReactNode;
 }
 
-/** The `trailing` content of a `ListRow` that shows money. */
+/** The `amounts` of a `ListRow` that shows money. */
 export function RowAmounts({ amount, tone, detail, children }: RowAmountsProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View style={styles.amounts}>
+    <View style={!hasLargeText && styles.amounts}>
       <Text tabular weight="semibold" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {amount}
       </Text>

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
               align="center"
               weight={isSelected ? 'semibold' : 'medium'}
               tone={isSelected ? 'default' : 'secondary'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={1.2}
             >
               {option.label}
             </Text>

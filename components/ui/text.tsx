@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,6 +24,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 const LARGE_TEXT_MIN_SIZE = 24;
+const LARGE_TEXT_MAX_SCALE = 1.4;
+
+/** Limits the system's text scale inside a picture of fixed size, such as a chart or a shared card. */
+export const MaxTextScaleContext = createContext(2);
 
 export function Text({
   variant = 'body',
@@ -36,6 +40,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxScale = useContext(MaxTextScaleContext);
   const font = typography[variant];
   const textStyle: TextStyle = {
     ...font,
@@ -47,7 +52,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={font.fontSize >= LARGE_TEXT_MIN_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        font.fontSize >= LARGE_TEXT_MIN_SIZE ? Math.min(maxScale, LARGE_TEXT_MAX_SCALE) : maxScale
+      }
       style={[textStyle, style]}
       {...props}
     />

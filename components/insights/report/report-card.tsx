@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GradientCard } from '@/components/ui/gradient-card';
 import { Logo } from '@/components/ui/logo';
-import { Text } from '@/components/ui/text';
+import { MaxTextScaleContext, Text } from '@/components/ui/text';
 import { lightTheme, radii, spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { ThemeContext } from '@/hooks/use-theme';
@@ -22,6 +22,7 @@ import { PeopleContent, PlacesContent } from './ranking-content';
 import { SpendingContent } from './spending-content';
 
 export const REPORT_CARD_MIN_HEIGHT = 424;
+const MAX_TEXT_SCALE = 1.2;
 
 interface CardContentProps {
   report: MonthlyReport;
@@ -43,32 +44,34 @@ export function ReportCard({ showsPosition, style, ...content }: ReportCardProps
 
   return (
     <ThemeContext value={lightTheme}>
-      <GradientCard
-        decorated
-        gradient={REPORT_CARD_APPEARANCES[kind].gradient}
-        style={[styles.card, style]}
-      >
-        <Text variant="small" weight="semibold" tone="onGradient">
-          {capitalize(formatDate(report.month, locale, 'monthYear'), locale)}
-        </Text>
-        <View style={styles.content}>
-          <CardContent {...content} />
-        </View>
-        <View style={styles.footer}>
-          <Logo size={26} />
-          <Text variant="heading" weight="bold" tone="onGradient" style={styles.appName}>
-            {t('common:appName')}
+      <MaxTextScaleContext value={MAX_TEXT_SCALE}>
+        <GradientCard
+          decorated
+          gradient={REPORT_CARD_APPEARANCES[kind].gradient}
+          style={[styles.card, style]}
+        >
+          <Text variant="small" weight="semibold" tone="onGradient">
+            {capitalize(formatDate(report.month, locale, 'monthYear'), locale)}
           </Text>
-          {showsPosition && (
-            <Text variant="label" weight="medium" tone="onGradientSecondary">
-              {t('report.position', {
-                position: REPORT_CARD_KINDS.indexOf(kind) + 1,
-                total: REPORT_CARD_KINDS.length,
-              })}
+          <View style={styles.content}>
+            <CardContent {...content} />
+          </View>
+          <View style={styles.footer}>
+            <Logo size={26} />
+            <Text variant="heading" weight="bold" tone="onGradient" style={styles.appName}>
+              {t('common:appName')}
             </Text>
-          )}
-        </View>
-      </GradientCard>
+            {showsPosition && (
+              <Text variant="label" weight="medium" tone="onGradientSecondary">
+                {t('report.position', {
+                  position: REPORT_CARD_KINDS.indexOf(kind) + 1,
+                  total: REPORT_CARD_KINDS.length,
+                })}
+              </Text>
+            )}
+          </View>
+        </GradientCard>
+      </MaxTextScaleContext>
     </ThemeContext>
   );
 }
