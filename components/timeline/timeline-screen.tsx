@@ -9,11 +9,12 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { TabHeader } from '@/components/ui/tab-header';
 import { useToday } from '@/hooks/use-local-clock';
+import { useLocalQuery } from '@/hooks/use-local-query';
 import { useLocale } from '@/hooks/use-locale';
 import { ENTRY_KINDS } from '@/lib/database/enums';
 import { addDays, type DateRange } from '@/lib/dates/calendar';
 import { formatDateRange } from '@/lib/dates/format-date';
-import type { RecordKind } from '@/lib/timeline/timeline-records';
+import { hasTimelineRecords, type RecordKind } from '@/lib/timeline/timeline-records';
 import { RecallCard } from './recall-card';
 import { RECORD_KIND_APPEARANCES } from './record-kinds';
 import { TimelineEmptyState } from './timeline-empty-state';
@@ -36,6 +37,7 @@ export function TimelineScreen(): ReactElement {
 
   const selectedDate = range && range.from === range.to ? range.from : undefined;
   const isFiltered = kind !== undefined || range !== undefined || search !== '';
+  const { data: hasRecords = true } = useLocalQuery(['timeline', 'hasRecords'], hasTimelineRecords);
 
   function showRange(nextRange: DateRange | undefined): void {
     setRange(nextRange);
@@ -116,7 +118,7 @@ export function TimelineScreen(): ReactElement {
       <SyncBanner />
       <TimelineList
         filter={{ kind, range, search }}
-        header={header}
+        header={hasRecords || isFiltered ? header : null}
         emptyState={<TimelineEmptyState isFiltered={isFiltered} onClearFilters={clearFilters} />}
       />
       {isChoosingRange && (

@@ -143,3 +143,9 @@ export async function listTimelineRecords(
     .sort((left, right) => (getSortText(left) < getSortText(right) ? 1 : -1))
     .slice(0, request.limit);
 }
+
+export async function hasTimelineRecords(database: Database): Promise<boolean> {
+  const [entry] = await database.select({ id: entries.id }).from(entries).limit(1);
+  const [transaction] = await database.select({ id: transactions.id }).from(transactions).limit(1);
+  return Boolean(entry ?? transaction);
+}
