@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { useBottomInset } from '@/components/ui/screen-body';
 import { SectionHeader } from '@/components/ui/section-header';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocalQuery } from '@/hooks/use-local-query';
@@ -52,7 +52,7 @@ export function SourceRecordsScreen(): ReactElement {
   return (
     <Screen>
       <Header title={title} />
-      <FlashList
+      <VirtualList
         data={records}
         keyExtractor={({ row }) => row.id}
         renderItem={({ item, index }) => (
