@@ -1,6 +1,8 @@
 import { archiveAccount } from '@/lib/accounts/account-actions';
+import cases from '@/backend/test/rule-cases/budget-status.json';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { addRate, setBudget } from '@/test/planning';
+import { loadRuleCase } from '@/test/rule-cases';
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
 import { getBudgetOutlook, getBudgetPace, getDisplayedProgress } from './budget-pace';
 import { listBudgetStatuses } from './budget-status';
@@ -19,6 +21,14 @@ async function getStatusAfterSpending(amountMinor: number) {
   await addTransaction(store, { accountId, amountMinor });
   return (await listStatuses())[0]!;
 }
+
+it.each(cases)('$name', async ({ given, month, categoryId, expected }) => {
+  const statuses = await listBudgetStatuses(await loadRuleCase(given), month);
+
+  const status = statuses.find((candidate) => candidate.categoryId === categoryId) ?? null;
+
+  expect({ status }).toMatchObject({ status: expected });
+});
 
 describe('the level', () => {
   it.each([

@@ -1,3 +1,5 @@
+import cases from '@/backend/test/rule-cases/streak.json';
+import { loadRuleCase } from '@/test/rule-cases';
 import { addEntry, createTestStore } from '@/test/test-store';
 import { getStreak } from './streak';
 
@@ -12,10 +14,10 @@ async function createJournal(days: number[]) {
   };
 }
 
-it('restarts at 1 after a gap, and keeps the best', async () => {
-  const { getStreakOn } = await createJournal([1, 2, 3, 5]);
+it.each(cases)('$name', async ({ given, today, latestDate, expected }) => {
+  const database = await loadRuleCase(given);
 
-  expect(await getStreakOn(5)).toMatchObject({ currentDayCount: 1, bestDayCount: 3 });
+  expect(await getStreak(database, today, latestDate)).toMatchObject(expected);
 });
 
 it('is joined by a backdated record', async () => {
@@ -33,22 +35,4 @@ it('is split when the joining record is deleted', async () => {
   await store.write((writer) => writer.delete('entries', entryId));
 
   expect((await getStreakOn(5)).currentDayCount).toBe(1);
-});
-
-it('lasts through a day that has no record yet', async () => {
-  const { getStreakOn } = await createJournal([1, 2]);
-
-  expect((await getStreakOn(3)).currentDayCount).toBe(2);
-});
-
-it('is zero after a whole day with no record', async () => {
-  const { getStreakOn } = await createJournal([1, 2]);
-
-  expect((await getStreakOn(4)).currentDayCount).toBe(0);
-});
-
-it('leaves out a record with a future date', async () => {
-  const { getStreakOn } = await createJournal([1, 2, 3]);
-
-  expect((await getStreakOn(2)).currentDayCount).toBe(2);
 });

@@ -1,8 +1,9 @@
 import { and, eq, lte, ne, sql } from 'drizzle-orm';
-import { addDays } from '../common/dates.js';
+import { addDays, getLocalDate } from '../common/dates.js';
 import type { Database } from '../database/database.js';
 import { entries } from '../database/schema/journal.js';
 import { transactions } from '../database/schema/money.js';
+import { users } from '../database/schema/users.js';
 
 export interface Streak {
   /** The consecutive logged days that end today or yesterday. */
@@ -11,16 +12,30 @@ export interface Streak {
   lastLoggedDate: string | null;
 }
 
+/** Returns tomorrow when one of its entries occurred by `today` in the user's zone, as after westward travel. */
+async function getLatestDate(database: Database, userId: string, today: string): Promise<string> {
+  const tomorrow = addDays(today, 1);
+  const [entry] = await database
+    .select({ occurredAt: entries.occurredAt, timeZone: users.timeZone })
+    .from(entries)
+    .innerJoin(users, eq(users.id, entries.userId))
+    .where(and(eq(entries.userId, userId), eq(entries.date, tomorrow)))
+    .orderBy(entries.occurredAt)
+    .limit(1);
+  return entry && getLocalDate(entry.occurredAt, entry.timeZone) <= today ? tomorrow : today;
+}
+
 /** A day is logged when it has an entry, or a transaction that no recurring payment posted. */
 export async function getStreak(
   database: Database,
   userId: string,
   today: string,
 ): Promise<Streak> {
-  const isLoggedEntry = and(eq(entries.userId, userId), lte(entries.date, today));
+  const latestDate = await getLatestDate(database, userId, today);
+  const isLoggedEntry = and(eq(entries.userId, userId), lte(entries.date, latestDate));
   const isLoggedTransaction = and(
     eq(transactions.userId, userId),
-    lte(transactions.date, today),
+    lte(transactions.date, latestDate),
     ne(transactions.source, 'recurring'),
   );
   // A date minus its row number is constant within a run of consecutive dates.

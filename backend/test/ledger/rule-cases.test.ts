@@ -1,14 +1,21 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import type { RecurringInterval } from '../../src/common/enums.js';
 import { fxRates } from '../../src/database/schema/money.js';
 import { users } from '../../src/database/schema/users.js';
 import { getBalances } from '../../src/ledger/balances.js';
+import { getBudgetStatus } from '../../src/ledger/budget-status.js';
 import type { TransactionFilter } from '../../src/ledger/filters.js';
 import { getGoalProgress } from '../../src/ledger/goal-progress.js';
+import { getStreak } from '../../src/ledger/streak.js';
 import { getPeriodTotal } from '../../src/ledger/transaction-totals.js';
+import { getNextOccurrence } from '../../src/recurring/schedule.js';
 import type { NewRow } from '../../src/sync/sync-tables.js';
 import balanceCases from '../rule-cases/balance.json' with { type: 'json' };
+import budgetStatusCases from '../rule-cases/budget-status.json' with { type: 'json' };
 import goalProgressCases from '../rule-cases/goal-progress.json' with { type: 'json' };
 import periodTotalCases from '../rule-cases/period-total.json' with { type: 'json' };
+import scheduleCases from '../rule-cases/recurring-schedule.json' with { type: 'json' };
+import streakCases from '../rule-cases/streak.json' with { type: 'json' };
 import {
   createAccount,
   createEntry,
@@ -23,7 +30,8 @@ interface GivenRows {
   accounts?: Partial<NewRow<'accounts'>>[];
   categories?: Omit<NewRow<'categories'>, 'name'>[];
   transactions?: Partial<NewRow<'transactions'>>[];
-  entries?: Partial<NewRow<'entries'>>[];
+  entries?: (Omit<Partial<NewRow<'entries'>>, 'occurredAt'> & { occurredAt?: string })[];
+  budgets?: (Omit<NewRow<'budgets'>, 'createdAt'> & { createdAt: string })[];
   fxRates?: (typeof fxRates.$inferInsert)[];
   customRates?: NewRow<'customRates'>[];
 }
@@ -38,8 +46,12 @@ beforeEach(async () => {
 });
 afterAll(() => application.close());
 
-async function createUserWithRows(given: GivenRows, mainCurrency: string): Promise<TestUser> {
-  const user = await createTestUser(application, { mainCurrency });
+async function createUserWithRows(
+  given: GivenRows,
+  mainCurrency: string,
+  timeZone = 'UTC',
+): Promise<TestUser> {
+  const user = await createTestUser(application, { mainCurrency, timeZone });
   for (const account of given.accounts ?? []) {
     await createAccount(user, account);
   }
@@ -49,8 +61,11 @@ async function createUserWithRows(given: GivenRows, mainCurrency: string): Promi
   for (const transaction of given.transactions ?? []) {
     await createTransaction(user, transaction);
   }
-  for (const entry of given.entries ?? []) {
-    await createEntry(user, entry);
+  for (const { occurredAt, ...entry } of given.entries ?? []) {
+    await createEntry(user, occurredAt ? { ...entry, occurredAt: new Date(occurredAt) } : entry);
+  }
+  for (const budget of given.budgets ?? []) {
+    await createRecord(user, 'budgets', { ...budget, createdAt: new Date(budget.createdAt) });
   }
   for (const rate of given.customRates ?? []) {
     await createRecord(user, 'customRates', rate);
@@ -95,5 +110,35 @@ describe('getGoalProgress', () => {
     const progress = await getGoalProgress(database, storedGoal, today, mainCurrency);
 
     expect(progress).toMatchObject(expected);
+  });
+});
+
+describe('getBudgetStatus', () => {
+  it.each(budgetStatusCases)('$name', async ({ given, month, categoryId, expected }) => {
+    const user = await createUserWithRows(given as GivenRows, 'EUR');
+
+    const status = await getBudgetStatus(database, user.id, month, categoryId ?? undefined);
+
+    expect({ status }).toMatchObject({ status: expected });
+  });
+});
+
+describe('getStreak', () => {
+  it.each(streakCases)('$name', async ({ given, today, timeZone, expected }) => {
+    const user = await createUserWithRows(given as GivenRows, 'EUR', timeZone);
+
+    const streak = await getStreak(database, user.id, today);
+
+    expect(streak).toMatchObject(expected);
+  });
+});
+
+describe('getNextOccurrence', () => {
+  it.each(scheduleCases)('$name', ({ schedule: { interval, anchorDay }, expected }) => {
+    const schedule = { interval: interval as RecurringInterval, anchorDay };
+
+    const nextDates = expected.slice(0, -1).map((date) => getNextOccurrence(date, schedule));
+
+    expect(nextDates).toEqual(expected.slice(1));
   });
 });
