@@ -34,7 +34,9 @@ async function importScreenshot(
     console.error(`${file}: POST /imports answered ${errorCode}`);
   }
   return {
-    rows: response.ok ? importResponseSchema.parse(response.body).rows : [],
+    ...(response.ok
+      ? importResponseSchema.parse(response.body)
+      : { rows: [], unreadableDescriptions: [] }),
     elapsedMs,
     cpuMs: Math.round((usage.user + usage.system) / 1000),
   };
@@ -54,7 +56,11 @@ export async function evaluateScreenshots(
   const imageSummaries: Record<string, Record<string, number>> = {};
   for (const testCase of cases) {
     const { file, locale } = testCase;
-    const { rows, elapsedMs, cpuMs } = await importScreenshot(application, directory, testCase);
+    const { rows, unreadableDescriptions, elapsedMs, cpuMs } = await importScreenshot(
+      application,
+      directory,
+      testCase,
+    );
     const { outcomes, wrongRows } = scoreScreenshot(testCase, rows);
     results.push(...outcomes.map((outcome) => ({ id: file, locale, ...outcome })));
     imageSummaries[file] = {
@@ -62,6 +68,7 @@ export async function evaluateScreenshots(
       rightRows: rows.length - wrongRows.length,
       wrongRows: wrongRows.length,
       wrongRowsUnmarked: wrongRows.filter(({ needsReview }) => !needsReview).length,
+      reportedUnreadable: unreadableDescriptions.length,
       elapsedMs,
       cpuMs,
     };

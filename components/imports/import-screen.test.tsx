@@ -42,8 +42,8 @@ async function pressButton(name: string) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-async function openReview(rows: ApiSchemas['ImportRow'][]) {
-  const result = await renderImport(() => ({ rows }));
+async function openReview(rows: ApiSchemas['ImportRow'][], unreadableDescriptions: string[] = []) {
+  const result = await renderImport(() => ({ rows, unreadableDescriptions }));
   await pressButton('Choose a screenshot');
   await screen.findByText('Tap a row to edit it');
   return result;
@@ -83,7 +83,7 @@ it('sends the same image again after a temporary failure', async () => {
     jest
       .fn()
       .mockReturnValueOnce(createErrorResponse(503, 'import_busy'))
-      .mockReturnValue({ rows: [ROW] }),
+      .mockReturnValue({ rows: [ROW], unreadableDescriptions: [] }),
   );
   await pressButton('Choose a screenshot');
 
@@ -110,6 +110,12 @@ it('marks a doubtful amount', async () => {
   await openReview([{ ...ROW, needsReview: true }]);
 
   expect(screen.getByText('Check this amount')).toBeOnTheScreen();
+});
+
+it('names the rows whose amount could not be read', async () => {
+  await openReview([ROW], ['CINEMA', 'BAKERY']);
+
+  expect(screen.getByText(/sharper screenshot: CINEMA, BAKERY/)).toBeOnTheScreen();
 });
 
 it('teaches no rule from a row that was not corrected', async () => {

@@ -1,12 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useRecordWrite } from '@/components/ui/use-record-write';
+import { spacing } from '@/constants/theme';
 import { useCategories } from '@/hooks/use-categories';
 import type { Account } from '@/lib/database/schema';
 import { listSelectedRows, replaceReviewRow, type ImportReview } from '@/lib/imports/import-review';
@@ -64,6 +67,17 @@ export function ReviewList({
       }
     >
       <ReviewSummary review={review} onChangeAccount={onChangeAccount} />
+      {review.unreadableDescriptions.length > 0 && (
+        <Banner
+          variant="warning"
+          icon="warning-amber"
+          title={t('review.unreadable', { count: review.unreadableDescriptions.length })}
+          message={t('review.unreadableMessage', {
+            descriptions: review.unreadableDescriptions.join(', '),
+          })}
+          style={styles.banner}
+        />
+      )}
       <SectionHeader
         title={t('review.hint')}
         action={
@@ -94,3 +108,5 @@ export function ReviewList({
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.md } });

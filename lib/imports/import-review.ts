@@ -19,6 +19,8 @@ export interface ImportReview {
   imageUri: string;
   account: Account;
   rows: ReviewRow[];
+  /** The rows that the server left out, because it could not read their amount. */
+  unreadableDescriptions: string[];
 }
 
 export function createReviewRow(row: ImportRow): ReviewRow {

@@ -22,8 +22,8 @@ export async function readScreenshot(
   form.append('accountId', fields.accountId);
   form.append('localDate', fields.localDate);
   form.append('image', await files.openUpload(imageUri));
-  const { rows } = await getResponseBody(
+  const { rows, unreadableDescriptions } = await getResponseBody(
     api.POST('/imports', { body: { ...fields, image: imageUri }, bodySerializer: () => form }),
   );
-  return { imageUri, account, rows: rows.map(createReviewRow) };
+  return { imageUri, account, rows: rows.map(createReviewRow), unreadableDescriptions };
 }

@@ -36,3 +36,12 @@ export function getVerticalGap(first: Box, second: Box): number {
 export function isOnSameLine(first: Box, second: Box): boolean {
   return -getVerticalGap(first, second) > 0.3 * Math.min(getHeight(first), getHeight(second));
 }
+
+/** False for an icon, an initial or noise. */
+export function isWordShaped(box: Box): boolean {
+  return getWidth(box) >= 2 * getHeight(box);
+}
+
+export function hasSameRightEdge(first: Box, second: Box): boolean {
+  return Math.abs(first.right - second.right) <= getHeight(second) / 4;
+}

@@ -25,7 +25,12 @@ const importRowSchema = z
   .meta({ id: 'ImportRow' });
 
 export const importResponseSchema = z
-  .object({ rows: z.array(importRowSchema) })
+  .object({
+    rows: z.array(importRowSchema),
+    unreadableDescriptions: z
+      .array(z.string())
+      .describe('The rows that are missing from `rows`, because their amount could not be read'),
+  })
   .meta({ id: 'ImportResponse' });
 
 export type ImportResponse = z.infer<typeof importResponseSchema>;

@@ -37,7 +37,7 @@ export class ImportsService {
       );
     }
 
-    const rows = await this.reader.readRows(image, {
+    const { rows, unreadableDescriptions } = await this.reader.readStatement(image, {
       today: localDate,
       currency: account.currency,
       accountKind: account.kind,
@@ -57,6 +57,7 @@ export class ImportsService {
         ...suggestCategory(row, rules, user.locale),
         isDuplicate: duplicates.has(row),
       })),
+      unreadableDescriptions,
     };
   }
 

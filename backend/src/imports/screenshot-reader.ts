@@ -2,7 +2,7 @@ import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
 import type { Locale } from '../common/enums.js';
 import { getMinorDigits } from '../common/money.js';
-import { assembleRows, type ScreenshotRow, type StatementContext } from './layout/assemble-rows.js';
+import { assembleRows, type Statement, type StatementContext } from './layout/assemble-rows.js';
 import { validateImage } from './ocr/bitmap.js';
 import { OcrEngine, type OcrLanguage } from './ocr/ocr-engine.js';
 import { OcrPool, type OcrPoolOptions } from './ocr/ocr-pool.js';
@@ -31,18 +31,18 @@ export class ScreenshotReader implements OnModuleDestroy {
   private readonly pool = new OcrPool(() => new OcrEngine(), POOL_OPTIONS);
 
   /** Returns at least one row, or throws an `ApiError`. */
-  async readRows(image: Buffer, context: ScreenshotContext): Promise<ScreenshotRow[]> {
+  async readStatement(image: Buffer, context: ScreenshotContext): Promise<Statement> {
     await validateImage(image);
     const options = {
       language: selectLanguage(context),
       minorDigits: getMinorDigits(context.currency),
     };
     const page = await this.pool.runTask((engine) => readPage(engine, image, options));
-    const rows = assembleRows(page, context);
-    if (rows.length === 0) {
+    const statement = assembleRows(page, context);
+    if (statement.rows.length === 0) {
       throw new ApiError('no_transactions_found', 'image holds no list of transactions');
     }
-    return rows;
+    return statement;
   }
 
   onModuleDestroy(): Promise<void> {

@@ -56,7 +56,7 @@ async function importScreenshot(context: SceneContext, fileName = 'en_four_rows.
 
 async function openMarkedReview(context: SceneContext) {
   await context.page.route(`${API_URL}/imports`, (route) =>
-    route.fulfill({ json: { rows: MARKED_ROWS } }),
+    route.fulfill({ json: { rows: MARKED_ROWS, unreadableDescriptions: ['CORNER BAKERY'] } }),
   );
   await importScreenshot(context);
   await context.page.getByRole('checkbox').first().waitFor();

@@ -16,7 +16,7 @@ export interface AmountReading {
 
 const MINUS = /[-−–—(]|\bDR\b/;
 const PLUS = /\+|\bCR\b/;
-/** Signs, chevrons, and the specks that OCR reads as punctuation. */
+/** Signs, chevrons, and the noise that OCR reads as punctuation. */
 const AFFIX_NOISE = /[-−–—+*~_=()>›»'"‘’“”.,:\s]|\b[CD]R\b/g;
 const CURRENCY_LABEL = /^(?:[A-Z]{0,2}\p{Sc}|TL|DHS?|DA|DT|F?CFA|kr|zł)$/u;
 const UNIT_SUFFIXES = new Set(['%', '°']);

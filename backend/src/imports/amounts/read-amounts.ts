@@ -1,6 +1,6 @@
-import { getHeight, mergeBoxes } from '../box.js';
+import { getHeight, hasSameRightEdge, mergeBoxes } from '../box.js';
 import { parseStandaloneDate } from '../dates/date-text.js';
-import type { Amount } from '../layout/segment.js';
+import { type Amount, MIN_HEIGHT_RATIO } from '../layout/segment.js';
 import type { LineReader, TextLine } from '../ocr/line-reader.js';
 import { classifySignGlyph, hasDecimalGlyphs, trimToDigits } from './amount-glyphs.js';
 import {
@@ -18,6 +18,8 @@ const TRIMMED_PASSES = [
   { language: 'fra', capitalHeight: 32 },
 ] as const;
 
+const TIME_OR_PERCENTAGE = /\d:\d\d|^\d+ ?%$/;
+
 interface Candidate {
   line: TextLine;
   /** The readings of the whole line that parse, the English one first. */
@@ -27,9 +29,11 @@ interface Candidate {
 /** A misread symbol can spoil both whole readings, while the trimmed ones still succeed. */
 function isGarbledAmount({ text, crop }: TextLine, moneyLines: TextLine[]): boolean {
   const isInAmountColumn = moneyLines.some(
-    (other) => Math.abs(other.crop.region.right - crop.region.right) < getHeight(crop.body) / 4,
+    ({ crop: { body } }) =>
+      hasSameRightEdge(crop.body, body) &&
+      getHeight(crop.body) > MIN_HEIGHT_RATIO * getHeight(body),
   );
-  return isInAmountColumn && /\d[.,]\d\d/.test(text) && parseStandaloneDate(text) === null;
+  return isInAmountColumn && !TIME_OR_PERCENTAGE.test(text) && parseStandaloneDate(text) === null;
 }
 
 async function readCandidate(
@@ -73,10 +77,11 @@ async function readAmount(
     .map(({ sign }) => sign);
   const signs = [classifySignGlyph(glyphs[0], body), ...textSigns];
   const mayHoldSymbolAsDigit = !digitGlyphs && !readings.some((each) => each.symbolPosition);
+  const isGarbled = !readings.some((each) => isMoneyReading(each, format.minorDigits));
   return {
     amountMinor: vote.amountMinor,
     sign: signs.find((sign) => sign !== 'none') ?? 'none',
-    isUncertain: vote.isUncertain || mayHoldSymbolAsDigit,
+    isUncertain: vote.isUncertain || mayHoldSymbolAsDigit || isGarbled,
   };
 }
 

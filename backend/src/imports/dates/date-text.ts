@@ -27,6 +27,8 @@ const NUMERIC_DATE =
   /(?<![\d.,/-])(\d{1,2}) ?([/.-]) ?(\d{1,2})(?: ?\2 ?(20\d{2}|\d{2}(?!\d))|(?![\d/-]))/;
 const MISREAD_ZERO = /\bo(?=\d\b)|(?<=\b\d)o\b/g;
 const YEAR = /^20\d{2}$/;
+/** OCR sometimes reads one digit twice. The date then counts as having no year. */
+const MISREAD_YEAR = /^20\d{3}$/;
 
 function splitWords(text: string): string[] {
   const joined = text.replace(/aujourd\W*hui/, 'aujourdhui').replace('avant-', 'avant');
@@ -79,7 +81,7 @@ function matchNamedMonth(allWords: string[]): DateMatch | null {
         const year = others.find((word) => YEAR.test(word));
         return createMatch(
           { kind: 'calendar', day: Number(dayWord), month, year: year ? Number(year) : null },
-          others.filter((word) => word !== year),
+          others.filter((word) => word !== year && !MISREAD_YEAR.test(word)),
         );
       }
     }

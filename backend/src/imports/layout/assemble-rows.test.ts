@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { parseAmountText } from '../amounts/amount-text.js';
-import { assembleRows, type ScreenshotRow, type StatementContext } from './assemble-rows.js';
+import {
+  assembleRows,
+  type ScreenshotRow,
+  type Statement,
+  type StatementContext,
+} from './assemble-rows.js';
 import type { Segment, TextColor } from './segment.js';
 
 const CONTEXT: StatementContext = { today: '2026-12-16', currency: 'EUR', accountKind: 'bank' };
@@ -48,7 +53,7 @@ function createCaption(text: string): Segment {
 }
 
 /** Stacks `blocks` from top to bottom and reads the page. */
-function readBlocks(blocks: Segment[][], context = CONTEXT): ScreenshotRow[] {
+function readStatement(blocks: Segment[][], context = CONTEXT): Statement {
   const segments = blocks.flatMap((block, index) =>
     block.map(({ box, ...segment }) => {
       const offset = index * ROW_PITCH;
@@ -56,6 +61,10 @@ function readBlocks(blocks: Segment[][], context = CONTEXT): ScreenshotRow[] {
     }),
   );
   return assembleRows({ width: 1170, segments }, context);
+}
+
+function readBlocks(blocks: Segment[][], context = CONTEXT): ScreenshotRow[] {
+  return readStatement(blocks, context).rows;
 }
 
 function readTypes(rows: Segment[][], context = CONTEXT): string[] {
@@ -127,6 +136,15 @@ describe('row descriptions', () => {
     expect(rows).toMatchObject([{ description: 'KROGER COLUMBUS OH', details: 'Debit card' }]);
   });
 
+  it('takes the merchant from under the name of a payment method', () => {
+    const rows = readBlocks([
+      createHeader('Today'),
+      [...createRow('Paiement par carte', '-4,30'), createCaption('X4417 FRANPRIX')],
+    ]);
+
+    expect(rows).toMatchObject([{ description: 'X4417 FRANPRIX' }]);
+  });
+
   it('leaves out the initials of an avatar', () => {
     const rows = readBlocks([
       [createText('UE', { left: 80 }), ...createRow('Uber Eats', '-24,60')],
@@ -169,6 +187,36 @@ describe('amounts that are no transactions', () => {
 
   it('finds no row in a price list with no dates and no signs', () => {
     expect(readBlocks([createRow('Espresso', '2.50'), createRow('Latte', '3.80')])).toEqual([]);
+  });
+});
+
+describe('unreadable amounts', () => {
+  const readableBlocks = [createHeader('Today'), createRow('Bakery', '-4.30')];
+
+  it('names a row whose amount does not parse', () => {
+    const statement = readStatement([...readableBlocks, createRow('Cinema', '-l2.S0')]);
+
+    expect(statement.unreadableDescriptions).toEqual(['Cinema']);
+  });
+
+  it('does not take the running balance for an amount that does not parse', () => {
+    const balance = createAmount('950.00', { ...CAPTION, top: 56 });
+
+    const statement = readStatement([
+      ...readableBlocks,
+      [...createRow('Cinema', '-l2.S0'), balance],
+    ]);
+
+    expect(statement).toMatchObject({
+      rows: [{ description: 'Bakery' }],
+      unreadableDescriptions: ['Cinema'],
+    });
+  });
+
+  it.each(['Closing balance', 'Yesterday'])('does not name the unparsed sum of "%s"', (label) => {
+    const statement = readStatement([...readableBlocks, createRow(label, '-l2.S0')]);
+
+    expect(statement.unreadableDescriptions).toEqual([]);
   });
 });
 

@@ -1,9 +1,10 @@
 import type { AccountKind, CategoryType } from '../../common/enums.js';
-import { getHeight } from '../box.js';
+import { getHeight, hasSameRightEdge } from '../box.js';
 import { getMedian } from '../statistics.js';
 import { type DatedRow, listDatedRows } from './dated-rows.js';
 import type { Page } from './segment.js';
 import { classifyAmount, detectSignConvention } from './transaction-types.js';
+import { listUnreadableDescriptions } from './unreadable-rows.js';
 
 export interface StatementContext {
   /** The user's local date. */
@@ -21,6 +22,12 @@ export interface ScreenshotRow {
   needsReview: boolean;
 }
 
+export interface Statement {
+  rows: ScreenshotRow[];
+  /** The rows that are missing from `rows`, because no reading of their amount parses. */
+  unreadableDescriptions: string[];
+}
+
 const MAX_AMOUNT_HEIGHT_RATIO = 1.3;
 /** A shorter amount is cut off by the edge of the list. */
 const MIN_AMOUNT_HEIGHT_RATIO = 0.8;
@@ -33,7 +40,7 @@ function isAlignedWith(row: DatedRow, other: DatedRow): boolean {
   const tolerance = getAmountHeight(other) / 4;
   return (
     Math.abs(row.descriptionLeft - other.descriptionLeft) <= tolerance &&
-    Math.abs(row.amount.box.right - other.amount.box.right) <= tolerance &&
+    hasSameRightEdge(row.amount.box, other.amount.box) &&
     Math.abs(getAmountHeight(row) - getAmountHeight(other)) <= tolerance / 2
   );
 }
@@ -57,25 +64,27 @@ function findNearestDate(rows: DatedRow[], index: number): string | undefined {
 }
 
 /** Turns the recognised segments of a bank screenshot into transactions, from top to bottom. */
-export function assembleRows(page: Page, context: StatementContext): ScreenshotRow[] {
+export function assembleRows(page: Page, context: StatementContext): Statement {
   const { today, currency, accountKind } = context;
   const defaultOrder = currency === 'USD' ? 'monthFirst' : 'dayFirst';
   const rows = selectListRows(listDatedRows(page, today, defaultOrder));
   const amounts = rows.map(({ amount }) => amount);
   const convention = detectSignConvention(amounts, page, accountKind);
   const minHeight = MIN_AMOUNT_HEIGHT_RATIO * getMedian(rows.map(getAmountHeight));
-  return rows.map((row, index) => {
+  const screenshotRows = rows.map((row, index): ScreenshotRow => {
     const { amountMinor, sign, isUncertain } = row.amount.amount;
-    const isAmountDoubtful = isUncertain || row.hasRivalAmount || getAmountHeight(row) < minHeight;
+    const isAmountUncertain =
+      isUncertain || row.hasAmbiguousAmount || getAmountHeight(row) < minHeight;
     const isSignMissing = convention.requiresSign && sign === 'none';
-    const isDateDoubtful = row.resolvedDate === null || row.resolvedDate > today;
+    const isDateUncertain = row.resolvedDate === null || row.resolvedDate > today;
     return {
       date: findNearestDate(rows, index) ?? today,
       type: classifyAmount(row.amount, convention),
       amountMinor,
       description: row.description,
       details: row.details,
-      needsReview: isAmountDoubtful || isSignMissing || isDateDoubtful,
+      needsReview: isAmountUncertain || isSignMissing || isDateUncertain,
     };
   });
+  return { rows: screenshotRows, unreadableDescriptions: listUnreadableDescriptions(page, rows) };
 }

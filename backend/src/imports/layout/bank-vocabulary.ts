@@ -49,3 +49,25 @@ export const CREDIT_COLUMN_TITLES = new Set([
   'giris',
   'gelen',
 ]);
+
+/** Labels that stand before an amount, with a colon. */
+export const AMOUNT_LABELS = new Set(['amount', 'montant', 'tutar', 'islem tutari']);
+
+/** Some banks title each row with one of these, and name the merchant on the next line. */
+export const PAYMENT_METHOD_TITLES = new Set([
+  'card payment',
+  'card purchase',
+  'debit card purchase',
+  'contactless payment',
+  'direct debit',
+  'standing order',
+  'paiement par carte',
+  'paiement carte',
+  'prelevement',
+  'virement emis',
+  'virement recu',
+  'virement en votre faveur',
+  'kart harcamasi',
+  'pos harcamasi',
+  'fatura odemesi',
+]);

@@ -1,9 +1,10 @@
 import { normalizeMerchant } from '../../common/text.js';
-import { getWidth, isOnSameLine } from '../box.js';
+import { isMostlyDigits } from '../amounts/amount-text.js';
+import { getWidth, hasSameRightEdge, isOnSameLine } from '../box.js';
 import { type DateExpression, findDate, parseStandaloneDate } from '../dates/date-text.js';
 import { foldDateWord, MONTHS } from '../dates/date-vocabulary.js';
 import { findMaximum } from '../statistics.js';
-import { DECLINED_WORDS } from './bank-vocabulary.js';
+import { DECLINED_WORDS, PAYMENT_METHOD_TITLES } from './bank-vocabulary.js';
 import type { Block } from './blocks.js';
 import { isSummaryLabel } from './headers.js';
 import {
@@ -26,7 +27,7 @@ export interface RowFields {
   /** A date inside other text, which may be the day of purchase and not of booking. */
   embeddedDate: DateExpression | null;
   /** True when the block holds a second amount that could as well be the transaction's. */
-  hasRivalAmount: boolean;
+  hasAmbiguousAmount: boolean;
 }
 
 /** Nothing but a date has five digits in the date column, so "24107" is 24/07. */
@@ -36,14 +37,38 @@ function hasWords({ text }: Segment): boolean {
   return /\p{L}.*\p{L}/u.test(text) && parseStandaloneDate(text) === null;
 }
 
+export function isUnparsedNumber({ text, amount }: Segment): boolean {
+  return amount === null && isMostlyDigits(text) && findDate(text) === null;
+}
+
 /** A running balance is smaller than the transaction's amount, or comes after it. */
 function findMainAmount(amounts: AmountSegment[]): AmountSegment | undefined {
   return amounts.find((amount) => !amounts.some((other) => isSmaller(amount, other)));
 }
 
-/** Returns the first line in the strongest colour, with the lines that it wraps onto. */
-function findTitleLines(lines: Segment[]): Segment[] {
+/** True when `amount` is only the running balance under an amount that could not be parsed. */
+function isBelowUnparsedAmount(amount: AmountSegment, labels: Segment[]): boolean {
+  return labels.some(
+    (label) =>
+      isUnparsedNumber(label) &&
+      hasSameRightEdge(amount.box, label.box) &&
+      isSmaller(amount, label),
+  );
+}
+
+/** Leaves out "Card payment" and the like, where another line can name the merchant. */
+function listNameLines(lines: Segment[]): Segment[] {
   const wordLines = lines.filter(hasWords);
+  const nameLines = wordLines.filter(
+    ({ text }) => !PAYMENT_METHOD_TITLES.has(normalizeMerchant(text)) && !isSummaryLabel(text),
+  );
+  const hasMethodTitle = PAYMENT_METHOD_TITLES.has(normalizeMerchant(wordLines[0]?.text ?? ''));
+  return hasMethodTitle && nameLines.length > 0 ? nameLines : wordLines;
+}
+
+/** Returns the first line in the strongest colour, with the lines that it wraps onto. */
+export function findTitleLines(lines: Segment[]): Segment[] {
+  const wordLines = listNameLines(lines);
   const title = wordLines.find((line) => !wordLines.some((other) => isFainter(line, other)));
   if (!title) {
     return [];
@@ -79,7 +104,7 @@ export function readRowFields(block: Block, pageWidth: number): RowFields | null
   const column = findMaximum(leftLabels.filter(hasWords), ({ text, box }) =>
     MONTHS.has(foldDateWord(text)) ? 0 : getWidth(box),
   );
-  if (!amount || !column) {
+  if (!amount || !column || isBelowUnparsedAmount(amount, labels)) {
     return null;
   }
   const leadingLabels = leftLabels.filter(({ box }) => box.right <= column.box.left);
@@ -101,7 +126,7 @@ export function readRowFields(block: Block, pageWidth: number): RowFields | null
     // A weekday in a title is part of a name, as in "Ruby Tuesday".
     embeddedDate:
       findDate(details)?.expression ?? (titleDate?.kind === 'numeric' ? titleDate : null),
-    hasRivalAmount: amounts.some(
+    hasAmbiguousAmount: amounts.some(
       (other) =>
         other !== amount &&
         other.amount.sign === 'minus' &&

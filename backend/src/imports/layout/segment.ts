@@ -1,6 +1,7 @@
 import { type Box, getHeight } from '../box.js';
 
-const MIN_HEIGHT_RATIO = 0.9;
+/** Text below this share of another's height is set in a smaller size. */
+export const MIN_HEIGHT_RATIO = 0.9;
 const MIN_CONTRAST_RATIO = 0.85;
 
 export type TextColor = 'green' | 'red' | 'neutral';

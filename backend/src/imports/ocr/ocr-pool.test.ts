@@ -13,7 +13,7 @@ class FakeEngine {
 
 let pool: OcrPool<FakeEngine>;
 
-function borrowEngine(): Promise<FakeEngine> {
+function acquireEngine(): Promise<FakeEngine> {
   return pool.runTask(async (engine) => engine);
 }
 
@@ -34,7 +34,7 @@ afterEach(() => {
 
 describe('OcrPool', () => {
   it('reuses an idle engine', async () => {
-    expect(await borrowEngine()).toBe(await borrowEngine());
+    expect(await acquireEngine()).toBe(await acquireEngine());
   });
 
   it('starts a queued task only when the running one ends', async () => {
@@ -52,11 +52,11 @@ describe('OcrPool', () => {
     void startTask(500);
     void startTask(500);
 
-    await expect(borrowEngine()).rejects.toMatchObject({ code: 'import_busy' });
+    await expect(acquireEngine()).rejects.toMatchObject({ code: 'import_busy' });
   });
 
   it('fails a task that exceeds the timeout and terminates its engine', async () => {
-    const engine = await borrowEngine();
+    const engine = await acquireEngine();
     const outcome = startTask(2000);
 
     await vi.advanceTimersByTimeAsync(OPTIONS.timeoutMs);
@@ -70,11 +70,11 @@ describe('OcrPool', () => {
     void startTask(2000);
     await vi.advanceTimersByTimeAsync(OPTIONS.timeoutMs);
 
-    expect(await borrowEngine()).toMatchObject({ isTerminated: false });
+    expect(await acquireEngine()).toMatchObject({ isTerminated: false });
   });
 
   it('terminates an engine after the idle timeout', async () => {
-    const engine = await borrowEngine();
+    const engine = await acquireEngine();
 
     await vi.advanceTimersByTimeAsync(OPTIONS.idleTimeoutMs);
 
@@ -82,7 +82,7 @@ describe('OcrPool', () => {
   });
 
   it('terminates idle engines when it closes', async () => {
-    const engine = await borrowEngine();
+    const engine = await acquireEngine();
 
     await pool.close();
 

@@ -19,7 +19,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-/** Lends each engine to one task at a time, behind a bounded queue. */
+/** Assigns each engine to one task at a time, behind a bounded queue. */
 export class OcrPool<Engine extends Terminable> {
   private readonly idleEngines = new Map<Engine, NodeJS.Timeout>();
   private readonly queue = new Set<() => void>();

@@ -2,6 +2,7 @@ import { readAmounts } from '../amounts/read-amounts.js';
 import type { Page } from '../layout/segment.js';
 import { decodeImage } from './bitmap.js';
 import { findEdgeComponents } from './edge-components.js';
+import { isTexture } from './is-texture.js';
 import { LineReader } from './line-reader.js';
 import type { OcrEngine, OcrLanguage } from './ocr-engine.js';
 import { readLines } from './read-lines.js';
@@ -23,6 +24,9 @@ export async function readPage(
   ]);
   const regions = findTextRegions(await findEdgeComponents(bitmap), bitmap.width);
   const reader = new LineReader(engine, bitmap);
+  if (await isTexture(reader, regions)) {
+    return { width: bitmap.width, segments: [] };
+  }
   const lines = await readLines(reader, regions, language);
   const amounts = await readAmounts(reader, lines, minorDigits);
   const segments = lines.map((line) => ({

@@ -18,6 +18,7 @@ const MIN_LETTER_PIXELS = 12;
 // The lengths below are multiples of the page's capital height.
 const MAX_GLYPH_HEIGHT = 2.2;
 const MIN_LINE_HEIGHT = 0.45;
+const MAX_LINE_HEIGHT = 3;
 const MAX_ACCENT_GAP = 0.2;
 const MAX_WORD_GAP = 0.72;
 /** Wider in the amount column, where a split at a thousands space would lose digits silently. */
@@ -57,6 +58,12 @@ function isAccentOf(mark: Box, line: Box, capitalHeight: number): boolean {
   );
 }
 
+function isLine(box: Box, capitalHeight: number): boolean {
+  const height = getHeight(box);
+  const minHeight = Math.max(MIN_LINE_HEIGHT * capitalHeight, MIN_LETTER_PIXELS);
+  return height >= minHeight && height <= MAX_LINE_HEIGHT * capitalHeight;
+}
+
 /** Groups outlines into single-line runs of words. Drops avatars, cards and separators. */
 export function findTextRegions(components: Box[], pageWidth: number): Box[] {
   const shapes = components.filter(
@@ -70,9 +77,8 @@ export function findTextRegions(components: Box[], pageWidth: number): Box[] {
   const glyphs = shapes.filter((box) => isGlyph(box, capitalHeight));
   const regions = joinGlyphs(glyphs, capitalHeight, pageWidth);
   const marks = regions.filter((box) => getHeight(box) < MIN_LINE_HEIGHT * capitalHeight);
-  return regions
-    .filter((box) => getHeight(box) >= MIN_LINE_HEIGHT * capitalHeight)
-    .map((line) =>
-      mergeBoxes([line, ...marks.filter((mark) => isAccentOf(mark, line, capitalHeight))]),
-    );
+  const lines = regions.filter((box) => isLine(box, capitalHeight));
+  return lines.map((line) =>
+    mergeBoxes([line, ...marks.filter((mark) => isAccentOf(mark, line, capitalHeight))]),
+  );
 }
