@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,7 +6,11 @@ export default defineConfig({
     include: ['{src,test,dev,eval}/**/*.{test,spec}.ts'],
     setupFiles: ['reflect-metadata'],
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 4,
+    maxWorkers: Math.min(availableParallelism(), 4),
+    // Importing the server takes longer than most test files run, so a worker imports it once.
+    // Each file still has its own application and database.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

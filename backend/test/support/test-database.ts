@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import type pg from 'pg';
+import pg from 'pg';
 import {
   DEFAULT_DATABASE_URL,
   hasDatabase,
@@ -34,6 +34,17 @@ async function createTemplate(client: pg.Client, templateName: string): Promise<
   await client.query(`alter database ${name} rename to ${templateName}`);
 }
 
+/** Takes no lock: a drop waits for a checkpoint, and every other test file would wait behind it. */
+async function dropDatabase(name: string): Promise<void> {
+  const client = new pg.Client(replaceDatabaseName(SERVER_URL, 'postgres'));
+  await client.connect();
+  try {
+    await client.query(`drop database ${name} with (force)`);
+  } finally {
+    await client.end();
+  }
+}
+
 /** Clones a migrated template. The admin connection's lock makes concurrent test runs safe. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const templateName = getTemplateName();
@@ -45,12 +56,5 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     await client.query(`create database ${name} template ${templateName}`);
     await client.query(`alter database ${name} set synchronous_commit = off`);
   });
-  return {
-    url: replaceDatabaseName(SERVER_URL, name),
-    drop: async () => {
-      await withAdminConnection(SERVER_URL, (client) =>
-        client.query(`drop database ${name} with (force)`),
-      );
-    },
-  };
+  return { url: replaceDatabaseName(SERVER_URL, name), drop: () => dropDatabase(name) };
 }
