@@ -25,9 +25,17 @@ const feedSchema = z.object({
   Envelope: z.object({ Cube: z.tuple([z.object({ Cube: z.array(dayCubeSchema) })]) }),
 });
 
+function parseXml(xml: string): unknown {
+  try {
+    return parser.parse(xml, true);
+  } catch (error) {
+    throw new Error('The feed is not well-formed XML', { cause: error });
+  }
+}
+
 /** Skips currencies that ISO 4217 no longer lists, which the ECB's history files include. */
 function parseFeed(xml: string): FxRate[] {
-  const result = feedSchema.safeParse(parser.parse(xml, true));
+  const result = feedSchema.safeParse(parseXml(xml));
   if (!result.success) {
     const [issue] = result.error.issues;
     throw new Error(`The feed is malformed at ${issue?.path.join('.')}: ${issue?.message}`);

@@ -91,7 +91,8 @@ describe('the rates job', () => {
     ['an error status', { status: 503, body: '' }, 'status 503'],
     ['an HTML page', { status: 200, body: '<html><body>Maintenance</body></html>' }, 'malformed'],
     ['a zero rate', { status: 200, body: FEED.replace('47.125', '0') }, 'greater than 0'],
-    ['truncated XML', { status: 200, body: FEED.slice(0, -60) }, 'Fetching rates failed'],
+    ['truncated XML', { status: 200, body: FEED.slice(0, -60) }, 'not well-formed XML'],
+    ['an empty body', { status: 200, body: '' }, 'not well-formed XML'],
   ])('keeps the stored rates and logs the cause for %s', async (_name, response, expectedCause) => {
     feedResponse = response;
 
