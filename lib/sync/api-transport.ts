@@ -2,6 +2,10 @@ import { getResponseBody, type ApiClient } from '@/lib/api/api-client';
 import { getErrorCode } from '@/lib/api/api-error';
 import type { PushedChange, Rejection, SyncTransport } from './sync-transport';
 
+/** The app opens after the first page, so that one is short. */
+const FIRST_PAGE_CHANGE_COUNT = 1000;
+const PAGE_CHANGE_COUNT = 5000;
+
 /** The server, or a proxy in front of it, would refuse the same request again. */
 const BATCH_REFUSAL_CODES = [
   'payload_too_large',
@@ -38,7 +42,10 @@ async function pushChanges(
 export function createApiTransport(api: ApiClient): SyncTransport {
   return {
     pushChanges: (deviceId, changes) => pushChanges(api, deviceId, changes),
-    pullChanges: (since) => getResponseBody(api.GET('/sync', { params: { query: { since } } })),
+    pullChanges(since) {
+      const limit = since === 0 ? FIRST_PAGE_CHANGE_COUNT : PAGE_CHANGE_COUNT;
+      return getResponseBody(api.GET('/sync', { params: { query: { since, limit } } }));
+    },
     async pullRates(since) {
       const { rates } = await getResponseBody(api.GET('/rates', { params: { query: { since } } }));
       return rates;

@@ -130,6 +130,31 @@ describe('pull', () => {
     expect(pullChanges.mock.calls).toEqual([[0], [4]]);
   });
 
+  it('requests the next page before it has stored the current one', async () => {
+    const { store, pullChanges } = await createSyncedStore();
+    pullChanges
+      .mockResolvedValueOnce({ changes: [], cursor: 4, latestCursor: 8, hasMore: true })
+      .mockResolvedValueOnce({ changes: [], cursor: 8, latestCursor: 8, hasMore: false });
+    const requestCountsAtCommit: number[] = [];
+    store.database.subscribe(() => requestCountsAtCommit.push(pullChanges.mock.calls.length));
+
+    await store.pullChanges();
+
+    expect(requestCountsAtCommit).toEqual([2, 2]);
+  });
+
+  it('discards a page that was requested before a push', async () => {
+    const { store, pullChanges, editTransaction } = await createSyncedStore();
+    await editTransaction({ note: 'Dinner' });
+    pullChanges
+      .mockResolvedValueOnce({ changes: [], cursor: 4, latestCursor: 8, hasMore: true })
+      .mockResolvedValue({ changes: [], cursor: 8, latestCursor: 8, hasMore: false });
+
+    await store.pullChanges(() => void store.pushChanges());
+
+    expect(pullChanges.mock.calls).toEqual([[0], [4], [4]]);
+  });
+
   it('downloads everything again after the server restores a backup', async () => {
     const { store, pullChanges } = await createSyncedStore();
     const page = { changes: [], cursor: 9, latestCursor: 9, hasMore: false };

@@ -34,6 +34,8 @@ export class RecordStore {
    * under the same id the server would drop those changes as replays.
    */
   private readonly deviceId: string;
+  /** The next page, which downloads while the one before it is stored. */
+  private prefetch: { cursor: number; page: Promise<PulledPage> } | null = null;
 
   constructor(
     readonly database: LocalDatabase,
@@ -128,6 +130,7 @@ export class RecordStore {
   }
 
   private async sendBatch({ deviceId, changes }: Batch): Promise<void> {
+    this.prefetch = null;
     const rejections = await this.transport.pushChanges(
       deviceId,
       changes.map(convertToPushedChange),
@@ -138,11 +141,25 @@ export class RecordStore {
     );
   }
 
+  private async fetchPage(cursor: number): Promise<PulledPage> {
+    const { prefetch } = this;
+    this.prefetch = null;
+    const page = await (prefetch?.cursor === cursor
+      ? prefetch.page
+      : this.transport.pullChanges(cursor));
+    if (page.hasMore) {
+      this.prefetch = { cursor: page.cursor, page: this.transport.pullChanges(page.cursor) };
+      // A failure surfaces when the page is awaited, and is irrelevant if it is discarded.
+      this.prefetch.page.catch(() => undefined);
+    }
+    return page;
+  }
+
   private async pullPage(): Promise<PulledPage> {
     // The server may have applied that batch, and its fields would then hide newer pulled values.
     await this.resendUnconfirmedBatch();
     const cursor = await cursorValue.read(this.database.reader);
-    const page = await this.transport.pullChanges(cursor);
+    const page = await this.fetchPage(cursor);
     if (page.epoch !== (await epochValue.read(this.database.reader))) {
       await this.database.transact(async (transaction) => {
         await epochValue.write(transaction, page.epoch);

@@ -18,7 +18,8 @@ export interface Tombstone {
 
 export function convertToWireFields(row: AnyRow): WireFields {
   const fields: WireFields = {};
-  for (const [key, value] of Object.entries(row)) {
+  for (const key of Object.keys(row)) {
+    const value = row[key];
     if (key !== 'id' && key !== 'userId' && key !== 'version') {
       fields[key] = value instanceof Date ? value.toISOString() : value;
     }
