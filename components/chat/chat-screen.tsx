@@ -20,6 +20,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { buildChatItems } from '@/lib/chat/chat-items';
 import { listMessagePage, listUnsentMessages, type ChatMessage } from '@/lib/chat/chat-messages';
 import { draftValue } from '@/lib/chat/draft';
+import { getPreviousMessageId } from '@/lib/chat/previous-message';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
 import { countUsesLeft } from '@/lib/subscription/quota';
 import { ChatComposer, type ComposerHandle } from './chat-composer';
@@ -63,12 +64,13 @@ export function ChatScreen(): ReactElement {
   const showsUpgradePrompt = questionsLeft === 0 && !isUpgradePromptDismissed;
 
   function sendText(text: string): void {
+    const lastSentId = attempts.findLast(({ error }) => error === null)?.messageId;
     send({
       id: randomUUID(),
       text,
       sentAt: new Date().toISOString(),
       timeZone: getDeviceTimeZone(),
-      previousMessageId: items?.at(-1)?.id ?? null,
+      previousMessageId: getPreviousMessageId(items ?? [], lastSentId),
     });
   }
 
