@@ -107,6 +107,6 @@ describe('WeeklyHistoryScreen', () => {
 
     await renderScreen(WeeklyHistoryScreen, { routes: { 'GET /insights/weeks': listWeeks } });
 
-    expect(await screen.findByText('Nov 2, 2020 – Nov 8, 2020')).toBeOnTheScreen();
+    expect(await screen.findByText('Nov 2 – Nov 8, 2020')).toBeOnTheScreen();
   });
 });

@@ -48,11 +48,12 @@ export function ComparisonRow({ comparison, query }: ComparisonRowProps): ReactE
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
   },
   badge: { alignSelf: 'center' },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

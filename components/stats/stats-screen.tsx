@@ -40,7 +40,8 @@ export function StatsScreen(): ReactElement {
   );
 
   return (
-    <ScreenBody gap={spacing.sm} contentStyle={styles.content}>
+    // The key scrolls back to the top, where the chosen category's chart and the way back are.
+    <ScreenBody key={filter.categoryId} gap={spacing.sm} contentStyle={styles.content}>
       <PeriodChips period={period} onChange={setSelectedPeriod} />
       <StatsFilters filter={filter} onChange={setFilter} />
       {!data && (isError ? <ErrorState onRetry={refetch} /> : <ListSkeleton />)}

@@ -44,7 +44,12 @@ export function formatShortDate(date: string, locale: Locale, today: string): st
 }
 
 export function formatDateRange({ from, to }: DateRange, locale: Locale, today: string): string {
-  return [...new Set([from, to])].map((date) => formatShortDate(date, locale, today)).join(' – ');
+  const end = formatShortDate(to, locale, today);
+  if (from === to) {
+    return end;
+  }
+  // The start repeats no year that the end already gives.
+  return `${formatShortDate(from, locale, to)} – ${end}`;
 }
 
 /** `time` is `HH:mm`. */

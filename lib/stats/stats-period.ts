@@ -5,7 +5,7 @@ import {
   getCalendarRange,
   type DateRange,
 } from '@/lib/dates/calendar';
-import { formatDate, formatShortDate } from '@/lib/dates/format-date';
+import { formatDate, formatDateRange } from '@/lib/dates/format-date';
 import type { Locale } from '@/lib/i18n/languages';
 import { capitalize } from '@/lib/text/capitalize';
 
@@ -67,10 +67,5 @@ export function formatPeriod(range: DateRange, locale: Locale, today: string): s
   if (isWhole('month')) {
     return capitalize(formatDate(range.from, locale, 'monthYear'), locale);
   }
-  const { from, to } = range;
-  if (from.slice(0, 4) !== to.slice(0, 4)) {
-    return [from, to].map((date) => formatDate(date, locale, 'dayMonthYear')).join(' – ');
-  }
-  const endText = formatShortDate(to, locale, today);
-  return from === to ? endText : `${formatDate(from, locale, 'dayMonth')} – ${endText}`;
+  return formatDateRange(range, locale, today);
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useToday } from '@/hooks/use-local-clock';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { getMonth, shiftMonth } from '@/lib/dates/calendar';
@@ -22,6 +23,7 @@ import { ShareControls } from './share-controls';
 export function MonthlyReportScreen(): ReactElement {
   const { t } = useTranslation('insights');
   const params = useRouteParams<'MonthlyReport'>();
+  const isCompact = useIsCompact();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(params?.month ?? shiftMonth(currentMonth, -1));
   const [selectedKind, setSelectedKind] = useState<ReportCardKind>('spending');
@@ -33,6 +35,16 @@ export function MonthlyReportScreen(): ReactElement {
   } = useInsightQuery(`monthlyReport.${month}`, (api) =>
     api.GET('/reports/monthly', { params: { query: { month } } }),
   );
+  const hideAmountsRow = (
+    <ListGroup>
+      <SwitchRow
+        title={t('report.hideAmounts')}
+        leading={<Icon name="visibility-off" />}
+        value={hidesAmounts}
+        onChange={setHidesAmounts}
+      />
+    </ListGroup>
+  );
 
   return (
     <Screen>
@@ -41,19 +53,12 @@ export function MonthlyReportScreen(): ReactElement {
         center={<MonthSwitcher month={month} maximumMonth={currentMonth} onChange={setMonth} />}
       />
       <ScreenBody
-        gap={spacing.lg}
+        gap={isCompact ? spacing.sm : spacing.lg}
         contentStyle={styles.content}
         footer={
           report && (
             <>
-              <ListGroup>
-                <SwitchRow
-                  title={t('report.hideAmounts')}
-                  leading={<Icon name="visibility-off" />}
-                  value={hidesAmounts}
-                  onChange={setHidesAmounts}
-                />
-              </ListGroup>
+              {!isCompact && hideAmountsRow}
               <ShareControls
                 report={report}
                 selectedKind={selectedKind}
@@ -74,6 +79,7 @@ export function MonthlyReportScreen(): ReactElement {
               hidesAmounts={hidesAmounts}
               onSelect={setSelectedKind}
             />
+            {isCompact && report && hideAmountsRow}
             <MissingRateBanner count={report?.cards.spending.unconvertedCount ?? 0} />
           </>
         )}

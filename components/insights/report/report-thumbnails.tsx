@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDate } from '@/lib/dates/format-date';
@@ -37,6 +38,7 @@ export function ReportThumbnails({
 }: ReportThumbnailsProps): ReactElement {
   const { t } = useTranslation('insights');
   const locale = useLocale();
+  const isCompact = useIsCompact();
   const styles = useStyles();
 
   function getFigure({ cards, currency }: MonthlyReport, kind: ReportCardKind): string {
@@ -74,8 +76,11 @@ export function ReportThumbnails({
             style={styles.item}
           >
             <View style={[styles.outline, isSelected && styles.selectedOutline]}>
-              <GradientCard gradient={gradient} style={styles.thumbnail}>
-                <Icon name={icon} size={20} tone="onGradient" />
+              <GradientCard
+                gradient={gradient}
+                style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
+              >
+                <Icon name={icon} size={isCompact ? 16 : 20} tone="onGradient" />
                 {report && isCardLocked(report, kind) ? (
                   <Icon name="lock" size={14} tone="onGradientSecondary" />
                 ) : (
@@ -85,20 +90,24 @@ export function ReportThumbnails({
                     tone="onGradient"
                     numberOfLines={1}
                     adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.2}
                   >
                     {report && getFigure(report, kind)}
                   </Text>
                 )}
               </GradientCard>
             </View>
-            <Text
-              variant="label"
-              weight={isSelected ? 'semibold' : 'regular'}
-              tone={isSelected ? 'accent' : 'secondary'}
-              align="center"
-            >
-              {t(`cards.${kind}.name`)}
-            </Text>
+            {!isCompact && (
+              <Text
+                variant="label"
+                weight={isSelected ? 'semibold' : 'regular'}
+                tone={isSelected ? 'accent' : 'secondary'}
+                align="center"
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`cards.${kind}.name`)}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -123,4 +132,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 2,
     borderRadius: radii.tile,
   },
+  // Short enough to show under a whole card.
+  compactThumbnail: { height: 44, paddingVertical: spacing.xxs },
 }));
