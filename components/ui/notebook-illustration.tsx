@@ -4,6 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { IconName } from '@/constants/icons';
 import { logoColors, type Accent } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconTile } from './icon-tile';
@@ -32,9 +33,10 @@ export function NotebookIllustration({
   tiles?: readonly IllustrationTile[];
 }): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isCompact && styles.compact}>
       <Svg width={222} height={152} viewBox="0 0 222 152">
         <Circle cx={113} cy={77} r={74} fill={colors.tint} />
         <Path
@@ -74,5 +76,7 @@ export function NotebookIllustration({
 }
 
 const styles = StyleSheet.create({
+  // A transform keeps the layout size, so the margin takes back the height that it saves.
+  compact: { transform: [{ scale: 0.7 }], marginVertical: -28 },
   tile: { position: 'absolute' },
 });

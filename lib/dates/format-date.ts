@@ -44,12 +44,11 @@ export function formatShortDate(date: string, locale: Locale, today: string): st
 }
 
 export function formatDateRange({ from, to }: DateRange, locale: Locale, today: string): string {
-  const end = formatShortDate(to, locale, today);
-  if (from === to) {
-    return end;
+  if (from.slice(0, 4) !== to.slice(0, 4)) {
+    return [from, to].map((date) => formatDate(date, locale, 'dayMonthYear')).join(' – ');
   }
-  // The start repeats no year that the end already gives.
-  return `${formatShortDate(from, locale, to)} – ${end}`;
+  const end = formatShortDate(to, locale, today);
+  return from === to ? end : `${formatDate(from, locale, 'dayMonth')} – ${end}`;
 }
 
 /** `time` is `HH:mm`. */
