@@ -7,6 +7,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 /** Each directory may import only from those after it. */
 const LAYERS = ['dev', 'app', 'components', 'hooks', 'lib', 'constants'];
 
+/** Browsers and Node have these, so no test would notice that Hermes lacks them. */
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./${layer}`,
   from: LAYERS.slice(0, index + 1).map((higherLayer) => `./${higherLayer}`),
@@ -40,6 +50,17 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, { target: './index.ts', from: './dev' }] },
+      ],
+    },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+    ignores: [...TEST_FILES, 'components/ui/virtual-list.tsx'],
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-imports': [
+        'error',
+        { name: '@shopify/flash-list', message: 'Use VirtualList.' },
       ],
     },
   },

@@ -19,6 +19,7 @@ module.exports = {
       ...sharedConfig,
       displayName: platform,
       preset: `jest-expo/${platform}`,
+      setupFiles: [...sharedConfig.setupFiles, '<rootDir>/test/pin-clock.ts'],
       testMatch: ['**/*.test.tsx'],
     })),
   ],

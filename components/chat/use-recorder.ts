@@ -55,10 +55,10 @@ export function useRecorder(onStartFailure: () => void): Recorder {
     return recorder.uri ?? '';
   }
 
-  function stop(): Promise<string> {
+  function stopOnce(): Promise<string> {
     stopPromise.current ??= stopRecorder();
     return stopPromise.current;
   }
 
-  return { getStatus: () => recorder.getStatus(), stop };
+  return { getStatus: () => recorder.getStatus(), stop: stopOnce };
 }

@@ -50,7 +50,7 @@ export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): 
   });
 
   // Callbacks given to `mutate` do not run once a cancelled recording has unmounted.
-  function finish(): void {
+  function finishRecording(): void {
     transcription.mutate(undefined, {
       onSuccess: onTranscript,
       onError: (error) => getErrorCode(error) === 'no_speech' && onFailure('no_speech'),
@@ -65,7 +65,7 @@ export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): 
     }
     // A tab stays mounted, so leaving it would otherwise leave the microphone on.
     if (durationMillis >= MAX_DURATION_MS || !isFocused) {
-      finish();
+      finishRecording();
     }
   });
 
@@ -82,7 +82,7 @@ export function useVoiceRecording({ onTranscript, onFailure }: VoiceCallbacks): 
     durationMs,
     decibelReadings,
     error: transcription.error,
-    finish,
+    finish: finishRecording,
     cancel: recorder.stop,
   };
 }
