@@ -3,7 +3,7 @@ import { addDays, getLocalDate } from '../common/dates.js';
 import type { Database } from '../database/database.js';
 import { entries } from '../database/schema/journal.js';
 import { transactions } from '../database/schema/money.js';
-import { users } from '../database/schema/users.js';
+import { settings } from '../database/schema/settings.js';
 
 export interface Streak {
   /** The consecutive logged days that end today or yesterday. */
@@ -16,9 +16,9 @@ export interface Streak {
 async function getLatestDate(database: Database, userId: string, today: string): Promise<string> {
   const tomorrow = addDays(today, 1);
   const [entry] = await database
-    .select({ occurredAt: entries.occurredAt, timeZone: users.timeZone })
+    .select({ occurredAt: entries.occurredAt, timeZone: settings.timeZone })
     .from(entries)
-    .innerJoin(users, eq(users.id, entries.userId))
+    .innerJoin(settings, eq(settings.userId, entries.userId))
     .where(and(eq(entries.userId, userId), eq(entries.date, tomorrow)))
     .orderBy(entries.occurredAt)
     .limit(1);
