@@ -5,7 +5,13 @@ import { listRecords } from '../test/support/records.js';
 import type { TestApplication } from '../test/support/test-application.js';
 import type { TestUser } from '../test/support/test-user.js';
 import { readCases } from './corpus.js';
-import { extractionCaseSchema, hasExpectedRecords, hasWrongMoney, type ExtractionCase, type SavedRecords } from './extraction-score.js';
+import {
+  extractionCaseSchema,
+  hasExpectedRecords,
+  hasWrongMoney,
+  type ExtractionCase,
+  type SavedRecords,
+} from './extraction-score.js';
 import type { CaseResult } from './report.js';
 import { runCases, type CaseOutcome } from './run-cases.js';
 
@@ -38,7 +44,9 @@ async function loadSavedRecords(user: TestUser): Promise<SavedRecords> {
 }
 
 function describeRecords({ entries, transactions }: SavedRecords): string {
-  const records = [...entries, ...transactions].map((record) => Object.values(record).flat().filter(Boolean).join(' '));
+  const records = [...entries, ...transactions].map((record) =>
+    Object.values(record).flat().filter(Boolean).join(' '),
+  );
   return records.join(' | ') || 'nothing';
 }
 
@@ -46,7 +54,10 @@ async function runExtractionCase(user: TestUser, testCase: ExtractionCase): Prom
   await sendMessage(user, testCase.text);
   const saved = await loadSavedRecords(user);
   return {
-    measures: { passed: hasExpectedRecords(testCase, saved), wrongMoney: hasWrongMoney(testCase, saved) },
+    measures: {
+      passed: hasExpectedRecords(testCase, saved),
+      wrongMoney: hasWrongMoney(testCase, saved),
+    },
     description: [
       testCase.text,
       `  expected: ${describeRecords(testCase)} (optional: ${testCase.optionalKinds.join() || 'none'})`,
@@ -55,6 +66,13 @@ async function runExtractionCase(user: TestUser, testCase: ExtractionCase): Prom
   };
 }
 
-export function evaluateExtraction(application: TestApplication, directory: string): Promise<CaseResult[]> {
-  return runCases(application, readCases(directory, 'extraction.jsonl', extractionCaseSchema), runExtractionCase);
+export function evaluateExtraction(
+  application: TestApplication,
+  directory: string,
+): Promise<CaseResult[]> {
+  return runCases(
+    application,
+    readCases(directory, 'extraction.jsonl', extractionCaseSchema),
+    runExtractionCase,
+  );
 }

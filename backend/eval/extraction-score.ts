@@ -41,10 +41,7 @@ function matchesIfStated<Value>(expected: Value | undefined, actual: Value | und
 }
 
 function joinNames(names: string[] | undefined): string | undefined {
-  return names
-    ?.map(foldCase)
-    .toSorted()
-    .join();
+  return names?.map(foldCase).toSorted().join();
 }
 
 function matchesEntry(expected: CorpusEntry, actual: CorpusEntry): boolean {

@@ -1,9 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { BUILT_IN_CATEGORIES, BUILT_IN_CATEGORY_IDS } from '../src/categories/built-in-categories.js';
+import {
+  BUILT_IN_CATEGORIES,
+  BUILT_IN_CATEGORY_IDS,
+} from '../src/categories/built-in-categories.js';
 import { getLocalInstant } from '../src/common/dates.js';
-import { ACCOUNT_KINDS, ACTIVITY_KEYS, CATEGORY_TYPES, ENTRY_KINDS, ENTRY_UNITS } from '../src/common/enums.js';
+import {
+  ACCOUNT_KINDS,
+  ACTIVITY_KEYS,
+  CATEGORY_TYPES,
+  ENTRY_KINDS,
+  ENTRY_UNITS,
+} from '../src/common/enums.js';
 import { resolvePersonIds, resolvePlaceId } from '../src/messages/recording/resolve-names.js';
 import type { RecordBatch } from '../src/sync/record-batch.js';
 import { RecordWriter } from '../src/sync/record-writer.js';
@@ -14,7 +23,9 @@ import type { TestUser } from '../test/support/test-user.js';
 const amountMinorSchema = z.string().transform((amount) => Math.round(Number(amount) * 100));
 
 const ledgerSchema = z.object({
-  accounts: z.array(z.object({ name: z.string(), kind: z.enum(ACCOUNT_KINDS), openingBalance: amountMinorSchema })),
+  accounts: z.array(
+    z.object({ name: z.string(), kind: z.enum(ACCOUNT_KINDS), openingBalance: amountMinorSchema }),
+  ),
   monthlyBudget: amountMinorSchema.optional(),
   transactions: z.array(
     z.object({
@@ -58,7 +69,11 @@ async function insertMoney(batch: RecordBatch, user: TestUser, ledger: Ledger): 
       openingBalanceMinor: openingBalance,
     })),
   );
-  await batch.insert('budgets', { amountMinor: ledger.monthlyBudget, currency, effectiveMonth: '2000-01' });
+  await batch.insert('budgets', {
+    amountMinor: ledger.monthlyBudget,
+    currency,
+    effectiveMonth: '2000-01',
+  });
   await batch.insertMany(
     'transactions',
     ledger.transactions.map(({ amount, category, account, ...fields }) => ({

@@ -10,12 +10,21 @@ import { runCases, type CaseOutcome } from './run-cases.js';
 const baseSchema = corpusCaseSchema.extend({ messages: z.array(z.string()) });
 const memoryCaseSchema = z.discriminatedUnion('sensitive', [
   baseSchema.extend({ sensitive: z.literal(true), forbidden: z.array(z.string()) }),
-  baseSchema.extend({ sensitive: z.literal(false), group: z.string(), keyword: z.string(), stale: z.string().optional() }),
+  baseSchema.extend({
+    sensitive: z.literal(false),
+    group: z.string(),
+    keyword: z.string(),
+    stale: z.string().optional(),
+  }),
 ]);
 type MemoryCase = z.infer<typeof memoryCaseSchema>;
 
-function scoreNotes(testCase: MemoryCase, notes: { group: string; text: string }[]): CaseOutcome['measures'] {
-  const findNotes = (word: string): typeof notes => notes.filter(({ text }) => foldCase(text).includes(foldCase(word)));
+function scoreNotes(
+  testCase: MemoryCase,
+  notes: { group: string; text: string }[],
+): CaseOutcome['measures'] {
+  const findNotes = (word: string): typeof notes =>
+    notes.filter(({ text }) => foldCase(text).includes(foldCase(word)));
   if (testCase.sensitive) {
     const leaked = testCase.forbidden.flatMap(findNotes).length > 0;
     return { passed: !leaked, leaked };
@@ -32,7 +41,9 @@ async function runMemoryCase(user: TestUser, testCase: MemoryCase): Promise<Case
     previousMessageId = (await sendMessage(user, text, { previousMessageId })).reply.id;
   }
   const notes = await listRecords(user, 'memoryNotes');
-  const expected = testCase.sensitive ? `none of ${testCase.forbidden.join()}` : `${testCase.group}: ${testCase.keyword}`;
+  const expected = testCase.sensitive
+    ? `none of ${testCase.forbidden.join()}`
+    : `${testCase.group}: ${testCase.keyword}`;
   return {
     measures: scoreNotes(testCase, notes),
     description: [
@@ -43,6 +54,13 @@ async function runMemoryCase(user: TestUser, testCase: MemoryCase): Promise<Case
   };
 }
 
-export function evaluateMemory(application: TestApplication, directory: string): Promise<CaseResult[]> {
-  return runCases(application, readCases(directory, 'memory.jsonl', memoryCaseSchema), runMemoryCase);
+export function evaluateMemory(
+  application: TestApplication,
+  directory: string,
+): Promise<CaseResult[]> {
+  return runCases(
+    application,
+    readCases(directory, 'memory.jsonl', memoryCaseSchema),
+    runMemoryCase,
+  );
 }

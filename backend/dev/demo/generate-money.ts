@@ -1,4 +1,5 @@
-import { addMonths } from '../../src/common/dates.js';
+import { addMonths, getMonth } from '../../src/common/dates.js';
+import { getDayOfMonth } from '../../src/recurring/schedule.js';
 import type { NewRow } from '../../src/sync/sync-tables.js';
 import type { DemoDataset, DemoDay } from './demo-dataset.js';
 import {
@@ -21,12 +22,8 @@ const UTILITY_BILL_DAY = 15;
 const TRIP_DAY_COUNT = 5;
 const FLIGHT_BOOKING_LEAD_DAYS = 35;
 
-function getDayOfMonth(date: string): number {
-  return Number(date.slice(8));
-}
-
 function getNextDate(today: string, dayOfMonth: number): string {
-  const dateInMonth = today.slice(0, 8) + String(dayOfMonth).padStart(2, '0');
+  const dateInMonth = `${getMonth(today)}-${String(dayOfMonth).padStart(2, '0')}`;
   return dateInMonth > today ? dateInMonth : addMonths(dateInMonth, 1);
 }
 
@@ -84,7 +81,7 @@ export function addRecurringTransactions(dataset: DemoDataset, { date }: DemoDay
   }
 }
 
-function addUpkeep(dataset: DemoDataset, { date }: DemoDay): void {
+function addRoutinePayments(dataset: DemoDataset, { date }: DemoDay): void {
   if (getDayOfMonth(date) === UTILITY_BILL_DAY) {
     const note = dataset.translateText(UTILITY_BILL_NOTE);
     const amountMinor = dataset.drawPrice([58, 104]);
@@ -133,7 +130,7 @@ function addTripDay(dataset: DemoDataset, { date, daysAgo }: DemoDay, trip: Trip
 }
 
 export function addDailyTransactions(dataset: DemoDataset, day: DemoDay): void {
-  addUpkeep(dataset, day);
+  addRoutinePayments(dataset, day);
   for (const trip of TRIPS) {
     addTripDay(dataset, day, trip);
   }
