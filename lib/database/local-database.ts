@@ -69,6 +69,10 @@ export class LocalDatabase {
     return result;
   }
 
+  waitUntilIdle(): Promise<void> {
+    return this.queue.waitUntilIdle();
+  }
+
   subscribe(listener: (scope: CommitScope) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -8,4 +8,14 @@ export class TaskQueue {
     this.lastTask = result.catch(() => undefined);
     return result;
   }
+
+  /** Also waits for the tasks that are submitted as soon as an earlier one has finished. */
+  async waitUntilIdle(): Promise<void> {
+    let awaitedTask: Promise<unknown>;
+    do {
+      awaitedTask = this.lastTask;
+      await awaitedTask;
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    } while (awaitedTask !== this.lastTask);
+  }
 }

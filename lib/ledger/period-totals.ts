@@ -3,7 +3,7 @@ import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { accounts, entries, transactions, type Account } from '@/lib/database/schema';
-import { getMonth, type DateRange } from '@/lib/dates/calendar';
+import type { DateRange } from '@/lib/dates/calendar';
 import { includesPerson } from '@/lib/people/people-queries';
 import { RateTable } from './rate-table';
 
@@ -36,8 +36,7 @@ const GROUP_KEYS = {
   none: sql<string>`''`,
   category: sql<string>`${transactions.categoryId}`,
   day: sql<string>`${transactions.date}`,
-  // Days come in index order and need no sort, so months are added up from them.
-  month: sql<string>`${transactions.date}`,
+  month: sql<string>`substr(${transactions.date}, 1, 7)`,
 };
 
 export type Grouping = keyof typeof GROUP_KEYS;
@@ -154,9 +153,8 @@ export async function getPeriodTotals(
       totals.unconvertedCount += transactionCount;
       continue;
     }
-    const groupKey = grouping === 'month' ? getMonth(key) : key;
-    const group = totals.groups.get(groupKey) ?? { amountMinor: 0, transactionCount: 0 };
-    totals.groups.set(groupKey, group);
+    const group = totals.groups.get(key) ?? { amountMinor: 0, transactionCount: 0 };
+    totals.groups.set(key, group);
     for (const total of [totals, group]) {
       total.amountMinor += amountMinor;
       total.transactionCount += transactionCount;

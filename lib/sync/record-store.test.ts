@@ -143,6 +143,25 @@ describe('pull', () => {
     expect(requestCountsAtCommit).toEqual([2, 2]);
   });
 
+  it('lets a query of several statements finish between two pages', async () => {
+    const { store, pullChanges, readTransaction } = await createSyncedStore();
+    pullChanges
+      .mockResolvedValueOnce({ changes: [], cursor: 4, latestCursor: 8, hasMore: true })
+      .mockResolvedValueOnce({ changes: [], cursor: 8, latestCursor: 8, hasMore: false });
+    const events: string[] = [];
+    store.database.subscribe(async () => {
+      events.push('commit');
+      for (let index = 0; index < 20; index += 1) {
+        await readTransaction();
+      }
+      events.push('result');
+    });
+
+    await store.pullChanges();
+
+    expect(events.slice(0, 3)).toEqual(['commit', 'result', 'commit']);
+  });
+
   it('discards a page that was requested before a push', async () => {
     const { store, pullChanges, editTransaction } = await createSyncedStore();
     await editTransaction({ note: 'Dinner' });

@@ -68,6 +68,8 @@ export class RecordStore {
     let page = await this.requestQueue.run(() => this.pullPage());
     while (page.hasMore) {
       onProgress?.(page.cursor / page.latestCursor);
+      // Each commit restarts the screens' queries, so without a pause they would never finish.
+      await this.database.waitUntilIdle();
       page = await this.requestQueue.run(() => this.pullPage());
     }
   }
