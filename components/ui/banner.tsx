@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -30,6 +31,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const isWarning = variant === 'warning';
+  useAnnouncement(variant === 'error' ? title : null);
 
   return (
     <View

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
+import { PanelScrollView } from './panel-scroll-view';
 import { Text } from './text';
 
 export interface BottomPanelProps {
@@ -66,13 +67,7 @@ export function BottomPanel({
         {fullHeight ? (
           <View style={[styles.content, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <PanelScrollView contentStyle={styles.content}>{children}</PanelScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Text } from './text';
 
 export interface FieldProps {
@@ -36,6 +37,8 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+
   return (
     <Text role="alert" aria-live="polite" variant="small" tone="danger" style={styles.text}>
       {message}

@@ -1,6 +1,6 @@
 import { max } from 'drizzle-orm';
 import { replaceRows } from '@/lib/database/bulk-statements';
-import type { Database, LocalDatabase } from '@/lib/database/local-database';
+import type { LocalDatabase } from '@/lib/database/local-database';
 import { fxRates } from '@/lib/database/schema';
 import { TaskQueue } from '@/lib/database/task-queue';
 import { applyServerChanges } from './apply-server-changes';
@@ -85,13 +85,9 @@ export class RecordStore {
     );
   }
 
-  /**
-   * Makes an API call that changes rows on the server, and stores the rows of its response.
-   * `onStored` runs in the same transaction.
-   */
+  /** Makes an API call that changes rows on the server, and stores the rows of its response. */
   async applyRequest<Response extends { changes: ServerChange[] }>(
     sendRequest: () => Promise<Response>,
-    onStored?: (transaction: Database, response: Response) => Promise<unknown>,
   ): Promise<Response> {
     const cursorBeforeRequest = await cursorValue.read(this.database.reader);
     const response = await sendRequest();
@@ -100,7 +96,6 @@ export class RecordStore {
       // A pull may have stored newer versions of these rows meanwhile, so that range is pulled again.
       const cursor = await cursorValue.read(transaction);
       await cursorValue.write(transaction, Math.min(cursor, cursorBeforeRequest));
-      await onStored?.(transaction, response);
     }, 'records');
     return response;
   }
