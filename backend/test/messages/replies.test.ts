@@ -2,13 +2,20 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { BUILT_IN_CATEGORY_IDS } from '../../src/categories/built-in-categories.js';
 import { sendMessage } from '../support/messages.js';
 import { buildExpense, buildMeeting, buildRun, SPENDING_QUESTION } from '../support/operations.js';
-import { createRecord, createRecurringPayment, createTransaction } from '../support/records.js';
+import {
+  createAccount,
+  createRecord,
+  createRecurringPayment,
+  createTransaction,
+} from '../support/records.js';
 import {
   createScriptedApplication,
   getInterpreter,
   sendOperations,
 } from '../support/scripted-interpreter.js';
 import { createTestUser, type TestUser } from '../support/test-user.js';
+
+const WITHDRAWAL = { operation: 'create_transfer', amount: '60' } as const;
 
 const application = await createScriptedApplication();
 let user: TestUser;
@@ -86,7 +93,7 @@ describe('the fact in a reply', () => {
 });
 
 describe('a likely duplicate', () => {
-  it.each([buildExpense(), buildRun(5), buildMeeting()])(
+  it.each([buildExpense(), buildRun(5), buildMeeting(), WITHDRAWAL])(
     'is saved and marked when $operation repeats on one day',
     async (operation) => {
       await sendOperations(user, [operation]);
@@ -108,6 +115,15 @@ describe('a likely duplicate', () => {
     ]);
 
     expect(reply.details.duplicateRecordIds).toHaveLength(1);
+  });
+
+  it('is not a transfer of the same amount to another account', async () => {
+    const savings = await createAccount(user, { name: 'Savings', kind: 'bank' });
+    await sendOperations(user, [WITHDRAWAL]);
+
+    const { reply } = await sendOperations(user, [{ ...WITHDRAWAL, toAccountId: savings.id }]);
+
+    expect(reply.details.duplicateRecordIds).toEqual([]);
   });
 
   it('is not a repetition within one message', async () => {

@@ -72,8 +72,10 @@ async function isRepeatedTransaction(
       eq(recurringPayments.amountMinor, transaction.amountMinor),
     ),
   );
-  return [...earlierTransactions, ...duePayments].some((other) =>
-    isSamePayment(categories, other, transaction),
+  return [...earlierTransactions, ...duePayments].some(
+    (other) =>
+      other.toAccountId === transaction.toAccountId &&
+      isSamePayment(categories, other, transaction),
   );
 }
 
@@ -85,7 +87,10 @@ export async function findDuplicateRecordIds(scope: RecordingScope): Promise<str
       ids.push(entry.id);
     }
   }
-  for (const transaction of scope.result.createdTransactions) {
+  for (const transaction of [
+    ...scope.result.createdTransactions,
+    ...scope.result.createdTransfers,
+  ]) {
     if (await isRepeatedTransaction(scope, transaction)) {
       ids.push(transaction.id);
     }

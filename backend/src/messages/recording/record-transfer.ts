@@ -96,6 +96,7 @@ export async function recordTransfer(
     source: 'chat',
     sourceMessageId: message.id,
   });
+  result.createdTransfers.push(transfer);
   result.recordIds.push(transfer.id);
   result.notices.push(
     t('saved.transfer', {

@@ -13,6 +13,7 @@ export interface RecordingResult {
   createdEntries: Map<number, Row<'entries'>>;
   /** Expenses and income. */
   createdTransactions: Row<'transactions'>[];
+  createdTransfers: Row<'transactions'>[];
   /** The created and corrected records of every table, in the order of their chips. */
   recordIds: string[];
   undoSteps: UndoStep[];
@@ -43,6 +44,7 @@ export async function createRecordingScope(
     result: {
       createdEntries: new Map(),
       createdTransactions: [],
+      createdTransfers: [],
       recordIds: [],
       undoSteps: [],
       notices: [],
