@@ -9,7 +9,8 @@ import { createTestApplication } from '../support/test-application.js';
 import { buildExpense, TestDevice } from '../support/test-device.js';
 import { createTestUser, type TestUser } from '../support/test-user.js';
 
-const USER_COUNT = 200;
+/** `npm run test:load` raises it. */
+const USER_COUNT = Number(process.env.REPLICA_USER_COUNT ?? 30);
 const QUESTION_LIMIT = 10;
 /** All requests start at once, so on a slow machine the last waits long for a connection. */
 const LOAD_TIMEOUT_MS = 120_000;
@@ -52,7 +53,7 @@ async function writeAndPull(user: TestUser): Promise<PullResponse> {
 }
 
 it(
-  'gives each of 200 concurrent users every write and recurring payment exactly once',
+  `gives each of ${USER_COUNT} concurrent users every write and recurring payment exactly once`,
   async () => {
     const users = await Promise.all(
       Array.from({ length: USER_COUNT }, () => createTestUser(firstReplica)),
