@@ -35,7 +35,7 @@ const DURATION_WITH_ACTION_MS = 6000;
 const BOTTOM_OFFSET = 132;
 const ICONS = { success: 'check-circle', error: 'error', info: 'info' } as const;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<((toast: ToastOptions | null) => void) | null>(null);
 
 interface ModalOutlets {
   /** The outlet that shows `toastView`. Undefined shows it over the screen. */
@@ -61,6 +61,12 @@ export function ModalToastOutlet(): ReactNode {
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+/** For a screen that has controls where a toast of the previous screen would still show. */
+export function useDismissToastOnMount(): void {
+  const setToast = useRequiredContext(ToastContext, 'ToastProvider');
+  useEffect(() => setToast(null), [setToast]);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

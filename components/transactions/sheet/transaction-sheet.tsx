@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { Sheet } from '@/components/ui/sheet';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { useDismissToastOnMount } from '@/components/ui/toast';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useLocale } from '@/hooks/use-locale';
@@ -23,6 +24,7 @@ import { TransactionForm } from './transaction-form';
 const USAGE_MONTH_COUNT = 6;
 
 export function TransactionSheet(): ReactElement {
+  useDismissToastOnMount();
   const { t } = useTranslation(['transactions', 'accounts']);
   const navigation = useNavigation();
   const locale = useLocale();
