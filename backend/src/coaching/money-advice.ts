@@ -7,6 +7,7 @@ import {
 } from '../categories/built-in-categories.js';
 import { getCalendarRange } from '../common/dates.js';
 import { formatPercent } from '../i18n/format.js';
+import { isSpendingFast } from '../ledger/budget-pace.js';
 import { getBudgetStatus } from '../ledger/budget-status.js';
 import { loadCategories } from '../ledger/category-tree.js';
 import { getGroupedTotals, getPeriodTotal } from '../ledger/transaction-totals.js';
@@ -40,8 +41,9 @@ export async function adviseOnBudget(context: CoachingContext): Promise<string[]
   const spentRatio = budget.spentMinor / budget.limitMinor;
   const elapsedRatio = countDays({ from: month.from, to: today }) / countDays(month);
   const dailyMinor = Math.floor(budget.remainingMinor / countDays({ from: today, to: month.to }));
+  const isFast = await isSpendingFast(database, userId, budget, today);
   return [
-    translateAdvice(spentRatio > elapsedRatio ? 'budget.fast' : 'budget.steady', {
+    translateAdvice(isFast ? 'budget.fast' : 'budget.steady', {
       amount,
       spentPercent: formatPercent(spentRatio, context.locale),
       elapsedPercent: formatPercent(elapsedRatio, context.locale),

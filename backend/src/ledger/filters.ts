@@ -10,7 +10,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { BUILT_IN_CATEGORIES } from '../categories/built-in-categories.js';
+import { BUILT_IN_CATEGORIES, BUILT_IN_CATEGORY_IDS } from '../categories/built-in-categories.js';
 import type { DateRange } from '../common/dates.js';
 import type { ActivityKey, CategoryType, EntryKind, EntryUnit } from '../common/enums.js';
 import { entries } from '../database/schema/journal.js';
@@ -45,7 +45,14 @@ export interface TransactionFilter {
   searchText?: string;
   /** Keeps the transactions whose `entryId` names a matching entry. */
   entry?: EntryFilter;
+  /** Keeps rent and posted recurring payments. */
+  onlyFixedCosts?: boolean;
 }
+
+const IS_FIXED_COST = or(
+  eq(transactions.source, 'recurring'),
+  eq(transactions.categoryId, BUILT_IN_CATEGORY_IDS.rent),
+);
 
 export function matchEntries(userId: string, filter: EntryFilter): SQL | undefined {
   const { period, kind, unit, personId, placeId, searchText } = filter;
@@ -87,6 +94,7 @@ export function matchTransactions(userId: string, filter: TransactionFilter): SQ
     categoryId
       ? or(...[categoryId, ...additionalCategoryIds].map((id) => matchCategoryTree(userId, id)))
       : undefined,
+    filter.onlyFixedCosts ? IS_FIXED_COST : undefined,
     accountId ? eq(transactions.accountId, accountId) : undefined,
     searchText ? matchWords(transactions.note, [searchText]) : undefined,
     entry &&

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { BUILT_IN_CATEGORY_IDS } from '../../src/categories/built-in-categories.js';
 import { addDays } from '../../src/common/dates.js';
 import { DAY_MS } from '../../src/common/durations.js';
 import type { Tip } from '../../src/insights/insights.dto.js';
@@ -22,10 +23,14 @@ async function getTip(user: TestUser): Promise<Tip> {
   return (await getInsights(user)).tip;
 }
 
-async function createBudget(user: TestUser, spentMinor: number) {
+async function createBudget(
+  user: TestUser,
+  spentMinor: number,
+  categoryId = BUILT_IN_CATEGORY_IDS.other,
+) {
   const budget = { amountMinor: 100_000, currency: 'USD', effectiveMonth: '2027-03' };
   await createRecord(user, 'budgets', budget);
-  await createTransaction(user, { amountMinor: spentMinor });
+  await createTransaction(user, { amountMinor: spentMinor, categoryId });
 }
 
 async function createRunningGoal(user: TestUser, quantity: number) {
@@ -70,6 +75,11 @@ const CASES: [text: string, screen: string, arrange: (user: TestUser) => Promise
   ['$50.00 over this month’s budget', 'budget', (user) => createBudget(user, 105_000)],
   ['85% of your budget. Keep to $10.00 a day', 'budget', (user) => createBudget(user, 85_000)],
   ['on track: $750.00 left, or $50.00 a day', 'budget', (user) => createBudget(user, 25_000)],
+  [
+    'on track: $150.00 left',
+    'budget',
+    (user) => createBudget(user, 85_000, BUILT_IN_CATEGORY_IDS.rent),
+  ],
   [
     '$60.00 in the last 30 days, up from $40.00',
     'stats',

@@ -1,11 +1,12 @@
 import { and, between, desc, eq } from 'drizzle-orm';
-import { countDays, getElapsedPeriod, getPrecedingPeriod } from '../../answers/period-math.js';
+import { countDays, getPrecedingPeriod } from '../../answers/period-math.js';
 import { describeDate } from '../../answers/wording/periods.js';
 import { describeMoney } from '../../answers/wording/quantities.js';
 import { getTrailingDays } from '../../coaching/coaching-context.js';
 import { addDays, getCalendarRange, getMonth } from '../../common/dates.js';
 import { recurringPayments } from '../../database/schema/money.js';
 import { formatPercent } from '../../i18n/format.js';
+import { isSpendingFast } from '../../ledger/budget-pace.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
 import { getCategoryName, loadCategories } from '../../ledger/category-tree.js';
 import { listCategoryChanges } from '../../reports/rankings.js';
@@ -53,11 +54,11 @@ async function buildPaymentDueTip(context: ReportContext): Promise<TipContent | 
 
 type BudgetTipKind = 'budgetExceeded' | 'budgetPace' | 'budgetOnTrack';
 
-function getBudgetTipKind(spentRatio: number, elapsedRatio: number): BudgetTipKind {
+function getBudgetTipKind(spentRatio: number, isFast: boolean): BudgetTipKind {
   if (spentRatio > 1) {
     return 'budgetExceeded';
   }
-  return spentRatio > elapsedRatio ? 'budgetPace' : 'budgetOnTrack';
+  return isFast ? 'budgetPace' : 'budgetOnTrack';
 }
 
 function createBudgetRule(kind: BudgetTipKind, priority: TipRule['priority']): TipRule {
@@ -65,13 +66,13 @@ function createBudgetRule(kind: BudgetTipKind, priority: TipRule['priority']): T
     const { database, userId, today, locale } = context;
     const budget = await getBudgetStatus(database, userId, getMonth(today));
     const month = getCalendarRange(today, 'month');
-    const elapsedRatio = countDays(getElapsedPeriod(month, today)) / countDays(month);
     // An expense with no rate is missing from `spentMinor`, so every figure below would be wrong.
     if (!budget || budget.unconvertedCount > 0) {
       return null;
     }
     const spentRatio = budget.spentMinor / budget.limitMinor;
-    if (getBudgetTipKind(spentRatio, elapsedRatio) !== kind) {
+    const isFast = await isSpendingFast(database, userId, budget, today);
+    if (getBudgetTipKind(spentRatio, isFast) !== kind) {
       return null;
     }
     const dailyMinor = Math.floor(budget.remainingMinor / countDays({ from: today, to: month.to }));
