@@ -21,6 +21,8 @@ const TEXTS = {
   question: ['How much on eating out this month?', 'Combien en restos ce mois-ci ?', 'Bu ay dışarıda yemeğe ne kadar harcadım?'],
 } as const satisfies Record<string, DemoText>;
 
+const MORNING_LOG_TIME = '08:45';
+
 const EMPTY_DETAILS: ReplyDetails = {
   answerCards: [],
   duplicateRecordIds: [],
@@ -59,13 +61,16 @@ function buildMessages({
   ];
 }
 
-/** Adds today's records, and returns the messages that logged them. */
-export function addTodaysLog(dataset: DemoDataset): NewRow<'messages'>[] {
+/** Adds the records of the latest morning, and returns the messages that logged them. */
+export function addMorningLog(dataset: DemoDataset): NewRow<'messages'>[] {
   const { today, now, locale } = dataset.options;
-  const sentAt = addMilliseconds(now, -2 * MINUTE_MS);
+  const isLoggedToday =
+    dataset.getInstant(today, MORNING_LOG_TIME) < addMilliseconds(now, -2 * MINUTE_MS);
+  const date = isLoggedToday ? today : addDays(today, -1);
+  const sentAt = dataset.getInstant(date, MORNING_LOG_TIME);
   const amountMinor = dataset.convertPrice(6);
   const title = getOutingTitle(dataset, COFFEE_OUTING, 'bestFriend');
-  const runId = dataset.addEntry(today, {
+  const runId = dataset.addEntry(date, {
     kind: 'activity',
     title: dataset.translateText(TEXTS.runTitle),
     activityKey: 'run',
@@ -73,18 +78,19 @@ export function addTodaysLog(dataset: DemoDataset): NewRow<'messages'>[] {
     unit: 'km',
     time: '07:15',
   });
-  const entryId = dataset.addEntry(today, {
+  const entryId = dataset.addEntry(date, {
     kind: 'social',
     title,
     people: ['bestFriend'],
     time: '08:30',
   });
-  const costId = dataset.addPayment(today, {
+  const costId = dataset.addPayment(date, {
     amountMinor,
     entryId,
     note: title,
     account: 'bank',
     category: 'coffee',
+    createdAt: sentAt,
   });
   const price = formatMoney({ amountMinor, currency: dataset.economy.mainCurrency }, locale);
   return buildMessages({

@@ -114,9 +114,7 @@ export class DemoDataset {
       ...fields,
       id,
       date,
-      occurredAt: new Date(
-        Math.min(this.getInstant(date, time).getTime(), this.options.now.getTime()),
-      ),
+      occurredAt: this.getInstant(date, time),
       personIds: people.map((person) => this.getId(`person:${person}`)),
       placeId: place ? this.getId(`place:${place}`) : null,
     });

@@ -21,7 +21,7 @@ import {
   buildPeople,
   buildPlaces,
 } from './build-setup-rows.js';
-import { addTodaysLog, insertHabitExchange, insertQuestionExchange } from './demo-chat.js';
+import { addMorningLog, insertHabitExchange, insertQuestionExchange } from './demo-chat.js';
 import { DemoDataset } from './demo-dataset.js';
 import { addDailyEntries } from './generate-journal.js';
 import {
@@ -120,7 +120,7 @@ export class DemoService implements OnApplicationBootstrap {
 
   private async insertRecords(batch: RecordBatch, dataset: DemoDataset): Promise<void> {
     generateHistory(dataset);
-    await batch.insertMany('messages', addTodaysLog(dataset));
+    await batch.insertMany('messages', addMorningLog(dataset));
     await batch.insertMany('accounts', buildAccounts(dataset));
     await batch.insert('categories', buildCustomCategory(dataset));
     await batch.insertMany('people', buildPeople(dataset));
