@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { API_URL } from '../support/environment';
 import type { TestUser } from '../support/test-user';
 
 export interface SceneContext {
@@ -27,4 +28,13 @@ export async function pressButton({ page, t }: SceneContext, key: string) {
     .getByRole('button', { name: t(key, key) })
     .last()
     .click();
+}
+
+/** Never answers the requests that match `pathPattern`, which holds a loading state. */
+export function stallRequests({ page }: SceneContext, pathPattern: string) {
+  return page.route(API_URL + pathPattern, () => undefined);
+}
+
+export function failRequests({ page }: SceneContext, pathPattern: string) {
+  return page.route(API_URL + pathPattern, (route) => route.abort());
 }

@@ -3,7 +3,7 @@ import { API_URL, getToday } from '../../support/environment';
 import { openTab } from '../../support/phone';
 import { pickScreenshot } from '../../support/screenshot-import';
 import { restartWithStandIn } from '../../support/stand-ins';
-import { pressButton, type Scene, type SceneContext } from '../scene';
+import { failRequests, pressButton, stallRequests, type Scene, type SceneContext } from '../scene';
 
 /** A response with every mark, since no single image causes all three. */
 const MARKED_ROWS = (
@@ -87,6 +87,18 @@ export const accountScenes: Scene[] = [
       await openPaywall(context);
     },
   },
+  {
+    name: 'paywall-loading',
+    user: 'new',
+    prepare: (context) => stallRequests(context, '/account'),
+    show: openPaywall,
+  },
+  {
+    name: 'paywall-offline',
+    user: 'new',
+    prepare: (context) => failRequests(context, '/account'),
+    show: openPaywall,
+  },
   { name: 'import-locked', user: 'new', show: openImport },
   { name: 'import-pick', user: 'new', prepare: grantPro, show: openImport },
   {
@@ -94,7 +106,7 @@ export const accountScenes: Scene[] = [
     user: 'new',
     prepare: grantPro,
     async show(context) {
-      await context.page.route(`${API_URL}/imports`, () => undefined);
+      await stallRequests(context, '/imports');
       await importScreenshot(context);
     },
   },
@@ -105,6 +117,15 @@ export const accountScenes: Scene[] = [
     async show(context) {
       await importScreenshot(context, 'no_transactions_weather.png');
       await context.page.getByText(context.t('imports:pick.failed')).waitFor();
+    },
+  },
+  {
+    name: 'import-offline',
+    user: 'new',
+    prepare: grantPro,
+    async show(context) {
+      await failRequests(context, '/imports');
+      await importScreenshot(context);
     },
   },
   { name: 'import-review', user: 'new', prepare: grantPro, show: openMarkedReview },

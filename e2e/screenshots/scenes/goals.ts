@@ -1,5 +1,5 @@
 import { getToday } from '../../support/environment';
-import { openTab } from '../../support/phone';
+import { goOffline, openTab } from '../../support/phone';
 import { restartWithStandIn } from '../../support/stand-ins';
 import { pressButton, type Scene, type SceneContext } from '../scene';
 
@@ -39,6 +39,15 @@ async function addReachedGoal({ user, t }: SceneContext) {
 export const goalsScenes: Scene[] = [
   { name: 'tab', user: 'demo', show: openGoals },
   { name: 'empty', user: 'new', show: openGoals },
+  {
+    name: 'offline',
+    user: 'new',
+    prepare: addReachedGoal,
+    async show(context) {
+      await openGoals(context);
+      await goOffline(context.page);
+    },
+  },
   {
     name: 'goal',
     user: 'demo',

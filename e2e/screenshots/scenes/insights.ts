@@ -1,6 +1,6 @@
-import { API_URL, getToday } from '../../support/environment';
+import { getToday } from '../../support/environment';
 import { goOffline, openTab } from '../../support/phone';
-import type { Scene, SceneContext } from '../scene';
+import { failRequests, stallRequests, type Scene, type SceneContext } from '../scene';
 
 async function openInsights({ page, t }: SceneContext) {
   await openTab(page, t('common:tabs.insights'));
@@ -34,6 +34,18 @@ function addRun({ user }: SceneContext) {
   });
 }
 
+/** The loading and error states of the screen that the button `buttonKey` opens. */
+function createRequestScenes(name: string, pathPattern: string, buttonKey: string): Scene[] {
+  return Object.entries({ loading: stallRequests, error: failRequests }).map(
+    ([state, interceptRequests]) => ({
+      name: `${name}-${state}`,
+      user: 'demo',
+      prepare: (context) => interceptRequests(context, pathPattern),
+      show: (context) => openFromInsights(context, buttonKey),
+    }),
+  );
+}
+
 const cardScenes = Object.entries({
   spending: 'spending',
   places: 'places',
@@ -60,7 +72,7 @@ export const insightsScenes: Scene[] = [
   {
     name: 'error',
     user: 'new',
-    prepare: ({ page }) => page.route(`${API_URL}/insights`, (route) => route.abort()),
+    prepare: (context) => failRequests(context, '/insights'),
     show: ({ page, t }) => openTab(page, t('common:tabs.insights')),
   },
   {
@@ -96,4 +108,12 @@ export const insightsScenes: Scene[] = [
     prepare: addRun,
     show: (context) => openCard(context, 'places'),
   },
+  {
+    name: 'loading',
+    user: 'new',
+    prepare: (context) => stallRequests(context, '/insights'),
+    show: ({ page, t }) => openTab(page, t('common:tabs.insights')),
+  },
+  ...createRequestScenes('report', '/reports/monthly*', 'insights:report.title'),
+  ...createRequestScenes('history', '/insights/weeks*', 'insights:history.title'),
 ];

@@ -1,12 +1,17 @@
 import { API_URL } from '../../support/environment';
+import { typeOnKeypad } from '../../support/keypad';
 import { goOffline, openTab } from '../../support/phone';
 import { createEmail, getSignInCode } from '../../support/test-user';
-import { pressButton, type Scene, type SceneContext } from '../scene';
+import { failRequests, pressButton, stallRequests, type Scene, type SceneContext } from '../scene';
+
+async function submitEmail(context: SceneContext, email: string) {
+  await context.page.getByRole('textbox').fill(email);
+  await pressButton(context, 'auth:signIn.submit');
+}
 
 async function requestCode(context: SceneContext) {
   const email = createEmail();
-  await context.page.getByRole('textbox').fill(email);
-  await pressButton(context, 'auth:signIn.submit');
+  await submitEmail(context, email);
   await context.page.getByLabel(context.t('auth:code.label')).waitFor();
   return email;
 }
@@ -39,6 +44,19 @@ export const shellScenes: Scene[] = [
         .fill(code === '000000' ? '111111' : '000000');
     },
   },
+  { name: 'sign-in-invalid', user: 'none', show: (context) => submitEmail(context, 'alex@') },
+  {
+    name: 'sign-in-offline',
+    user: 'none',
+    prepare: (context) => failRequests(context, '/auth/code'),
+    show: (context) => submitEmail(context, createEmail()),
+  },
+  {
+    name: 'download-error',
+    user: 'new',
+    prepare: (context) => failRequests(context, '/sync*'),
+    show: ({ page, t }) => page.getByText(t('sync:download.failed')).waitFor(),
+  },
   { name: 'privacy', user: 'none', show: (context) => pressButton(context, 'privacy:title') },
   {
     name: 'onboarding-language',
@@ -63,7 +81,14 @@ export const shellScenes: Scene[] = [
       await context.page.getByLabel(context.t('onboarding:budget.label')).fill('1500');
     },
   },
-  { name: 'settings', user: 'new', show: (context) => pressButton(context, 'common:settings') },
+  {
+    name: 'sign-out',
+    user: 'new',
+    async show(context) {
+      await pressButton(context, 'common:settings');
+      await pressButton(context, 'settings:signOut.label');
+    },
+  },
   {
     name: 'appearance',
     user: 'new',
@@ -88,6 +113,22 @@ export const shellScenes: Scene[] = [
     async show(context) {
       await openTab(context.page, context.t('common:tabs.money'));
       await pressButton(context, 'sync:rejected.review');
+    },
+  },
+  {
+    name: 'slow-upload',
+    user: 'new',
+    async show(context) {
+      const { page, t } = context;
+      await stallRequests(context, '/sync');
+      await openTab(page, t('common:tabs.money'));
+      await pressButton(context, 'transactions:add');
+      await typeOnKeypad(page, '12');
+      await pressButton(context, 'common:actions.save');
+      await page
+        .getByText(t('sync:uploading', { count: 1 }))
+        .last()
+        .waitFor();
     },
   },
 ];

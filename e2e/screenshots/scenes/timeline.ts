@@ -1,5 +1,5 @@
 import { goOffline, openTab } from '../../support/phone';
-import type { Scene, SceneContext } from '../scene';
+import { pressButton, type Scene, type SceneContext } from '../scene';
 
 const openTimeline = ({ page, t }: SceneContext) => openTab(page, t('common:tabs.timeline'));
 
@@ -25,7 +25,7 @@ export const timelineScenes: Scene[] = [
     user: 'demo',
     async show(context) {
       await openTimeline(context);
-      await context.page.getByRole('searchbox').fill('caf');
+      await context.page.getByRole('searchbox').fill(context.t('categories:coffee'));
     },
   },
   { name: 'dates', user: 'demo', show: showAfterPressing('timeline:chooseDates') },
@@ -41,6 +41,22 @@ export const timelineScenes: Scene[] = [
         .getByRole('button', { name: /^\p{L}+, \d+ \p{L}+$/u })
         .last()
         .click();
+    },
+  },
+  {
+    name: 'no-match',
+    user: 'demo',
+    async show(context) {
+      await openTimeline(context);
+      await context.page.getByRole('searchbox').fill('zzz');
+    },
+  },
+  {
+    name: 'entry-errors',
+    user: 'new',
+    async show(context) {
+      await showAfterPressing('timeline:form.addTitle')(context);
+      await pressButton(context, 'common:actions.save');
     },
   },
 ];
