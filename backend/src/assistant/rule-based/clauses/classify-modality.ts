@@ -109,6 +109,8 @@ function readVerbalModality({ spans: clauseSpans, sentence, language }: Clause):
       return 'actual';
     }
     isPastMainVerb ||=
+      !isVerbFinal && !isPriced && span.mood !== undefined && !hasMarker(span, 'evaluation');
+    isPastMainVerb ||=
       hasMarker(span, 'past') &&
       hasMarker(span, 'obtain', 'perform') &&
       !span.normalized.startsWith('went');

@@ -141,6 +141,8 @@ function isPaymentOutcome({ spans, modality }: ClassifiedClause): boolean {
 
 /** A second mention of the same thing: "took a cab, cab was 22", "returned it, got a refund". */
 function restatesTopic(spans: readonly Span[], statementSpans: readonly Span[]): boolean {
+  const awaitsAmount =
+    containsMarker(statementSpans, 'from') && containsMarker(statementSpans, 'give', 'receive');
   return (
     !statementSpans.some(isAmount) &&
     spans.some(isAmount) &&
@@ -148,6 +150,7 @@ function restatesTopic(spans: readonly Span[], statementSpans: readonly Span[]):
       .filter(isTopic)
       .every(
         (span) =>
+          awaitsAmount ||
           span.category === 'refund' ||
           statementSpans.some(
             (other) =>
@@ -194,10 +197,12 @@ function revisesAmount(clause: ClassifiedClause, { clauses }: Statement): boolea
   const namesThing = clause.spans.some(
     (span) => hasCategory(span) || (span.kind === 'word' && !span.isKnown) || isPerson(span),
   );
+  // A lone amount is a result ("plus tip, so 22") or the real price ("bus 38: 2.50").
   const isResult =
-    clause.boundary === 'sequence' &&
-    !clause.spans.some(isContentWord) &&
-    containsMarker(earlierSpans, 'tip', 'each', 'discount', 'split');
+    clause.spans.every(isAmount) &&
+    (clause.boundary === 'comma' ||
+      (clause.boundary === 'sequence' &&
+        containsMarker(earlierSpans, 'tip', 'each', 'discount', 'split')));
   return (
     hasQualifier ||
     isResult ||

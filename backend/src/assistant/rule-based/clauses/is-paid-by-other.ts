@@ -62,7 +62,10 @@ function paysUserInTurkish(spans: readonly Span[], verb: Span): boolean {
       (isPerson(span) || (hasCategory(span) && span.category !== 'gifts')),
   );
   const namesIncome = spans.some((span) => isIncomeKey(span.category) && !hasMarker(span, 'sell'));
-  return namesIncome || (hasMarker(verb, 'give') && !hasOtherRecipient);
+  return (
+    (namesIncome && !hasMarker(verb, 'obtain', 'earn')) ||
+    (hasMarker(verb, 'give') && !hasOtherRecipient)
+  );
 }
 
 function isOtherSubject(spans: readonly Span[], index: number, verb: Span): boolean {

@@ -80,7 +80,8 @@ function startsPricedItem(current: readonly Span[], rest: readonly Span[]): bool
   if (!current.slice(0, amountIndex).some(hasCategory)) {
     return isAmount(span) && current.some(isSpecificPurchase) && rest.some(isSpecificPurchase);
   }
-  const isGoverned = hasMarker(previous, 'function_word') && !hasMarker(previous, 'determiner');
+  const isGoverned =
+    hasMarker(previous, 'function_word') && !hasMarker(previous, 'determiner', 'circumstance');
   const namesItem =
     (hasCategory(span) && !hasMarker(span, 'label')) ||
     (!span.isKnown && span.kind === 'word' && isAmount(previous) && isAmount(rest[1]));

@@ -19,31 +19,37 @@ export function separateQuestion(
   clauses: Clause[],
   context: InterpreterContext,
 ): SeparatedSentence {
-  const firstIndex = Math.max(0, clauses.length - MAX_QUESTION_CLAUSE_COUNT);
+  const wholeOperations = interpretQuestion(sentence.text, context);
   const getRemainder = (clause: Clause): string => sentence.text.slice(clause.spans[0]?.start);
-  const questionClause = clauses
-    .slice(firstIndex)
-    .find(
-      (clause) =>
-        clauses.length > 1 &&
-        interpretQuestion(
-          clause === clauses.at(-1) ? getRemainder(clause) : getClauseText(clause),
-          context,
-        ) !== null,
-    );
+  const isQuestion = (clause: Clause): boolean =>
+    interpretQuestion(
+      clause === clauses.at(-1) ? getRemainder(clause) : getClauseText(clause),
+      context,
+    ) !== null;
+  const questionClause =
+    clauses.length > 1 ? clauses.slice(-MAX_QUESTION_CLAUSE_COUNT).find(isQuestion) : undefined;
   const leadingClauses = questionClause ? clauses.slice(0, clauses.indexOf(questionClause)) : [];
-  if (questionClause && leadingClauses.some(reportsSomething)) {
+  // A query accounts for every word of its sentence: "refunds received in December, total?"
+  const isOneQuery = wholeOperations?.some(({ operation }) => operation === 'run_query') === true;
+  if (questionClause && leadingClauses.some(isOneQuery ? statesOwnEvent : reportsSomething)) {
     const questionOperations = interpretQuestion(getRemainder(questionClause), context) ?? [];
     return { statementClauses: leadingClauses, questionOperations };
   }
-  const questionOperations = interpretQuestion(sentence.text, context);
-  return questionOperations
-    ? { statementClauses: [], questionOperations }
-    : { statementClauses: clauses, questionOperations: [] };
+  return {
+    statementClauses: wholeOperations ? [] : clauses,
+    questionOperations: wholeOperations ?? [],
+  };
 }
 
-function reportsSomething({ spans }: Clause): boolean {
-  const isEvent =
-    containsMarker(spans, 'past', 'feel') && (spans.some(isTopic) || containsMarker(spans, 'self'));
-  return isEvent || containsReading(spans, 'amount', 'quantity');
+function statesOwnEvent({ spans }: Clause): boolean {
+  return (
+    containsReading(spans, 'amount', 'quantity') ||
+    (containsMarker(spans, 'self') && containsMarker(spans, 'past'))
+  );
+}
+
+function reportsSomething(clause: Clause): boolean {
+  return (
+    statesOwnEvent(clause) || clause.spans.some(isTopic) || containsMarker(clause.spans, 'past')
+  );
 }

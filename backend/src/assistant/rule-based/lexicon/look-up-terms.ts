@@ -3,7 +3,7 @@ import { SHARED_VOCABULARY, VOCABULARIES } from '../vocabulary/vocabularies.js';
 import type { Marker } from './markers.js';
 import { isFirstName } from './names.js';
 import { buildPhraseIndex, matchPhrase, type PhraseMatch, type WordForms } from './phrase-index.js';
-import { listStems } from './stems.js';
+import { getStemSpelling, listStems } from './stems.js';
 import { joinText, type Term } from './term.js';
 import { type Token, tokenize } from './tokenize.js';
 import { inferVerbMarkers, parseDetachedSuffix } from './turkish-suffixes.js';
@@ -77,7 +77,9 @@ function listCandidates(tokens: Token[]): Candidate[][] {
   return tokens.map((_, index) =>
     formsByLanguage.flatMap(({ language, words }) => {
       const ownMatch = matchPhrase(INDEXES[language], words, index);
-      const sharedMatch = matchPhrase(SHARED_INDEX, words, index);
+      const sharedMatch =
+        matchPhrase(SHARED_INDEX, words, index) ??
+        (language === 'tr' && !ownMatch ? matchLoanword(words, index) : null);
       return [
         ...(ownMatch ? [{ ...ownMatch, language, inflection: language }] : []),
         ...(sharedMatch ? [{ ...sharedMatch, inflection: language }] : []),
@@ -86,13 +88,19 @@ function listCandidates(tokens: Token[]): Candidate[][] {
   );
 }
 
+/** An English noun with a Turkish suffix and no apostrophe: "benchte". */
+function matchLoanword(words: WordForms[], index: number): PhraseMatch | null {
+  const match = matchPhrase(INDEXES.en, words, index);
+  return match?.isInflected && match.stem.length > MIN_FOREIGN_STEM_LENGTH ? match : null;
+}
+
 function listWordForms({ kind, text, normalized }: Token, language: Locale): WordForms {
   const spelling = text.toLowerCase();
   const exact = { stem: normalized, markers: [], spelling };
   const stems = kind === 'word' ? listStems(normalized, language) : [];
   return [
     exact,
-    ...stems.map((form) => ({ ...form, spelling: spelling.slice(0, form.stem.length) })),
+    ...stems.map((form) => ({ ...form, spelling: getStemSpelling(spelling, form.stem) })),
   ];
 }
 
@@ -165,7 +173,7 @@ function isShortLoanword(
     language !== 'en' &&
     tokenCount === 1 &&
     isShort &&
-    meaning.number === undefined &&
+    (meaning.number ?? meaning.dayOffset ?? meaning.time ?? meaning.currency) === undefined &&
     !markers.includes('function_word')
   );
 }

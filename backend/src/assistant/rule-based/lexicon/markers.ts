@@ -74,6 +74,7 @@ type MoneyMarker =
   | 'tip'
   | 'former_price'
   | 'discount'
+  | 'voucher' // a discount that the stated price does not include yet
   | 'balance'
   | 'subunit'
   | 'limit'
@@ -91,6 +92,7 @@ type NumberMarker =
   | 'approximation'
   | 'label' // precedes an identifier: "room 12"
   | 'measure' // follows a number that is not money: "3 kg"
+  | 'percent'
   | 'times'
   | 'party_size';
 

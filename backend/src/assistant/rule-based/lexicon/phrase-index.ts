@@ -20,6 +20,8 @@ export interface PhraseMatch extends PhraseEntry {
   stem: string;
   tokenCount: number;
   isInflected: boolean;
+  /** The word was typed with accents, and they are those of the entry. */
+  isAccentMatch: boolean;
 }
 
 /** A token as written, followed by the stems that it could be an inflection of. */
@@ -51,7 +53,7 @@ export function buildPhraseIndex(
   return root;
 }
 
-/** Returns the longest phrase that starts at `words[index]`. An exact match wins a tie. */
+/** Returns the longest phrase that starts at `words[index]`. Typed accents, and then an exact match, win a tie. */
 export function matchPhrase(
   node: PhraseIndex,
   words: readonly WordForms[],
@@ -61,11 +63,15 @@ export function matchPhrase(
   for (const [formIndex, form] of (words[index] ?? []).entries()) {
     const child = node.children?.get(form.stem);
     const match = child ? extendMatch(child, form, formIndex > 0, words, index) : null;
-    if (match && match.tokenCount > (best?.tokenCount ?? 0)) {
+    if (match && rankMatch(match) > (best ? rankMatch(best) : 0)) {
       best = match;
     }
   }
   return best;
+}
+
+function rankMatch({ tokenCount, isAccentMatch }: PhraseMatch): number {
+  return tokenCount + (isAccentMatch ? 0.5 : 0);
 }
 
 function extendMatch(
@@ -79,12 +85,20 @@ function extendMatch(
   if (rest && !(isInflected && rest.markers.includes('function_word'))) {
     return { ...rest, stem: `${form.stem} ${rest.stem}`, tokenCount: rest.tokenCount + 1 };
   }
-  const entry = node.entriesBySpelling?.get(form.spelling ?? '') ?? node.entry;
+  const spelledEntry = node.entriesBySpelling?.get(form.spelling ?? '');
+  const entry = spelledEntry ?? node.entry;
   if (!entry || (isInflected && entry.markers.includes('function_word'))) {
     return null;
   }
   const markers = [...entry.markers, ...form.markers];
-  return { meaning: entry.meaning, markers, stem: form.stem, tokenCount: 1, isInflected };
+  return {
+    meaning: entry.meaning,
+    markers,
+    stem: form.stem,
+    tokenCount: 1,
+    isInflected,
+    isAccentMatch: spelledEntry !== undefined && form.spelling !== form.stem,
+  };
 }
 
 function mergeEntries(earlier: PhraseEntry | undefined, later: PhraseEntry): PhraseEntry {

@@ -51,6 +51,13 @@ export function listStems(word: string, language: Locale): StemCandidate[] {
     .filter(({ stem }) => stem.length >= MIN_STEM_LENGTH);
 }
 
+/** Restores the accents of `stem` from `spelling`, the inflected word as it was typed. */
+export function getStemSpelling(spelling: string, stem: string): string {
+  return stem.endsWith(VERB_STEM_SUFFIX)
+    ? spelling.slice(0, stem.length - 1) + VERB_STEM_SUFFIX
+    : spelling.slice(0, stem.length);
+}
+
 function listTurkishStems(word: string): StemCandidate[] {
   const [base = '', detachedSuffix] = word.split("'");
   if (detachedSuffix !== undefined) {

@@ -59,7 +59,10 @@ const VERB_SUFFIXES = VERB_FORMS.map(([pattern, markers]) => ({
 /** Endings that identify a verb form even when the stem is not in the vocabulary. */
 const DISTINCT_VERB_ENDINGS: [RegExp, Marker[]][] = [
   [/..m(?:[ae]d[iu][mk]?|[ae]m[iu]s(?:[iu]m)?|[iu]yor(?:um|uz)?)$/, ['negation']],
-  [/..(?:[ae]c[ae]g[iu][mz]|[aeiu]c[ae][mz]|[ae]c[ae]k(?:t[iu]m)?|m[ae]l[iu]y[iu][mz])$/, ['plan']],
+  [
+    /..(?:[ae]c[ae]g[iu][mz]|[aeiur]c[ae][mz]|[ae]c[ae]k(?:t[iu]m)?|m[ae]l[iu]y[iu][mz])$/,
+    ['plan'],
+  ],
   [/..(?:[dt][iu]m|d[iu]k|m[iu]s[iu]m)$/, ['past', 'self']],
   [/...(?:d[iu]|[stkp]t[iu]|m[iu]s)(?:l[ae]r)?$/, ['past', 'third_person']],
   [/..yor(?:um|uz)?$/, ['present']],

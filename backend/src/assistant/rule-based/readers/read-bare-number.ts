@@ -110,6 +110,9 @@ function isMeasured(spans: readonly Span[], index: number): boolean {
     getNumber(spans[index - 2]) === undefined;
   return (
     isFactor ||
+    (hasMarker(previous, 'of') &&
+      hasMarker(spans[index - 2], 'measure') &&
+      Number.isInteger(spans[index]?.number)) ||
     precedesUnitPrice ||
     (hasMarker(next, 'measure', 'times', 'party_size') &&
       !(hasMarker(next, 'each') && hasMarker(previous, 'at'))) ||
@@ -160,12 +163,7 @@ function isIdentifier(spans: readonly Span[], index: number, number: number): bo
     hasMarker(previous, 'at', 'since') &&
     !hasMarker(previous, 'clock');
   return (
-    hasMarker(
-      hasMarker(previous, 'of', 'copula', 'at') || previous?.text === ':'
-        ? spans[index - 2]
-        : previous,
-      'label',
-    ) ||
+    followsLabel(spans, index) ||
     (hasMarker(previous, 'determiner') &&
       !hasMarker(previous, 'indefinite', 'of') &&
       isContentWord(next) &&
@@ -176,9 +174,30 @@ function isIdentifier(spans: readonly Span[], index: number, number: number): bo
     isRepetitionCount(spans, index) ||
     hasLetterSuffix ||
     isRoadNumber ||
+    (hasMarker(previous, 'indefinite') &&
+      spans[index - 2]?.normalized === 'got' &&
+      !isContentWord(next)) ||
     isOrdinal ||
     isScore ||
     isYear
+  );
+}
+
+/** "Room 12", "temp of 39". In "karaoke room 18" the label ends the name of a purchase. */
+function followsLabel(spans: readonly Span[], index: number): boolean {
+  const previous = spans[index - 1];
+  const isLinked = hasMarker(previous, 'of', 'copula', 'at') || previous?.text === ':';
+  const labelIndex = index - (isLinked ? 2 : 1);
+  const isOnlyNumber =
+    index === spans.length - 1 &&
+    spans.slice(-5, -1).every((span) => span.kind !== 'number' && !hasReading(span, 'amount'));
+  return (
+    hasMarker(spans[labelIndex], 'label') &&
+    !(
+      isOnlyNumber &&
+      hasMarker(spans[labelIndex - 1], 'pastime') &&
+      hasCategory(spans[labelIndex - 1])
+    )
   );
 }
 
@@ -226,7 +245,10 @@ function countsNoun(
     hasMarker(next, 'merchant') ||
     (next.stem === next.normalized && hasCategory(next) && !hasMarker(afterNext, 'plural'));
   if (isSinglePurchase) {
-    return number <= 3;
+    const isPricedLater =
+      hasMarker(afterNext, 'at', 'for') &&
+      (spans[index + 3]?.kind === 'number' || hasReading(spans[index + 3], 'amount'));
+    return number <= 3 || isPricedLater;
   }
   return isPlural || !(hasCategory(previous) || hasMarker(previous, 'spend', 'cost', 'copula'));
 }

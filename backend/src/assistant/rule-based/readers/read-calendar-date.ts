@@ -67,7 +67,7 @@ export function createDateMatch(
   if (isReference) {
     return { reading: { type: 'irrelevant' }, spanCount };
   }
-  return { reading: date > today ? { type: 'future' } : { type: 'date', date }, spanCount };
+  return { reading: { type: date > today ? 'future' : 'date', date }, spanCount };
 }
 
 function readNumericParts(span: Span | undefined, { language }: ReaderContext): DateParts | null {

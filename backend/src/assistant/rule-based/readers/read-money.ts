@@ -3,6 +3,7 @@ import { containsMarker, hasMarker } from '../lexicon/term.js';
 import {
   getNumber,
   getNumberOrArticle,
+  hasCategory,
   isAttached,
   isContentWord,
   isIntegerBetween,
@@ -48,7 +49,9 @@ export function readMoney(
   }
   const hasSuffix = isCurrencySuffix(spans, unitIndex, hasPrefix);
   const currency = getCurrency(spans[hasSuffix ? unitIndex : index], context);
-  if (!hasPrefix && !hasSuffix) {
+  // In "a euro account" the article belongs to the last noun.
+  const isAdjective = numberSpan.kind === 'word' && hasCategory(spans[unitIndex + 1]);
+  if (!hasPrefix && (!hasSuffix || isAdjective)) {
     return null;
   }
   const cents = hasSuffix && Number.isInteger(number) ? readCents(spans, unitIndex + 1) : null;

@@ -14,6 +14,7 @@ interface NumberRun {
   decimalReading?: number;
 }
 
+const MAX_DIGIT_COUNT = 20;
 const MAX_NUMBER_WORD_COUNT = 12;
 const GROUPED_DIGITS = /^[1-9][0-9]{0,2}([.,])[0-9]{3}(?:\1[0-9]{3})*(?:(?!\1)[.,][0-9]{1,3})?$/;
 const DECIMAL_DIGITS = /^[0-9]+(?:[.,][0-9]+)?$/;
@@ -72,9 +73,12 @@ function readRun(terms: readonly Term[], index: number, language: Locale): Numbe
 function readDigits(terms: readonly Term[], index: number, language: Locale): NumberRun | null {
   let digits = (terms[index]?.stem ?? '').replaceAll(/[ ']/g, '');
   let termCount = 1;
-  while (/^[0-9]+$/.test(digits) && isDigitGroup(terms, index + termCount, language)) {
+  while (/^[0-9]{1,15}$/.test(digits) && isDigitGroup(terms, index + termCount, language)) {
     digits += terms[index + termCount]?.stem ?? '';
     termCount += 1;
+  }
+  if (digits.length > MAX_DIGIT_COUNT) {
+    return null;
   }
   const groupMark = GROUPED_DIGITS.exec(digits)?.[1];
   if (groupMark === undefined) {

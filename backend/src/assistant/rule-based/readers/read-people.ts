@@ -66,7 +66,7 @@ function listNameForms({ normalized, stem }: Span, language: Locale): StemCandid
     (form) =>
       (hasApostrophe || form.stem.length > 2) &&
       (hasApostrophe || language === 'tr' || form.markers.includes('comitative')) &&
-      form.markers.some((marker) => NAME_CASES.includes(marker)),
+      (hasApostrophe || form.markers.some((marker) => NAME_CASES.includes(marker))),
   );
   const possessiveForms = normalized.endsWith("'s")
     ? [{ stem, markers: ['possessor' as const] }]

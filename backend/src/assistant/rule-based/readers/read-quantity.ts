@@ -46,6 +46,17 @@ export function readQuantity(spans: readonly Span[], index: number): ReaderMatch
   );
 }
 
+/** Reads "25%", "-30 %" and "yüzde 20". */
+export function readPercentage(spans: readonly Span[], index: number): ReaderMatch | null {
+  const isNegative =
+    spans[index]?.text === '-' && !isAttached(spans[index]) && isAttached(spans[index + 1]);
+  const pair = spans.slice(index + Number(isNegative), index + Number(isNegative) + 2);
+  const value = getNumber(pair[0]) ?? getNumber(pair[1]);
+  return value !== undefined && value < 100 && containsMarker(pair, 'percent')
+    ? { reading: { type: 'percentage', value, isNegative }, spanCount: Number(isNegative) + 2 }
+    : null;
+}
+
 function createMatch(value: number, unit: EntryUnit, spanCount: number): ReaderMatch {
   return { reading: { type: 'quantity', value: Number(value.toFixed(3)), unit }, spanCount };
 }

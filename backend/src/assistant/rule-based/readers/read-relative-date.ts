@@ -54,7 +54,7 @@ export function readPeriod(spans: readonly Span[], index: number): ReaderMatch |
       : { reading: { type: 'period', unit: span.calendarUnit }, spanCount: 1 };
   }
   const unit = next?.calendarUnit ?? (next?.weekday && 'week') ?? (next?.time && 'day');
-  return unit ? { reading: { type: 'period', unit }, spanCount: 2 } : null;
+  return unit ? { reading: { type: 'period', unit, weekday: next?.weekday }, spanCount: 2 } : null;
 }
 
 function readWeekday(spans: readonly Span[], start: number, today: string): RelativeDate | null {

@@ -7,7 +7,7 @@ import { readMisspellings } from './read-misspellings.js';
 import { readMoney } from './read-money.js';
 import { readNumbers } from './read-numbers.js';
 import { readPeople } from './read-people.js';
-import { readQuantity } from './read-quantity.js';
+import { readPercentage, readQuantity } from './read-quantity.js';
 import { readPeriod, readRelativeDate } from './read-relative-date.js';
 import { readTime } from './read-time.js';
 import { readUserLabels, type UserLabels } from './read-user-labels.js';
@@ -24,7 +24,7 @@ export interface Sentence {
 /** Each pass sees the readings of the earlier ones. Within a pass, the first reader to match wins. */
 const READER_PASSES: Reader[][] = [
   [readMoney],
-  [readCalendarDate, readPeriod, readRelativeDate, readTime, readQuantity],
+  [readCalendarDate, readPeriod, readRelativeDate, readPercentage, readTime, readQuantity],
   [readBareNumber],
 ];
 

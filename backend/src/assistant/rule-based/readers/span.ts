@@ -18,10 +18,11 @@ export type Reading =
   | AmountReading
   | { type: 'quantity'; value: number; unit: EntryUnit }
   | { type: 'count'; value: number }
+  | { type: 'percentage'; value: number; isNegative: boolean }
   | { type: 'date'; date: string }
   | { type: 'time'; time: string }
-  | { type: 'future' }
-  | { type: 'period'; unit: CalendarUnit }
+  | { type: 'future'; date: string }
+  | { type: 'period'; unit: CalendarUnit; weekday?: number }
   /** A number or a date that says nothing about a record: "room 12", "for Friday". */
   | { type: 'irrelevant' };
 

@@ -1,4 +1,4 @@
-import type { CalendarUnit } from '../../../common/dates.js';
+import { addDays, addMonths, type CalendarUnit, getWeekday } from '../../../common/dates.js';
 import type { RecurringInterval } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation, OperationOf } from '../../operations.js';
@@ -47,7 +47,8 @@ function buildRecurringPayment(
   const [amount] = statement.clauses.flatMap(listAmounts);
   // "I spend about 50 a week on coffee" is an estimate, and "paid 45 a month" has a transaction.
   const isStanding =
-    statement.clauses.every(({ modality }) => modality !== 'planned' && modality !== 'negated') &&
+    statement.clauses.every(({ modality }) => modality !== 'negated') &&
+    !containsMarker(spans, 'plan') &&
     !containsMarker(spans, 'past', 'approximation', 'other_subject');
   if (!interval || !amount || !isStanding || !isStorableAmount(amount)) {
     return null;
@@ -61,7 +62,22 @@ function buildRecurringPayment(
     ...fields,
     name: truncateText(note, MAX_NAME_LENGTH),
     interval,
+    nextDate: findNextDate(spans, interval, context.today),
   };
+}
+
+/** The first day from today that matches "on the 1st", "every Friday" or "starting April 5". */
+function findNextDate(
+  spans: readonly Span[],
+  interval: RecurringInterval,
+  today: string,
+): string | undefined {
+  const date = [...listReadings(spans, 'future'), ...listReadings(spans, 'date')][0]?.date;
+  if (date !== undefined && (date >= today || interval !== 'weekly')) {
+    return date >= today ? date : addMonths(date, interval === 'yearly' ? 12 : 1);
+  }
+  const weekday = date === undefined ? listReadings(spans, 'period')[0]?.weekday : getWeekday(date);
+  return weekday === undefined ? undefined : addDays(today, (weekday - getWeekday(today) + 7) % 7);
 }
 
 function buildGoal(

@@ -11,7 +11,7 @@ import {
   type Span,
 } from '../readers/span.js';
 import { classifyEntries } from './classify-entries.js';
-import { composeTitle, quoteClauses, truncateText } from './compose-title.js';
+import { composeNoteTitle, composeTitle, truncateText } from './compose-title.js';
 
 export type EntryOperation = OperationOf<'create_entry'>;
 
@@ -44,6 +44,7 @@ export function buildNote(statement: DatedStatement): EntryOperation | null {
   const spans = listSpans(statement);
   const isNonEvent =
     head.modality === 'planned' ||
+    (containsMarker(spans, 'abandoned') && containsReading(spans, 'amount')) ||
     (head.modality === 'mentioned' && !containsMarker(spans, 'past')) ||
     (head.modality === 'negated' &&
       (containsReading(spans, 'amount') ||
@@ -58,7 +59,7 @@ export function buildNote(statement: DatedStatement): EntryOperation | null {
   return {
     operation: 'create_entry',
     kind: 'note',
-    title: quoteClauses(clauses),
+    title: composeNoteTitle(clauses),
     date,
     time,
     place: findPlace(head),

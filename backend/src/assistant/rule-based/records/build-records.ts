@@ -11,6 +11,7 @@ import { buildEntries, buildNote, type EntryOperation } from './build-entries.js
 import { buildMoneyOperation, type Transaction } from './build-transaction.js';
 import { getTopLevelKey } from './category-keys.js';
 import { addEntry } from './merge-entries.js';
+import { mergeIntoTotal } from './merge-total.js';
 
 interface Outing {
   entry: EntryOperation;
@@ -33,9 +34,12 @@ export function buildRecords(
 ): Operation[] {
   const entries: EntryOperation[] = [];
   const others: Operation[] = [];
+  const replaced = new Set<Operation>();
+  let sentenceStart = 0;
   let outing: Outing | undefined;
   const transactions: Transaction[] = [];
   for (const statement of dateStatements(groupStatements(clauses), context.today)) {
+    sentenceStart = statement.head.boundary === 'sentence' ? transactions.length : sentenceStart;
     const commitment = buildCommitment(statement, context);
     if (commitment) {
       others.push(commitment);
@@ -54,11 +58,14 @@ export function buildRecords(
         outing && paysFor(money, statement, outing) ? entries.lastIndexOf(outing.entry) : undefined;
       transactions.push(money);
     }
+    mergeIntoTotal(statement, transactions.slice(sentenceStart)).forEach((part) =>
+      replaced.add(part),
+    );
     if (money && !(isRequest(money) && others.some(isRequest))) {
       others.push(money);
     }
   }
-  return [...entries, ...others];
+  return [...entries, ...others.filter((operation) => !replaced.has(operation))];
 }
 
 function isRequest(operation: Operation): operation is OperationOf<'ask_for_detail'> {
@@ -72,7 +79,10 @@ function reportsEvent(statement: DatedStatement): boolean {
     containsMarker(spans, 'self', 'with', 'comitative', 'encounter', 'meet', 'eat');
   return (
     statement.head.modality === 'actual' &&
-    (spans.some(isAmount) || containsReading(spans, 'date', 'quantity') || isPastEvent)
+    (spans.some(isAmount) ||
+      containsReading(spans, 'date', 'quantity') ||
+      containsMarker(spans, 'ache') ||
+      isPastEvent)
   );
 }
 

@@ -114,7 +114,7 @@ function isPrice(
   }
   const isExchange =
     hasMarker(spans[index - 1], 'for') ||
-    hasMarker(spans[index + 1], 'on', 'for') ||
+    (isExplicit && hasMarker(spans[index + 1], 'on', 'for')) ||
     hasMarker(span, 'dative');
   const isPayment =
     containsMarker(spans, 'give') ||

@@ -28,8 +28,11 @@ export function buildTransfer(
   const namesIncome = spans.some(
     (span) => isIncomeKey(span.category) && !hasMarker(span, 'generic'),
   );
+  // A cash machine gives no coins, unlike the French "distributeur" of snacks.
+  const isVending = containsMarker(spans, 'withdraw') && !Number.isInteger(amount.value);
   const route =
     namesCounterpart ||
+    isVending ||
     (namesIncome && !containsMarker(amount.clause.spans, 'transfer', 'withdraw'))
       ? null
       : findRoute(spans, listAccountMentions(spans, context));

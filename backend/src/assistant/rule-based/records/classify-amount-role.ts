@@ -52,10 +52,11 @@ export function classifyAmountRole(
   }
   // "18 plus a 4 tip, so 22".
   const isResult = boundary === 'sequence' && isOnlyAmount && !spans.some(isContentWord);
-  if (isNear('total') || isResult) {
+  const precedesTotal = hasMarker(after[0], 'total') && isAmount(spans[index + 2]);
+  if ((isNear('total') && !precedesTotal) || isResult) {
     return 'total';
   }
-  if (isDiscount(before, after)) {
+  if (isDiscount(before, after, isAmount(spans[index + 2]))) {
     return 'discount';
   }
   if (isBeside('balance') || (isNear('balance') && !containsMarker(spans, 'spend', 'tip'))) {
@@ -83,7 +84,7 @@ function isFormerPrice(before: Span[], after: Span[], isTurkish: boolean): boole
 }
 
 /** "$10 off", "saved 20", "une remise de 15", but not "$40 off a friend". */
-function isDiscount(before: Span[], after: Span[]): boolean {
+function isDiscount(before: Span[], after: Span[], precedesDiscount: boolean): boolean {
   const namesSeller =
     after[0]?.normalized === 'off' &&
     after[1] !== undefined &&
@@ -92,7 +93,11 @@ function isDiscount(before: Span[], after: Span[]): boolean {
   const governor = hasMarker(before[0], 'of') ? before[1] : before[0];
   const isGoverned =
     hasMarker(governor, 'discount') && (hasMarker(governor, 'past') || governor !== before[0]);
-  return (hasMarker(after[0], 'discount') && !namesSeller) || isGoverned;
+  return (
+    (hasMarker(after[0], 'discount') && !namesSeller && !precedesDiscount) ||
+    isGoverned ||
+    (hasMarker(before[0], 'voucher') && before[0]?.language !== 'tr')
+  );
 }
 
 /** "2 tickets at $15", "3 x 4.50". */

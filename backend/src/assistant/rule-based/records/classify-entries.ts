@@ -212,7 +212,10 @@ function isSocial({ spans }: Clause): boolean {
       isPerson(span) &&
       (hasMarker(span, 'locative') ||
         (hasMarker(findGovernor(spans, index), 'at', 'to') &&
-          !containsMarker(spans, 'give', 'spend', 'transfer', 'sell', 'obtain') &&
+          !(
+            spans.some(isAmount) &&
+            containsMarker(spans, 'give', 'spend', 'transfer', 'sell', 'obtain')
+          ) &&
           !spans.some((other) => other.category === 'gifts' && hasMarker(other, 'dominant'))) ||
         (hasMarker(span, 'dative') &&
           containsMarker(spans, 'perform') &&
@@ -227,7 +230,7 @@ function isSocial({ spans }: Clause): boolean {
   const isPricedPurchase = isPurchase && spans.some(isAmount);
   return (
     spans.some((span) => span.isCompanion) ||
-    (containsMarker(spans, 'escort') &&
+    (containsMarker(spans, 'escort', 'other_paid') &&
       spans.some(isPerson) &&
       spans.some((span) => isInCategory(span, 'eating_out', 'entertainment'))) ||
     (!isPricedPurchase &&
@@ -264,7 +267,7 @@ function isMeal({ spans }: Clause, statementSpans: Span[]): boolean {
     (span) =>
       isVerb(span) &&
       isContentWord(span) &&
-      !hasMarker(span, 'obtain', 'spend', 'perform', 'arrive') &&
+      !hasMarker(span, 'obtain', 'spend', 'perform', 'earn') &&
       !/^(?:had|stopped|stopped by)$/.test(span.stem),
   );
   const isBought =

@@ -117,14 +117,23 @@ function isReceived(
         (containsMarker(spans, 'self_object') ||
           (isSender(spans.find((other) => !hasMarker(other, 'determiner'))) &&
             containsMarker(spans, 'give')));
-  const isFromPerson = spans.some(
+  const isFromPerson = statementSpans.some(
     (other, index) =>
       isPerson(other) &&
-      (hasMarker(other, 'ablative') || hasMarker(findGovernor(spans, index), 'from')),
+      (hasMarker(other, 'ablative') || hasMarker(findGovernor(statementSpans, index), 'from')),
   );
   const takesAmount = hasMarker(previous, 'arrive', 'receive') || previous?.normalized === 'got';
   return (
     previous?.text === '+' ||
+    hasMarker(
+      language === 'tr'
+        ? spans.slice(spans.indexOf(span), spans.indexOf(span) + 3).find(isVerb)
+        : spans[spans.indexOf(span) - 1],
+      'earn',
+    ) ||
+    (containsMarker(spans, 'third_person') &&
+      containsMarker(spans, 'cost') &&
+      spans.some((other) => other.category === 'entertainment' && hasMarker(other, 'ablative'))) ||
     (/^(?:got|j'ai eu)$/i.test(spans[spans.indexOf(span) - 1]?.text ?? '') &&
       hasMarker(spans[spans.indexOf(span) + 1], 'for', 'from')) ||
     (isFromPerson && containsMarker(spans, 'give', 'transfer')) ||

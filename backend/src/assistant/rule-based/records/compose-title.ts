@@ -1,7 +1,13 @@
 import type { Locale } from '../../../common/enums.js';
 import { type Clause, isAmount, isTopic } from '../clauses/clause.js';
 import { hasMarker } from '../lexicon/term.js';
-import { containsReading, hasReading, isContentWord, type Span } from '../readers/span.js';
+import {
+  containsReading,
+  hasReading,
+  isContentWord,
+  type Reading,
+  type Span,
+} from '../readers/span.js';
 
 const MAX_TITLE_LENGTH = 1000;
 const PREPOSITIONS = ['for', 'at', 'on', 'of', 'to', 'from', 'with', 'per'] as const;
@@ -13,7 +19,10 @@ export function composeTitle(clauses: readonly Clause[]): string {
       ({ spans }) =>
         spans.some(isTopic) || containsReading(spans, 'quantity') || !spans.some(isAmount),
     )
-    .map((clause) => ({ ...clause, spans: trimSpans(removePricesAndDates(clause.spans)) }))
+    .map((clause) => ({
+      ...clause,
+      spans: trimSpans(removeValues(clause.spans, 'amount', 'date')),
+    }))
     .filter(({ spans }) =>
       spans.some(
         (span) => (isContentWord(span) && !isPaymentWord(span)) || hasReading(span, 'quantity'),
@@ -23,6 +32,12 @@ export function composeTitle(clauses: readonly Clause[]): string {
     .map((part, index) => (index === 0 ? '' : getJoiner(part)) + joinSpans(part.spans))
     .join('');
   return text === '' ? quoteClauses(clauses) : capitalizeText(text, clauses[0]?.language);
+}
+
+/** A note keeps every word but its date, which the timeline shows. */
+export function composeNoteTitle(clauses: readonly Clause[]): string {
+  const parts = clauses.map((clause) => ({ ...clause, spans: removeValues(clause.spans, 'date') }));
+  return quoteClauses(parts.filter(({ spans }) => spans.length > 0));
 }
 
 /** The clauses exactly as written. */
@@ -91,14 +106,15 @@ function isPaymentWord(span: Span): boolean {
 }
 
 /** Also removes the words that introduce them: "was" in "was $6", "on" in "on Friday". */
-function removePricesAndDates(spans: readonly Span[]): Span[] {
+function removeValues(spans: readonly Span[], ...types: Reading['type'][]): Span[] {
   const kept: Span[] = [];
   for (const [index, span] of spans.entries()) {
     const closesTurkishPrice =
+      hasReading(spans[index - 1], ...types) &&
       isAmount(spans[index - 1]) &&
       span.language === 'tr' &&
       hasMarker(span, 'spend', 'cost', 'give');
-    if (hasReading(span, 'amount', 'date')) {
+    if (hasReading(span, ...types)) {
       kept.length = kept.findLastIndex((previous) => !introducesValue(previous, span)) + 1;
     } else if (!closesTurkishPrice) {
       kept.push(span);

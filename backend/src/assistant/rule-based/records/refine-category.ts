@@ -45,7 +45,8 @@ function findPurposeCategory(
   );
   if (
     isForPet &&
-    (isGoods || ['housing', 'groceries', 'health', 'personal_care', 'travel'].includes(key ?? ''))
+    (isGoods ||
+      ['housing', 'groceries', 'health', 'personal_care', 'travel', 'fitness'].includes(key ?? ''))
   ) {
     return 'pets';
   }
@@ -74,12 +75,14 @@ function findPurposeCategory(
 
 function isPurpose(spans: readonly Span[], index: number): boolean {
   const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
-  const followsOrdinal =
-    hasMarker(spans[index - 1], 'measure') && containsMarker(spans.slice(0, index), 'for');
+  // "For her 16th birthday", "for my aunt's birthday".
+  const followsModifier =
+    hasMarker(spans[index - 1], 'measure', 'possessor') &&
+    containsMarker(spans.slice(0, index), 'for');
   return (
     hasMarker(spans[index], 'dative') ||
     (hasMarker(spans[index], 'possessor') && hasMarker(spans[index], 'child')) ||
-    followsOrdinal ||
+    followsModifier ||
     (hasMarker(governor, 'for') && governor?.language !== 'tr') ||
     (hasMarker(next, 'for') && next?.language === 'tr')
   );
@@ -93,6 +96,7 @@ function classifyFood(
   const seller = spans.find(
     (other, index) =>
       hasMarker(other, 'merchant', 'venue') &&
+      !(hasMarker(other, 'generic') && category !== 'groceries' && hasMarker(span, 'food')) &&
       isInCategory(other, 'eating_out', 'groceries') &&
       !isCircumstance(spans, index),
   );
@@ -135,7 +139,7 @@ function inferFromVerb(spans: readonly Span[], isUnnamed: boolean): BuiltInCateg
     return 'eating_out';
   }
   if (
-    spans.some((span) => span.accountKind === 'bank') &&
+    spans.some((span) => span.accountKind === 'bank' || hasMarker(span, 'withdraw')) &&
     containsMarker(spans, 'charge', 'third_person')
   ) {
     return 'fees';

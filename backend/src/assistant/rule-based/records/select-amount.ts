@@ -10,6 +10,7 @@ import {
   listReadings,
   type Span,
 } from '../readers/span.js';
+import { adjustPrice } from './adjust-price.js';
 import { type AmountRole, classifyAmountRole } from './classify-amount-role.js';
 import { roundToMinorUnit } from './format-amount.js';
 
@@ -36,7 +37,9 @@ export function selectAmount(
   const findRole = (role: AmountRole): SelectedAmount | undefined =>
     amounts.findLast((amount) => amount.role === role);
   const spans = listSpans(statement);
-  const isSplit = containsMarker(spans, 'split');
+  const isSplit =
+    containsMarker(spans, 'split') ||
+    (containsMarker(spans, 'share') && findPartySize(spans) !== undefined);
   const [total, tip, each] = [findRole('total'), findRole('tip'), findRole('each')];
   const price = selectPrice(amounts.filter(({ role }) => role === 'price'));
   const ownPart = findRole('share') ?? (isSplit || isPerPerson(each, spans) ? each : undefined);
@@ -55,7 +58,8 @@ export function selectAmount(
   if (paid === undefined || paid === 'unclear') {
     return paid ?? tip ?? null;
   }
-  const sum = paid.value + (paid === total ? 0 : (tip?.value ?? 0));
+  const sum =
+    paid === total ? paid.value : adjustPrice(paid.value, paid.span, spans) + (tip?.value ?? 0);
   const isOwnPayment = amounts.length > 1 && !tip && paid !== total;
   const value =
     isSplit && !isOwnPayment && !confirmsPayment(paid.clause) ? sum / countPayers(spans) : sum;
@@ -177,7 +181,8 @@ function multiplyUnitPrice(
     spans.filter((span) => span !== rateUnit),
     'quantity',
   ).find(({ unit }) => unit === 'min')?.value;
-  const count = countUnits(spans) ?? (minutes && minutes / MINUTES_PER_HOUR);
+  const count =
+    countUnits(spans) ?? findPartySize(spans) ?? (minutes && minutes / MINUTES_PER_HOUR);
   if (count === undefined) {
     return unitPrice.role === 'unit_rate' && !containsMarker(spans, 'spend', 'buy')
       ? undefined
@@ -187,23 +192,31 @@ function multiplyUnitPrice(
 }
 
 function countUnits(spans: readonly Span[]): number | undefined {
-  const counts = spans.filter((_, index) => {
-    const next = spans[index + 1];
-    const isPartySize =
-      hasMarker(next, 'party_size', 'relative', 'split') ||
-      (hasMarker(spans[index - 1], 'clock', 'for') && !isContentWord(next));
-    return !isPartySize && next?.calendarUnit !== 'year';
-  });
+  const counts = spans.filter(
+    (_, index) => !isPartySize(spans, index) && spans[index + 1]?.calendarUnit !== 'year',
+  );
   return listReadings(counts, 'count')[0]?.value;
 }
 
 function countPayers(spans: readonly Span[]): number {
-  const counts = spans.filter(
-    (_, index) =>
-      hasMarker(spans[index + 1], 'party_size', 'split') ||
-      hasMarker(spans[index - 1], 'clock') ||
-      containsMarker(spans.slice(Math.max(0, index - 3), index), 'split'),
-  );
   const companionCount = spans.filter((span) => span.isCompanion).length;
-  return Math.max(2, listReadings(counts, 'count')[0]?.value ?? companionCount + 1);
+  return Math.max(2, findPartySize(spans) ?? companionCount + 1);
+}
+
+function findPartySize(spans: readonly Span[]): number | undefined {
+  return listReadings(
+    spans.filter((_, index) => isPartySize(spans, index)),
+    'count',
+  )[0]?.value;
+}
+
+/** "4 ways", "between 3", "à quatre", "for 2". */
+function isPartySize(spans: readonly Span[], index: number): boolean {
+  const next = spans[index + 1];
+  const isIntroduced =
+    hasMarker(spans[index - 1], 'clock', 'for') ||
+    containsMarker(spans.slice(Math.max(0, index - 3), index), 'split');
+  return (
+    hasMarker(next, 'party_size', 'relative', 'split') || (isIntroduced && !isContentWord(next))
+  );
 }

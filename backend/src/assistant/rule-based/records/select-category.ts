@@ -84,6 +84,7 @@ export function isCircumstance(spans: readonly Span[], index: number): boolean {
   const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
   return (
     (governor?.language !== 'tr' && hasMarker(governor, 'circumstance')) ||
+    (hasMarker(governor, 'with') && spans[index]?.category === 'insurance') ||
     (next?.language === 'tr' && hasMarker(next, 'circumstance'))
   );
 }

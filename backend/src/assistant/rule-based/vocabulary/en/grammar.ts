@@ -15,7 +15,12 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       then, and then, so, after that, afterwards, afterward, later, later on, also, plus,
       because, cause, cuz, bc, before that, meanwhile, oh and, followed by, while, when`,
   },
-  { markers: ['contrast'], phrases: 'but, though, although, however, except, whereas, instead' },
+  {
+    markers: ['contrast'],
+    phrases: `
+      but, though, although, however, except, whereas, instead, except for, other than,
+      apart from, aside from, besides`,
+  },
   { markers: ['with'], phrases: 'with, w, w/, together with, along with, alongside' },
   { markers: ['at'], phrases: 'in, inside' },
   { markers: ['at', 'clock'], phrases: 'at' },

@@ -56,9 +56,9 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       upper body, lower body, exercise, elliptical, rowing machine, stairmaster,
       circuit training, calisthenics, pushups, push ups, pull ups, pullups, squats, deadlifts,
       bench press, sit ups, situps, plank, burpees, abs, core workout, boot camp,
-      training session, lift, legs day, push pull, conditioning, functional training, tabata,
-      emom, wod, hyrox, f45, bodypump, body pump, resistance training, kettlebells,
-      stair climber, sparring, water aerobics, chair exercises`,
+      training session, legs day, push pull, conditioning, functional training, tabata, emom,
+      wod, hyrox, f45, bodypump, body pump, resistance training, kettlebells, stair climber,
+      sparring, water aerobics, chair exercises`,
   },
   {
     activityKey: 'gym',
@@ -276,7 +276,8 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       loose motions, acidity, giddy spell, dizzy spell, funny turn, had a fall, seasick, carsick,
       altitude sickness, heat stroke, mosquito bites, delhi belly, peaky, grotty, ropey,
       rotten cold, temp of, sugar level, sugars, doms, achey, plantar fasciitis, tendonitis,
-      tendinitis, it band, carpal tunnel, eye strain`,
+      tendinitis, it band, carpal tunnel, eye strain, hacking, temp, sneezed, coughed, puked,
+      puking, barfed, shivering, sweats, night sweats`,
   },
   {
     markers: ['ache'],
@@ -284,7 +285,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       pain, ache, aching, achy, hurt, hurting, sore, stiff, throbbing, killing me, swollen,
       acting up, tweaked, bruised, itchy, pounding, bothering, bothering me, bugging me,
       playing up, flared up, flaring up, giving me trouble, giving me grief, tight, tender,
-      twinge, spasm, cramping, burning, threw out`,
+      twinge, spasm, cramping, burning, threw out, on fire, raw, scratchy, wrecked, screaming`,
   },
   {
     markers: ['body_part'],
@@ -415,4 +416,5 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       little man, littlest, eldest, youngest, bub, bubs, the kids, twins, stepson, stepdaughter`,
   },
   { activityKey: 'run', markers: ['pastime'], phrases: 'easy, tempo, recovery, splits' },
+  { activityKey: 'gym', markers: ['pastime'], phrases: 'lift' },
 ];

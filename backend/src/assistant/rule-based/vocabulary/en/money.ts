@@ -97,7 +97,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['generic', 'past', 'receive'],
     phrases: 'got paid, was paid, been paid',
   },
-  { markers: ['arrive', 'past'], phrases: 'came in, came through, hit my account, made, found' },
+  { markers: ['arrive', 'past'], phrases: 'came in, came through, hit my account, found' },
   {
     category: 'other_income',
     markers: ['dominant', 'past', 'sell'],
@@ -260,15 +260,16 @@ export const ENGLISH_MONEY: WordGroup[] = [
     category: 'salary',
     phrases: `
       salary, paycheck, paycheque, pay check, payday, pay day, wage, payroll, bonus,
-      direct deposit, overtime, overtime pay, my pay, commission, stipend, pension, payslip,
-      christmas bonus, holiday bonus, year end bonus, severance, back pay, take home, in tips,
-      tips from, shift pay, tips, social security, pay stub, paystub, direct dep, pay came,
-      pay hit, pay landed, my wages, annuity, 401k distribution, per diem, tip money, tip out,
-      tipout, wages, pay packet, pay cheque, pay run, state pension, super payment, holiday pay,
+      direct deposit, overtime, overtime pay, my pay, stipend, pension, payslip, christmas bonus,
+      holiday bonus, year end bonus, severance, back pay, take home, in tips, tips from,
+      shift pay, tips, social security, pay stub, paystub, direct dep, pay came, pay hit,
+      pay landed, my wages, annuity, 401k distribution, per diem, tip money, tip out, tipout,
+      wages, pay packet, pay cheque, pay run, state pension, super payment, holiday pay,
       sick pay, maternity pay, shift allowance, night shift pay, pay's in, pay went in,
       pay is in, pay dropped, pay came in, weekly pay, monthly pay, takings, cut my check,
       my check came, got my check, check from work, work check, ot pay, double time, hazard pay,
-      on call pay`,
+      on call pay, campus job, part time job, summer job, work study, internship, day job,
+      my job paid, ta pay, ra stipend, dasher pay`,
   },
   {
     category: 'freelance',
@@ -279,14 +280,15 @@ export const ENGLISH_MONEY: WordGroup[] = [
       etsy sale, adsense, sponsorship, sponsor, brand deal, gig pay, gig money, consulting fee,
       speaking fee, tutoring money, babysitting money, side work, cash job, handyman job,
       odd job, odd jobs, tutoring client, day rate, progress payment, final payment from,
-      deposit from`,
+      deposit from, dashing, doordashing, ubering, deliveries, rideshare earnings, commissions,
+      twitch payout, stream donations, earnings`,
   },
   {
     category: 'freelance',
     markers: ['generic'],
     phrases: `
       gig, project, invoice, contract, article, proofreading, editing, translation, logo,
-      website, design, shoot`,
+      website, design, shoot, commission`,
   },
   {
     category: 'refund',
@@ -362,7 +364,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
   {
     markers: ['give'],
     phrases: `
-      venmo, zelle, paypal, cashapp, cash app, e-transfer, etransfer, interac, wire, revolut`,
+      venmo, zelle, paypal, cashapp, cash app, e-transfer, etransfer, interac, wire, revolut,
+      refunded, reimbursed, repaid`,
   },
   { currency: 'GBP', number: 5, phrases: 'fiver, a fiver' },
   { currency: 'GBP', number: 10, phrases: 'tenner, a tenner' },
@@ -391,11 +394,26 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['dominant', 'past'],
     phrases: `
       refunded, reimbursed, credited back, paid me back, repaid me, sent me back, gave me back,
-      squared up with me, settled up with me, came back to me`,
+      squared up with me, settled up with me, came back to me, deposit came back,
+      deposit returned, deposit refunded, deposit was returned, security deposit came back,
+      security deposit back, security deposit returned, security deposit refunded`,
   },
   {
     markers: ['earn'],
-    phrases: 'made, earned, cleared, netted, pulled in, brought in, raked in, took in',
+    phrases: 'earned, cleared, netted, pulled in, brought in, raked in, took in',
   },
   { category: 'freelance', markers: ['generic', 'payer'], phrases: 'client, customer, homeowner' },
+  { markers: ['earn', 'past'], phrases: 'made' },
+  {
+    category: 'other_income',
+    markers: ['dominant'],
+    phrases: `
+      depop sale, vinted sale, ebay sale, poshmark sale, marketplace sale, sale of my, buyback,
+      trade in`,
+  },
+  {
+    markers: ['discount', 'voucher'],
+    phrases: `
+      coupon, voucher, promo code, store voucher, gift card balance, minus, rewards, in points`,
+  },
 ];

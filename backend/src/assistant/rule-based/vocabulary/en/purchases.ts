@@ -29,7 +29,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     markers: ['generic'],
     phrases: `
       food, check, tab, thai, chinese, indian, mexican, italian, korean, vietnamese, japanese,
-      greek, ethiopian, lebanese`,
+      greek, ethiopian, lebanese, slice`,
   },
   {
     category: 'restaurant',
@@ -184,7 +184,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       brandy, cognac, vermouth, aperitif, liqueur, merlot, pinot, chardonnay, sauvignon,
       cabernet, riesling, malbec, rioja, chianti, rosé, natural wine, kimchi, miso, tahini,
       tempeh, seitan, gochujang, sriracha, nori, edamame, energy gels, gels, chia, flax,
-      almond butter`,
+      almond butter, twix, mars bar, m&ms, skittles, haribo, takis, cheetos, pringles, pop tarts,
+      cup noodles, hot pockets`,
   },
   { category: 'groceries', markers: ['generic'], phrases: 'water, bottle of' },
   {
@@ -430,7 +431,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       registration fee, tournament fee, tournament, marathon entry, 5k entry, 5k registration,
       tee time, ice time, climbing gym, yoga studio, studio, rec center, leisure centre, goggles,
       swim cap, gym bag, tennis balls, golf balls, golf clubs, shin guards, boxing gloves,
-      foam roller, chalk, pre workout, preworkout, whey`,
+      foam roller, chalk, pre workout, preworkout, whey, intramural, intramurals, rec league,
+      club dues, club fee, team fee`,
   },
   { category: 'fitness', markers: ['provider'], phrases: 'personal trainer, trainer' },
   {
@@ -465,7 +467,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       docking station, trackpad, drawing tablet, wacom, sd card, nas, raspberry pi, motherboard,
       cpu, mechanical keyboard, keycaps, capture card, vr headset, smart plug, smart bulb,
       doorbell camera, dash cam, dashcam, gps, bike computer, heart rate monitor, turntable,
-      pedal`,
+      pedal, screen, cracked screen, phone battery, laptop repair, joycon, mouse pad`,
   },
   {
     category: 'shopping',
@@ -568,7 +570,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
   {
     category: 'flights',
     phrases: `
-      flight, airfare, plane ticket, plane, airline, baggage fee, checked bag, seat upgrade`,
+      flight, airfare, plane ticket, plane, airline, baggage fee, checked bag, seat upgrade,
+      carry on fee, bag fee, seat selection, extra bag`,
   },
   {
     category: 'lodging',
@@ -739,7 +742,8 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     phrases: `
       dog, cat, puppy, kitten, pet, pup, hamster, rabbit, bunny, guinea pig, gerbil, budgie,
       parrot, goldfish, tortoise, horse, pony, hens, chooks, doggo, kitty, moggy, pooch, ferret,
-      lizard`,
+      lizard, gecko, snake, turtle, fish tank, axolotl, bearded dragon, rat, chinchilla,
+      cockatiel, my fish`,
   },
   {
     category: 'tax_payment',
@@ -782,7 +786,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       misc, miscellaneous, coworking, coworking day pass, co-working, business cards, flyers,
       ads, advertising, po box, notary fee, passport photos, wash and fold, quarters, hemming,
       watch battery, watch repair, engraving, framing, funeral, union dues, cigar, zyn, weed,
-      dispensary`,
+      dispensary, book of stamps`,
   },
   {
     category: 'other_expense',
@@ -823,4 +827,5 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     markers: ['generic'],
     phrases: 'day ticket, return ticket, single ticket',
   },
+  { category: 'parking', markers: ['generic'], phrases: 'meter, the meter' },
 ];

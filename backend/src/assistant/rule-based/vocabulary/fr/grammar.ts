@@ -21,7 +21,9 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
   },
   {
     markers: ['contrast'],
-    phrases: 'mais, par contre, pourtant, cependant, sauf que, en revanche, à la place',
+    phrases: `
+      mais, par contre, pourtant, cependant, sauf que, en revanche, à la place, sauf, à part,
+      hormis, excepté`,
   },
   { markers: ['with'], phrases: "avec, ac, av, avc, en compagnie de, en compagnie d'" },
   { markers: ['at'], phrases: 'chez, dans, en' },
@@ -48,7 +50,8 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
   },
   {
     markers: ['copula', 'self'],
-    phrases: "je suis, jsuis, j'suis, chuis, chui, suis, on est, chu, chus, j'su, jsu, shui",
+    phrases: `
+      je suis, jsuis, j'suis, chuis, chui, suis, on est, chu, chus, j'su, jsu, shui, jsui`,
   },
   { markers: ['self_object'], phrases: "me, m', m'a, m'ont, nous a, nous ont, me l'a" },
   { markers: ['other_subject'], phrases: "il, elle, ils, elles, lui, eux, quelqu'un, qui" },
@@ -171,7 +174,7 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
     phrases: `
       qu', où, dont, comme, ne, n', y, se, s', te, t', tu, vous, c', ai, as, ont, avait, avoir,
       être, été, eu, très, bien sûr, assez, un peu, peu, vraiment, tellement, hyper, grave,
-      vachement, plus, moins, tout, toute, tous, toutes, même, encore, déjà, maintenant, là, ici,
+      vachement, plus, tout, toute, tous, toutes, même, encore, déjà, maintenant, là, ici,
       pendant, durant, direct, directement, tôt, tard, vite, ensemble, seul, seule, tout seul,
       toute seule, nouveau, nouvelle, nouveaux, nouvelles, nouvel, petit, petite, ptit, grand,
       grande, gros, grosse, vieux, vieille, ancien, ancienne, autre, autres, truc, trucs, chose,

@@ -163,7 +163,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       invité, rendu visite, passé voir, allé voir, aidé, hébergé, accueilli, gardé, tombé sur,
       venu, venue, eu au téléphone, passé à la maison, passé me voir, passé nous voir,
       venu me voir, venu dîner, venu manger, venu déjeuner, venus, venues, passé chez,
-      passé dire bonjour, dormi chez, fêté`,
+      passé dire bonjour, dormi chez, fêté, capté, checké, squatté chez`,
   },
   {
     markers: ['encounter'],
@@ -254,7 +254,7 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       aux anges, ravi, ravie, euphorique, sur un nuage, sur un petit nuage, trop content,
       trop contente, trop heureux, trop heureuse, super content, super contente, super journée,
       excellente journée, journée parfaite, journée géniale, meilleure journée, comblé, au top,
-      refait, refaite, fou de joie, folle de joie, que du bonheur, journée de rêve`,
+      fou de joie, folle de joie, que du bonheur, journée de rêve`,
   },
   {
     mood: 4,
@@ -324,7 +324,8 @@ export const FRENCH_JOURNAL: WordGroup[] = [
     mood: 2,
     markers: ['evaluation'],
     phrases: `
-      mal, bas, nul, nulle, perdu, perdue, seul, seule, lourd, coupable, mauvais, mauvaise`,
+      mal, bas, nul, nulle, perdu, perdue, seul, seule, lourd, coupable, mauvais, mauvaise, mort,
+      morte, dead, éclaté, cuit, cuite`,
   },
   { mood: 1, markers: ['evaluation'], phrases: 'horrible, affreux, très mal, minable' },
   { activityKey: 'study', markers: ['pastime'], phrases: 'devoirs' },
@@ -338,4 +339,5 @@ export const FRENCH_JOURNAL: WordGroup[] = [
       p'tits, ptits, les ptits, fiston, gamine, loulous, les gosses, ma puce, flos, aîné, aînée,
       cadet, cadette, ado`,
   },
+  { activityKey: 'gym', markers: ['pastime'], phrases: 'salle' },
 ];

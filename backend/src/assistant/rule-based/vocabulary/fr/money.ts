@@ -76,7 +76,8 @@ export const FRENCH_MONEY: WordGroup[] = [
       reçu, reçue, touché, gagné, perçu, empoché, crédité, hérité, m'a payé, m'ont payé,
       m'a réglé, été payé, rapporté, virement reçu, virement de la part de, rentrée d'argent,
       récolté, ramassé, palpé, rentré sur le compte, rentrés, déposé dans mon compte,
-      m'a rapporté, me suis fait payer, encaissé`,
+      m'a rapporté, me suis fait payer, encaissé, trouvé un billet, trouvé une pièce,
+      trouvé par terre`,
   },
   { markers: ['arrive', 'past'], phrases: 'tombé, arrivé, rentré, est là' },
   {
@@ -111,7 +112,8 @@ export const FRENCH_MONEY: WordGroup[] = [
       total, au total, en tout, tout compris, le tout, pour le tout, pour les deux, les deux,
       pourboire compris, pourboire inclus, ttc, au final, reste à charge, de ma poche,
       après réduction, après remise, nous deux, pour nous deux, à nous deux, tous les deux,
-      toutes les deux, nous trois, nous quatre, pour la table, pour tout le monde, aller-retour`,
+      toutes les deux, nous trois, nous quatre, pour la table, pour tout le monde, aller-retour,
+      soit, ça fait`,
   },
   {
     markers: ['each'],
@@ -228,7 +230,7 @@ export const FRENCH_MONEY: WordGroup[] = [
       virement du salaire, prime de noel, congés payés, indemnités, boni, bonus, chèque de paie,
       chèque de paye, paye rentrée, paye déposée, pécule, pécule de vacances, avs, rente,
       ma rente, treizième, 13e salaire, recette du jour, heures supplémentaires, prime de panier,
-      intérim, paie d'intérim`,
+      intérim, paie d'intérim, paye d', alternance, job étudiant, paye du, paie du, gratif`,
   },
   {
     category: 'freelance',
@@ -257,7 +259,7 @@ export const FRENCH_MONEY: WordGroup[] = [
   { category: 'investment', markers: ['generic'], phrases: 'actions, crypto, pea, placement' },
   {
     category: 'gift_income',
-    phrases: "héritage, argent d'anniversaire, pour mes étrennes, mes étrennes",
+    phrases: "héritage, argent d'anniversaire, pour mes étrennes, mes étrennes, étrennes",
   },
   {
     category: 'other_income',
@@ -289,8 +291,14 @@ export const FRENCH_MONEY: WordGroup[] = [
       acheté, racheté, commandé, pris, craqué pour, chopé, déniché, je me suis offert,
       je me suis acheté, me suis offert`,
   },
-  { markers: ['give'], phrases: 'lydia, wero, paylib, paypal, chèque' },
-  { category: 'gifts', markers: ['dominant'], phrases: 'étrennes' },
+  { markers: ['give'], phrases: 'lydia, wero, paylib, paypal, chèque, remboursé' },
+  {
+    category: 'gifts',
+    markers: ['dominant'],
+    phrases: `
+      étrennes du facteur, étrennes au facteur, étrennes de la gardienne, étrennes du gardien,
+      étrennes à, étrennes des éboueurs, étrennes pour`,
+  },
   { currency: 'XPF', phrases: 'francs pacifique, francs cfp' },
   { currency: 'MGA', phrases: 'ariary' },
   { currency: 'MUR', phrases: 'roupies mauriciennes' },
@@ -313,5 +321,14 @@ export const FRENCH_MONEY: WordGroup[] = [
     category: 'other_income',
     markers: ['dominant'],
     phrases: "prime de parrainage, prime de bienvenue, prime d'ouverture",
+  },
+  {
+    markers: ['earn', 'past', 'self'],
+    phrases: "me suis fait, je me suis fait, j'me suis fait, jme suis fait",
+  },
+  {
+    markers: ['discount', 'voucher'],
+    phrases: `
+      bon d'achat, bon de réduction, code promo, moins, carte fidélité, cagnotte fidélité`,
   },
 ];

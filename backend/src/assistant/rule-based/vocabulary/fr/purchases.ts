@@ -24,7 +24,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     markers: ['generic'],
     phrases: `
       addition, bouffe, nourriture, menu, formule, japonais, jap, chinois, indien, italien, thaï,
-      libanais, coréen, vietnamien, mexicain, grec, manger`,
+      libanais, coréen, vietnamien, mexicain, grec, manger, distributeur, distrib`,
   },
   {
     category: 'restaurant',
@@ -149,7 +149,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       ficelle, petits pains, pain complet, chicon, scarole, pruneaux, maroilles, herve, cougnou,
       chablis, bourgogne, beaujolais, sancerre, côtes du rhône, muscadet, riesling, prosecco,
       porto, cognac, calva, gin, vodka, mezcal, vin nature, kimchi, miso, kombucha,
-      gels énergétiques, purée d'amande`,
+      gels énergétiques, purée d'amande, twix, kinder, kinder bueno, snickers, haribo, monster,
+      nouilles instantanées`,
   },
   {
     category: 'fuel',
@@ -466,7 +467,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       récital, humoriste, cabaret, dlc, soirée étudiante, prévente, loisir, journal, revue,
       presse, aux vues, gratteux, loto-québec, bingo, quine, loto du village, billets de hockey,
       match de hockey, village du père noël, glissades, quilles, salle de quilles, temple,
-      ruines, citadelle, abbaye, cathédrale, monument, grotte, parc national, programme télé`,
+      ruines, citadelle, abbaye, cathédrale, monument, grotte, parc national, programme télé,
+      banco, astro, keno, morpion, winamax, betclic, skin, passe de combat, v-bucks`,
   },
   {
     category: 'entertainment',
@@ -685,7 +687,12 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     phrases: 'cordonnier, couturière, avocat, comptable',
   },
   { category: 'fuel', markers: ['merchant'], phrases: 'chez total, station total' },
-  { category: 'groceries', markers: ['merchant'], phrases: 'aldi' },
+  {
+    category: 'groceries',
+    markers: ['merchant'],
+    phrases: `
+      aldi, carrouf, carrefour city, carrefour market, leclerc drive, inter drive, lideul`,
+  },
   {
     category: 'coffee',
     markers: ['merchant', 'venue'],
@@ -693,4 +700,5 @@ export const FRENCH_PURCHASES: WordGroup[] = [
   },
   { category: 'internet_phone', markers: ['device'], phrases: 'téléphone, tel, portable' },
   { category: 'groceries', markers: ['generic'], phrases: "bouteille de, bouteille d'" },
+  { category: 'restaurant', markers: ['merchant', 'venue'], phrases: 'domac, bk' },
 ];

@@ -115,4 +115,5 @@ export const FRENCH_QUANTITIES: WordGroup[] = [
   },
   { markers: ['indefinite'], phrases: 'neuf' },
   { markers: ['quarter'], phrases: 'et quart' },
+  { markers: ['percent'], phrases: 'pour cent, pourcent' },
 ];

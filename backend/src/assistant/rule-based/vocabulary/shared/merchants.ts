@@ -219,7 +219,10 @@ export const MERCHANTS: WordGroup[] = [
       live nation, steam, gamestop, nintendo, epic games, psn, roblox, fortnite, dave & buster's,
       topgolf, six flags, disneyland, disney world, odeon, cineworld, cineplex, ugc, pathé,
       gaumont, mk2, cgr, kinepolis, micromania, parc astérix, futuroscope, fdj, pmu, biletix,
-      passo, biletinial, cinemaximum, paribu cineverse, müzekart, draftkings, fanduel`,
+      passo, biletinial, cinemaximum, paribu cineverse, müzekart, draftkings, fanduel, valorant,
+      valo, league of legends, riot points, minecraft, genshin, fifa, ea fc, call of duty, gta,
+      pubg, clash royale, brawl stars, pokemon go, xbox store, ps store, eshop, humble bundle,
+      instant gaming, g2a, zelda, mario kart`,
   },
   {
     category: 'entertainment',
@@ -240,7 +243,7 @@ export const MERCHANTS: WordGroup[] = [
       game pass, gamepass, ps plus, playstation plus, nordvpn, vpn, 1password, tinder, bumble,
       hinge, linkedin premium, headspace, strava, blutv, blu tv, exxen, tabii, digiturk, tivibu,
       mubi, storytel, fizy, siriusxm, grammarly, squarespace, apple.com, itunes, google play,
-      app store`,
+      app store, spoti, spotif, yt premium, disney, snap+, snapchat plus, discord, chess.com`,
   },
   {
     category: 'flights',
@@ -250,7 +253,9 @@ export const MERCHANTS: WordGroup[] = [
       alaska airlines, air canada, westjet, british airways, ryanair, easyjet, wizz air,
       air france, transavia, vueling, volotea, klm, lufthansa, emirates, qatar airways, thy,
       türk hava yolları, turkish airlines, pegasus, ajet, anadolujet, sunexpress, skyscanner,
-      enuygun`,
+      enuygun, frontier airlines, allegiant, jet2, aer lingus, qantas, jetstar, indigo airlines,
+      airasia, royal air maroc, air algérie, tunisair, brussels airlines, swiss air, iberia,
+      tap portugal, sun express, corendon`,
   },
   {
     category: 'lodging',
@@ -317,5 +322,10 @@ export const MERCHANTS: WordGroup[] = [
     phrases: `
       usps, fedex, dhl, royal mail, la poste, colissimo, mondial relay, chronopost, ptt,
       yurtiçi kargo, aras kargo`,
+  },
+  {
+    activityKey: 'cycle',
+    markers: ['pastime'],
+    phrases: 'vélib, citi bike, citibike, velov, bixi',
   },
 ];

@@ -10,7 +10,10 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       sonra, daha sonra, ardından, sonrasında, ondan sonra, sonra da, bir de, bi de, bide,
       ayrıca, çünkü, o yüzden, bu yüzden, üstüne, akabinde, peşine, arkasından`,
   },
-  { markers: ['contrast'], phrases: 'ama, fakat, ancak, lakin, yine de, oysa' },
+  {
+    markers: ['contrast'],
+    phrases: 'ama, fakat, ancak, lakin, yine de, oysa, dışında, hariç, haricinde',
+  },
   { markers: ['with'], phrases: 'ile, ilen' },
   { markers: ['for'], phrases: 'için' },
   {

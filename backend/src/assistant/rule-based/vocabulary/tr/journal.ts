@@ -74,13 +74,13 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   },
   {
     phrases: `
-      ol-, et-, kal-, dön-, kalk-, uyan-, bin-, in-, gir-, sür-, geç-, düş-, başla-, bit-, bak-,
+      ol-, et-, kal-, dön-, kalk-, uyan-, in-, gir-, sür-, geç-, düş-, başla-, bit-, bak-,
       bekle-, otur-, getir-, koy-, sok-, kaçır-, unut-, bozul-, kır-, aç-, topla-, temizle-,
       yaz-, de-, iste-, düşün-, dinlen-, taşın-, öğren-, kullan-, seç-, çıkar-, karar ver-, iş,
       ofis, toplantı, ev, havalimanı, havaalanı, otogar, park, sahil, plaj, kütüphane, şehir,
       orman, hava, para, randevu, sunum, mülakat, trafik, mesai, yurt dışı, zaman, vakit, yer,
       salon, kapı, bura, ora, insan, durum, konu, yoğun, ön, kas, sağ, sol, kaybet-, standup,
-      deadline, tak-`,
+      deadline, tak-, ayır-, bas-`,
   },
   {
     markers: ['eat'],
@@ -252,4 +252,10 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       bizim oğlan, bizim kız`,
   },
   { markers: ['negation'], phrases: 'skip et-, pas geç-' },
+  {
+    markers: ['label'],
+    phrases: `
+      vizesinden, vizeden, finalden, finalinden, sınavdan, sınavından, quizden, denemeden,
+      bütten`,
+  },
 ];

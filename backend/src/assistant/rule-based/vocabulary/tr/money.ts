@@ -69,7 +69,7 @@ export const TURKISH_MONEY: WordGroup[] = [
     markers: ['total'],
     phrases: `
       toplam, toplamda, hepsi, tamamı, hepsine, bahşiş dahil, her şey dahil, ikisi, ikisine,
-      indirimle, topu topu, ikimiz, ikimize, ikimizin, üçümüz, dördümüz, hepimiz, masanın hesabı,
+      topu topu, ikimiz, ikimize, ikimizin, üçümüz, dördümüz, hepimiz, masanın hesabı,
       gidiş dönüş`,
   },
   {
@@ -83,7 +83,7 @@ export const TURKISH_MONEY: WordGroup[] = [
     markers: ['share'],
     phrases: `
       payım, payıma, benim payım, bana düşen, hissem, kendi payım, benimki, bana düş-,
-      payıma düş-`,
+      payıma düş-, düştü`,
   },
   { markers: ['split'], phrases: 'bölüş-, paylaş-, böl-, yarı yarıya, alman usulü, kırış-' },
   { markers: ['tip'], phrases: 'bahşiş' },
@@ -102,21 +102,21 @@ export const TURKISH_MONEY: WordGroup[] = [
       tl'ymiş, tlymiş, ediyor, tutuyor, tutar dedi, istemesin mi, diyorlarmış, istiyormuş,
       istiyorlarmış, fiyat biç-, değer biç-, ediyormuş, satıyorlar, satıyor, satılık, etiketi,
       uçmuş, fırlamış, yükselmiş, dayanmış, bulmuş, piyasası, fatura kestim, fatura kes-,
-      veresiye, san-, zannet-, şu an, şu anda, şuan, şimdilik, etikette, yazıyordu, bekliyordum`,
+      veresiye, san-, zannet-, şu an, şu anda, şuan, şimdilik, etikette, yazıyordu, bekliyordum,
+      istiyolar, istiyo, diyolar, diyo, istemişler, demişler`,
   },
   {
     markers: ['abandoned'],
     phrases: `
-      vazgeç-, almadım, almadık, alamadım, ödemedim, ödemedik, bedava, ücretsiz, beleş,
-      karar vermedim, geri koy-, geri bırak-, cay-, kalsın, kendimi tut-, para almadı,
-      para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram, ertele-, kalmamış,
-      stokta yok, almadan çıktım, almadan döndüm, iptal ettim, iptal oldu, elim gitmedi,
-      kıyamadım, düşüneceğim, düşünücem, sonraya kaldı, başka zaman, almaktan vazgeçtim,
-      yerine koydum, ücret almadı, çekilmedi, para vermedim, daha neler, kalsın dedim, almam,
-      vermem, hayatta almam, olmaz dedim, elimi sürmedim, bakıp çıktım, yanından geçtim,
-      işime gelmedi, kafama yatmadı, diren-, indirim bekliyorum, düşmesini bekliyorum,
-      bekliyorum, kart geçmedi, kart reddedildi, reddedil-, limit yetmedi, sepette kaldı,
-      kendimi frenle-, tükenmişti`,
+      vazgeç-, bedava, ücretsiz, beleş, karar vermedim, geri koy-, geri bırak-, cay-, kalsın,
+      kendimi tut-, para almadı, para almadılar, garantiden, sigorta karşıla-, pas geç-, ikram,
+      ertele-, kalmamış, stokta yok, almadan çıktım, almadan döndüm, iptal ettim, iptal oldu,
+      elim gitmedi, kıyamadım, düşüneceğim, düşünücem, sonraya kaldı, başka zaman,
+      almaktan vazgeçtim, yerine koydum, ücret almadı, çekilmedi, para vermedim, daha neler,
+      kalsın dedim, almam, vermem, hayatta almam, olmaz dedim, elimi sürmedim, bakıp çıktım,
+      yanından geçtim, işime gelmedi, kafama yatmadı, diren-, indirim bekliyorum,
+      düşmesini bekliyorum, bekliyorum, kart geçmedi, kart reddedildi, reddedil-, limit yetmedi,
+      sepette kaldı, kendimi frenle-, tükenmişti`,
   },
   {
     markers: ['other_paid'],
@@ -151,14 +151,14 @@ export const TURKISH_MONEY: WordGroup[] = [
       aylığım, promosyon, tazminat, maaş farkı, emekli aylığı, bayram ikramiyesi,
       yemek kartı yüklemesi, ek ders ücreti, nöbet parası, bahşişler, yevmiyem, gündeliğim,
       mesailer, maaşlar, döner sermaye, ek ödeme, ek ders, haftalığı, haftalığımı, yevmiyeyi,
-      yevmiyemi`,
+      yevmiyemi, staj parası, staj maaşı, part time`,
   },
   {
     category: 'freelance',
     phrases: `
       freelance, danışmanlık, ek iş, serbest iş, telif, çeviri işi, tasarım işi, hakediş,
       bionluk, logo işi, proje ödemesi, fatura tahsilatı, serbest meslek, ders verdim,
-      reklam geliri, sponsorluk`,
+      reklam geliri, sponsorluk, kuryelik, özel dersten, yayın geliri, bağış geldi`,
   },
   {
     category: 'freelance',
@@ -178,7 +178,7 @@ export const TURKISH_MONEY: WordGroup[] = [
     category: 'investment',
     phrases: `
       faiz, temettü, mevduat faizi, kâr payı, getiri, nema, fon getirisi, kupon ödemesi, tahvil,
-      bono, eurobond`,
+      bono, eurobond, kâr, kar, kâr payım`,
   },
   { category: 'investment', markers: ['generic'], phrases: 'hisse, borsa, fon, kripto, mevduat' },
   { category: 'gift_income', phrases: 'harçlık, bayram harçlığı, miras' },
@@ -195,7 +195,7 @@ export const TURKISH_MONEY: WordGroup[] = [
   { markers: ['each', 'unit_rate'], phrases: 'kilosu, litresi, saati, saatliği' },
   { markers: ['buy'], phrases: 'al-, satın al-, sipariş et-, sipariş ver-' },
   { category: 'investment', markers: ['sell'], phrases: 'bozdur-' },
-  { markers: ['earn'], phrases: 'kazan-' },
+  { markers: ['earn'], phrases: 'kazan-, çıkar-, topla-' },
   { phrases: 'yarım kilosu' },
   { category: 'freelance', markers: ['generic', 'payer'], phrases: 'müşteri' },
   {
@@ -203,4 +203,6 @@ export const TURKISH_MONEY: WordGroup[] = [
     markers: ['dominant'],
     phrases: 'davet bonusu, hoş geldin bonusu, referans bonusu',
   },
+  { markers: ['comitative', 'discount'], phrases: 'indirimle' },
+  { markers: ['discount', 'voucher'], phrases: 'kupon, indirim kodu, eksi' },
 ];

@@ -346,7 +346,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       plak, albüm, piyango, milli piyango, piyango bileti, loto, iddaa, kazı kazan, çizgi roman,
       dergi, eğlence, kombine, maç bileti, vizyon, gala, tombala, bahis, sayısal, jeton,
       vestiyer ücreti, dönme dolap, panayır, fuar, trambolin, oyun salonu, ören yeri, saray,
-      sesli rehber, resital, kabare, skin, oyun içi, gazete, mizah dergisi, fasıl`,
+      sesli rehber, resital, kabare, skin, oyun içi, gazete, mizah dergisi, fasıl, vp, uc, epin,
+      e-pin`,
   },
   { category: 'entertainment', markers: ['generic'], phrases: 'bilet, giriş, giriş ücreti' },
   {
@@ -428,7 +429,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     markers: ['generic'],
     phrases: `
       doğum günü, doğumgünü, yılbaşı, düğün, nişan, sünnet, yıldönümü, bayram, anneler günü,
-      babalar günü`,
+      babalar günü, çekiliş, yılbaşı çekilişi`,
   },
   {
     category: 'children',
@@ -504,4 +505,5 @@ export const TURKISH_PURCHASES: WordGroup[] = [
   { category: 'rent', markers: ['generic'], phrases: 'kapora' },
   { category: 'internet_phone', markers: ['device'], phrases: 'telefon, cep telefonu' },
   { category: 'home_repair', markers: ['merchant'], phrases: 'armuttan, armut.com' },
+  { category: 'public_transport', markers: ['generic'], phrases: 'bin-' },
 ];

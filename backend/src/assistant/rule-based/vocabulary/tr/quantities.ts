@@ -110,4 +110,5 @@ export const TURKISH_QUANTITIES: WordGroup[] = [
       nabız, kilom, skor, blok, salon no`,
   },
   { markers: ['indefinite'], phrases: 'yüz, on, yedi, altı, bin' },
+  { markers: ['percent'], phrases: 'yüzde' },
 ];
