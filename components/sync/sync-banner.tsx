@@ -9,10 +9,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { formatPercent } from '@/lib/money/format-money';
 
-import { useIsSustained } from './use-is-sustained';
-
-/** A normal upload ends sooner, so a save does not shift the screen. */
-const SLOW_UPLOAD_MS = 3000;
+import { useSlowUploadCount } from './use-slow-upload-count';
 
 /** Shows the most urgent sync state under a tab's header, and nothing while sync is healthy. */
 export function SyncBanner(): ReactElement | null {
@@ -20,7 +17,7 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const locale = useLocale();
   const { isOffline, downloadProgress, pendingCount, rejectedCount } = useSyncStatus();
-  const isUploadSlow = useIsSustained(pendingCount > 0, SLOW_UPLOAD_MS);
+  const slowUploadCount = useSlowUploadCount();
 
   if (rejectedCount > 0) {
     return (
@@ -56,11 +53,11 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
-  if (isUploadSlow) {
+  if (slowUploadCount > 0) {
     return (
       <Banner
         icon="cloud-upload"
-        title={t('uploading', { count: pendingCount })}
+        title={t('uploading', { count: slowUploadCount })}
         style={styles.banner}
       />
     );

@@ -1,4 +1,4 @@
-import { asc, count, isNotNull } from 'drizzle-orm';
+import { and, asc, count, isNotNull, isNull } from 'drizzle-orm';
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
 import { dropRowChanges } from './drop-row-changes';
@@ -16,6 +16,11 @@ export async function countOutboxChanges(database: Database): Promise<OutboxCoun
     .from(outbox);
   const { totalCount = 0, rejectedCount = 0 } = counts ?? {};
   return { pendingCount: totalCount - rejectedCount, rejectedCount };
+}
+
+/** Leaves out deletes, which wait on purpose while Undo is offered. */
+export function countUploadingChanges(database: Database): Promise<number> {
+  return database.$count(outbox, and(isNull(outbox.rejectionCode), isNull(outbox.holdUntil)));
 }
 
 export function listRejectedChanges(database: Database): Promise<OutboxChange[]> {
