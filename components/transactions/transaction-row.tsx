@@ -43,7 +43,7 @@ export function TransactionRow({
   const title = note || name;
   const subtitle = isTransfer
     ? accountNames
-    : [note && name, !viewedAccountId && accountNames].filter(Boolean).join(' · ');
+    : [title !== name && name, !viewedAccountId && accountNames].filter(Boolean).join(' · ');
   const { primary, secondary, isIncoming } = getDisplayedAmounts(
     transaction,
     accounts,
