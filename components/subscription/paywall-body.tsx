@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/ui/logo';
 import { ScreenBody } from '@/components/ui/screen-body';
-import { Text } from '@/components/ui/text';
+import { MaxTextScaleContext, Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { BenefitTable } from './benefit-table';
+
+/** Larger text overflows the table's three columns. */
+const TABLE_MAX_TEXT_SCALE = 1.3;
 
 interface PaywallBodyProps {
   /** Above the table of benefits, so that it shows without scrolling. */
@@ -21,6 +24,11 @@ interface PaywallBodyProps {
 export function PaywallBody({ status, footer, children }: PaywallBodyProps): ReactElement {
   const { t } = useTranslation(['subscription', 'common']);
   const isCompact = useIsCompact();
+  const benefitTable = (
+    <MaxTextScaleContext value={TABLE_MAX_TEXT_SCALE}>
+      <BenefitTable />
+    </MaxTextScaleContext>
+  );
 
   return (
     <ScreenBody footer={footer}>
@@ -37,9 +45,9 @@ export function PaywallBody({ status, footer, children }: PaywallBodyProps): Rea
         </Text>
       </View>
       {status}
-      {!isCompact && <BenefitTable />}
+      {!isCompact && benefitTable}
       {children}
-      {isCompact && <BenefitTable />}
+      {isCompact && benefitTable}
     </ScreenBody>
   );
 }
