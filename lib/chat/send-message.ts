@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getResponseBody, type ApiSchemas } from '@/lib/api/api-client';
 import type { LocalDatabase } from '@/lib/database/local-database';
-import { messages, unsentMessages, type UnsentMessage } from '@/lib/database/schema';
+import { unsentMessages, type UnsentMessage } from '@/lib/database/schema';
 import type { UserData } from '@/lib/session/user-data';
 
 export const MAX_MESSAGE_LENGTH = 4000;
