@@ -38,6 +38,11 @@ afterEach(async () => {
   await Promise.all(sessionStores.splice(0).map((sessionStore) => sessionStore.endSession(null)));
 });
 
+/** Lets the timers of lists and screen transitions fire inside `act`, where React expects updates. */
+export async function flushTimers() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+}
+
 async function signIn(services: Services, sessionStore: SessionStore, options: RenderOptions) {
   const session = { token: 'token', userId: randomUUID(), email: 'alex@example.com' };
   await services.secureStore.setItem('session', JSON.stringify(session));
@@ -92,7 +97,7 @@ export async function renderScreen(Component: ComponentType, options: RenderOpti
   );
   await screen.findByTestId('test-root');
   // Lets the first reads, and the writes that they trigger, reach the screen.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+  await flushTimers();
 
   return {
     services,

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { renderScreen } from '@/test/render-screen';
+import { flushTimers, renderScreen } from '@/test/render-screen';
 
 it('keeps exported files during the session', async () => {
   const { services } = await renderScreen(() => null);
@@ -11,6 +11,7 @@ it('deletes exported files when the session ends', async () => {
   const { services, sessionStore } = await renderScreen(() => null);
 
   await act(() => sessionStore.endSession('account_deleted'));
+  await flushTimers();
 
   expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });

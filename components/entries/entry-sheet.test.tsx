@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { entries, outbox, people } from '@/lib/database/schema';
 import { storeRows } from '@/lib/sync/stored-rows';
 import { renderScreen } from '@/test/render-screen';
 import { EntrySheet } from './entry-sheet';
 
 async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 function pressButton(name: string) {

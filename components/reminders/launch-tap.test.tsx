@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RootNavigator } from '@/app/root-navigator';
 import type { NoticeTarget } from '@/lib/services/push';
-import { renderScreen } from '@/test/render-screen';
+import { flushTimers, renderScreen } from '@/test/render-screen';
 import { createTestPush } from '@/test/test-push';
 
 function App() {
@@ -14,10 +14,11 @@ function App() {
   );
 }
 
-function launchWithTap(target: NoticeTarget) {
+async function launchWithTap(target: NoticeTarget) {
   const push = createTestPush();
   push.launchTarget = target;
-  return renderScreen(App, { services: { push } });
+  await renderScreen(App, { services: { push } });
+  await flushTimers();
 }
 
 it('opens a pushed screen for the tap that launched the app', async () => {

@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { flushTimers } from '@/test/render-screen';
 import { VirtualList } from './virtual-list';
 
 function createList(names: string[]) {
@@ -16,6 +17,7 @@ function getCellLayoutHandler(name: string) {
 
 it('ignores the late layout event of a row that has been removed', async () => {
   render(createList(['Ana', 'Sam']));
+  await flushTimers();
   const reportLayout = getCellLayoutHandler('Sam');
   await screen.rerenderAsync(createList(['Ana']));
 
