@@ -24,6 +24,7 @@ import { getPreviousMessageId } from '@/lib/chat/previous-message';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
 import { countUsesLeft } from '@/lib/subscription/quota';
 import { ChatComposer, type ComposerHandle } from './chat-composer';
+import { ChatSkeleton } from './chat-skeleton';
 import { ChatWelcome } from './chat-welcome';
 import { EveningCard } from './evening-card';
 import { MessageList } from './message-list';
@@ -81,9 +82,13 @@ export function ChatScreen(): ReactElement {
     composerRef.current?.appendText(text);
   }
 
-  function renderConversation(): ReactElement | null {
+  function renderConversation(): ReactElement {
     if (!items) {
-      return storedMessages.error && <ErrorState onRetry={storedMessages.refetch} />;
+      return storedMessages.error ? (
+        <ErrorState onRetry={storedMessages.refetch} />
+      ) : (
+        <ChatSkeleton />
+      );
     }
     const eveningCard = eveningPrompt && (
       <EveningCard {...eveningPrompt} onMoodSaved={() => fillComposer('')} />

@@ -3,6 +3,7 @@ import { TIME_ZONE } from '../../support/environment';
 import { goOffline } from '../../support/phone';
 import { pressButton, stallRequests, type Scene, type SceneContext } from '../scene';
 
+const ACCOUNT_LOAD_MS = 3000;
 const AMOUNTS = { en: '$6', fr: '6 €', tr: '120 TL' };
 
 function postMessage({ user }: SceneContext, text: string) {
@@ -23,6 +24,12 @@ async function logAndAsk(context: SceneContext) {
   const { t, locale } = context;
   await postMessage(context, t('chat:examples.several.text', { amount: AMOUNTS[locale] }));
   await postMessage(context, t('chat:examples.question.text'));
+}
+
+/** The button records only once the app knows that the server transcribes. */
+async function pressMicrophone(context: SceneContext) {
+  await context.page.waitForTimeout(ACCOUNT_LOAD_MS);
+  await pressButton(context, 'chat:voice.start');
 }
 
 const waitForInput = ({ page }: SceneContext) => page.getByRole('textbox').waitFor();
@@ -59,8 +66,7 @@ export const chatScenes: Scene[] = [
       await context.page.clock.setSystemTime('2100-01-13T20:12:00-05:00');
     },
     async show(context) {
-      await context.page.waitForTimeout(1000);
-      await pressButton(context, 'chat:voice.start');
+      await pressMicrophone(context);
       await context.page.waitForTimeout(2000);
     },
   },
@@ -106,6 +112,11 @@ export const chatScenes: Scene[] = [
   {
     name: 'microphone-denied',
     user: 'new',
-    show: (context) => pressButton(context, 'chat:voice.start'),
+    async show(context) {
+      await pressMicrophone(context);
+      await context.page
+        .getByText(context.t('chat:voice.notices.permission_denied.title'))
+        .waitFor();
+    },
   },
 ];
