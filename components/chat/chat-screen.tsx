@@ -24,7 +24,7 @@ import { getPreviousMessageId } from '@/lib/chat/previous-message';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
 import { countUsesLeft } from '@/lib/subscription/quota';
 import { ChatComposer, type ComposerHandle } from './chat-composer';
-import { ChatSkeleton } from './chat-skeleton';
+import { ConversationSkeleton } from './conversation-skeleton';
 import { ChatWelcome } from './chat-welcome';
 import { EveningCard } from './evening-card';
 import { MessageList } from './message-list';
@@ -87,7 +87,7 @@ export function ChatScreen(): ReactElement {
       return storedMessages.error ? (
         <ErrorState onRetry={storedMessages.refetch} />
       ) : (
-        <ChatSkeleton />
+        <ConversationSkeleton />
       );
     }
     const eveningCard = eveningPrompt && (

@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { radii, sizes, spacing } from '@/constants/theme';
 
 /** Has the shape of one message and its reply. */
-export function ChatSkeleton(): ReactElement {
+export function ConversationSkeleton(): ReactElement {
   const { t } = useTranslation();
 
   return (
