@@ -53,7 +53,8 @@ export function SyncIssuesScreen(): ReactElement {
       <VirtualList
         data={changes}
         keyExtractor={(change) => String(change.id)}
-        renderItem={({ item }) => <RejectedChangeCard change={item} />}
+        // The key keeps a recycled cell from confirming the discard of another change.
+        renderItem={({ item }) => <RejectedChangeCard key={item.id} change={item} />}
         ListHeaderComponent={
           <Text tone="secondary" style={styles.intro}>
             {t('issues.intro')}
