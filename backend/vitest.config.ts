@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src,test,dev,eval}/**/*.{test,spec}.ts'],
-    setupFiles: ['reflect-metadata'],
+    setupFiles: ['reflect-metadata', 'test/support/setup.ts'],
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 4),
     // Importing the server takes longer than most test files run, so a worker imports it once.

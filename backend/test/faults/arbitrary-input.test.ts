@@ -10,7 +10,7 @@ import { buildExpense, buildUpsert } from '../support/test-device.js';
 import { createTestUser } from '../support/test-user.js';
 
 const MAX_MESSAGE_LENGTH = 4000;
-const PARAMETERS = { seed: 1, numRuns: 15 };
+const PARAMETERS = { numRuns: 15 };
 /** The release server has no store, and says so with 501. */
 const NOT_IMPLEMENTED = 501;
 

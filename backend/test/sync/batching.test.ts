@@ -82,7 +82,7 @@ describe('POST /sync', () => {
 
         expect(await getOutcome([changes])).toEqual(expected);
       }),
-      { seed: 1, numRuns: 10, endOnFailure: true },
+      { numRuns: 10, endOnFailure: true },
     );
   });
 });
