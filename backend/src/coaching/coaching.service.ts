@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { createAnswerContext, type Answer, type AnswerOptions } from '../answers/answer.js';
 import { answerTotal } from '../answers/metrics/answer-total.js';
 import { createSource } from '../answers/sources/create-source.js';
-import { joinSentences } from '../answers/wording/sentences.js';
+import { joinSentences, startParagraph } from '../answers/wording/sentences.js';
 import type { OperationOf } from '../assistant/operations.js';
 import type { Query } from '../assistant/query.js';
 import { getCalendarRange } from '../common/dates.js';
@@ -100,7 +100,8 @@ export class CoachingService {
       ? summary.sentences.slice(0, options.tier === 'pro' ? undefined : 1)
       : [];
     for (const advise of advisers) {
-      sentences.push(...(await advise(context)));
+      const [first, ...others] = await advise(context);
+      sentences.push(...(first ? [startParagraph(first), ...others] : []));
     }
     return { text: joinSentences(sentences, options.tier), card };
   }

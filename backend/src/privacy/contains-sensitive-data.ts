@@ -18,13 +18,26 @@ const SENSITIVE_PATTERNS = SENSITIVE_TOPICS.map(
   (topic) => new RegExp(buildTermPattern(...VOCABULARIES.map((terms) => terms[topic])), 'u'),
 );
 
+const MIN_PASSWORD_LENGTH = 8;
+
+/** A password needs no label to be one. Few other words mix both letter cases with a digit. */
+function resemblesPassword(word: string): boolean {
+  return (
+    word.length >= MIN_PASSWORD_LENGTH &&
+    [/\p{Lu}/u, /\p{Ll}/u, /\d/].every((pattern) => pattern.test(word))
+  );
+}
+
 /**
  * True when `text` mentions health, medication, pregnancy, disability, addiction, an identifier, a
  * password, religion, sexuality or gender identity, about anyone. It errs toward true.
  */
 export function containsSensitiveData(text: string): boolean {
   const visibleText = text.replaceAll(/\p{Cf}/gu, '');
-  if (maskSecrets(visibleText).includes(MASK_CHARACTER.repeat(3))) {
+  if (
+    maskSecrets(visibleText).includes(MASK_CHARACTER.repeat(3)) ||
+    visibleText.split(/[\s'’]/).some(resemblesPassword)
+  ) {
     return true;
   }
   const searchText = normalizeText(visibleText).replaceAll(HARMLESS_PHRASES, '|');

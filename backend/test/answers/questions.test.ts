@@ -23,9 +23,7 @@ describe('a question in chat', () => {
 
     const { reply } = await sendMessage(user, 'How much on eating out this month?');
 
-    expect(reply.text).toBe(
-      'You spent $42.00 on eating out this month. That comes from 3 expenses.',
-    );
+    expect(reply.text).toBe('You spent $42.00 on eating out this month, across 3 expenses.');
   });
 
   it('keeps its subject in a follow-up', async () => {

@@ -59,7 +59,7 @@ describe('totals', () => {
   it('says plainly that nothing was spent', async () => {
     const { text } = await answerQuery(user, { ...MARCH_SPENDING, category: 'rent' });
 
-    expect(text).toBe('You spent $0.00 on rent this month. Nothing is recorded for that.');
+    expect(text).toBe('You spent $0.00 on rent this month.');
   });
 
   it("leaves out another user's records", async () => {
@@ -105,7 +105,7 @@ describe('totals', () => {
     await createTransaction(user, { currency: 'MAD', accountId: account.id });
 
     expect((await answerQuery(user, MARCH_SPENDING)).text).toContain(
-      'One amount has no exchange rate',
+      'one amount with no exchange rate',
     );
   });
 
@@ -127,7 +127,7 @@ describe('totals', () => {
 
     const { text } = await answerQuery(user, { ...MARCH_SPENDING, comparisonPeriod: FEBRUARY });
 
-    expect(text).toBe('You spent $30.00 this month. That is $20.00 less than last month ($50.00).');
+    expect(text).toBe('You spent $30.00 this month. That’s $20.00 less than last month ($50.00).');
   });
 
   it('sums the costs of the entries with a person', async () => {
@@ -151,7 +151,7 @@ describe('totals', () => {
     const { text } = await answerQuery(proUser, MARCH_SPENDING);
 
     expect(text).toContain(
-      'Housing ($90.00) and Groceries ($10.00). That is $60.00 more than from February 1 to February 17 ($40.00).',
+      'That’s $60.00 more than at this point last month ($40.00). Mostly Housing ($90.00) and Groceries ($10.00).',
     );
   });
 
@@ -191,6 +191,6 @@ describe('note search', () => {
       hasSearchFallback: true,
     });
 
-    expect(text).toMatch(/^You spent \$6.00 on coffee this month. No record mentions “latte”/);
+    expect(text).toMatch(/^You spent \$6.00 on coffee this month. Nothing mentions “latte”/);
   });
 });

@@ -34,7 +34,7 @@ describe('CoachingService', () => {
     await createTransaction(user, { amountMinor: 20_000, categoryId: restaurant });
 
     expect(await getAdvice('saving')).toContain(
-      'eating out: $200.00 in the last 30 days. A fifth less would save $40.00 a month',
+      'eating out: $200.00 in the last 30 days. Cutting it by a fifth would save $40.00 a month',
     );
   });
 

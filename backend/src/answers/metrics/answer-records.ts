@@ -50,7 +50,7 @@ export async function answerExtreme(
   const title = record.title && shortenTitle(record.title);
   return {
     sentences: [
-      addPeriod(context, clause, query.period),
+      addPeriod(context, clause, query.period, 'leading'),
       title ? t('record.titled', { title, date }) : t('record.untitled', { date }),
     ],
     card: createQuestionCard(question, {

@@ -44,7 +44,7 @@ export async function answerTop(question: Question): Promise<AnswerDraft> {
           }),
           locale,
         )
-      : addPeriod(context, t('top.clause', values), query.period),
+      : addPeriod(context, t('top.clause', values), query.period, 'leading'),
     t('top.quantity', { quantity }),
   ];
   if (ties.length > 0) {

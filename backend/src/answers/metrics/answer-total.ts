@@ -3,22 +3,33 @@ import { formatNumber } from '../../i18n/format.js';
 import { getBudgetStatus } from '../../ledger/budget-status.js';
 import type { AnswerDraft } from '../answer.js';
 import { countUnits, findCalendarUnit, getElapsedPeriod, getTrendPeriod } from '../period-math.js';
-import { getTotalValue, sumGroups, type Group, type Total } from '../sources/record-source.js';
-import { addPeriod, describePeriod, getPeriodLabel } from '../wording/periods.js';
+import {
+  getTotalValue,
+  sumGroups,
+  type Group,
+  type RecordSource,
+  type Total,
+} from '../sources/record-source.js';
+import {
+  addPeriod,
+  describePeriod,
+  describeTrendPeriod,
+  getPeriodLabel,
+} from '../wording/periods.js';
 import { createFigure, describeExactQuantity, describeQuantity } from '../wording/quantities.js';
 import { finishSentence } from '../wording/sentences.js';
 import { describeMeasurement } from '../wording/subjects.js';
 import { describeBudget } from './answer-budget.js';
-
 import { describeGroups } from './answer-top.js';
-import { createBar, createTimeBars } from './charts.js';
+import { createBar, createTimeBars, MAX_BAR_COUNT } from './charts.js';
 import { answerNoRecords, createQuestionCard, loadSources, type Question } from './question.js';
 import { rankGroups } from './ranking.js';
 
 const BREAKDOWN_GROUP_COUNT = 5;
 
 interface Measurement {
-  days: Group[];
+  /** By day, or by month for all records. */
+  groups: Group[];
   total: Total;
   /** The asked figure: the total, or the average that the query names. */
   value: number;
@@ -27,7 +38,7 @@ interface Measurement {
 /** Answers `total`, `count` and `average`. */
 export async function answerTotal(question: Question): Promise<AnswerDraft> {
   const { context, query, subject, source } = question;
-  const { days, total, value } = await measurePeriod(question, query.period);
+  const { groups, total, value } = await measurePeriod(question, query.period);
 
   // A zero would claim that the search text was understood, or that the mood was rated.
   if (
@@ -36,12 +47,13 @@ export async function answerTotal(question: Question): Promise<AnswerDraft> {
   ) {
     return answerNoRecords(question);
   }
-  const sentences = [describeValue(question, value), ...describeCoverage(question, total)];
-  let bars = createTimeBars(context, days, source.unit);
+  const sentences = [describeValue(question, value, total)];
+  let bars = createTimeBars(context, groups, source.unit);
 
   if (query.comparisonPeriod) {
     const other = await measurePeriod(question, query.comparisonPeriod);
-    sentences.push(describeDifference(question, value, other.value, query.comparisonPeriod));
+    const otherPhrase = describePeriod(context, query.comparisonPeriod);
+    sentences.push(describeDifference(question, value, other.value, otherPhrase));
     const currentLabel = query.period
       ? getPeriodLabel(context, query.period)
       : context.t('labels.total');
@@ -52,10 +64,11 @@ export async function answerTotal(question: Question): Promise<AnswerDraft> {
   }
   if (context.tier === 'pro' && total.recordCount > 0) {
     sentences.push(
-      ...(await describeBreakdown(question)),
       ...(await describeTrend(question, value)),
+      ...(await describeBreakdown(question)),
     );
   }
+  sentences.push(...describeCoverage(question, total));
   const card = createQuestionCard(question, {
     figure: createFigure(context, value, source.unit),
     caption: await getCaption(question),
@@ -86,37 +99,49 @@ async function measurePeriod(
   period: DateRange | undefined,
 ): Promise<Measurement> {
   const { context, subject, source } = question;
-  const days = await source.getGroups(period, 'day');
-  const total = sumGroups(days);
   const averageUnit = getAverageUnit(question);
+  const needsDays = period !== undefined || averageUnit !== null || source.unit === 'days';
+  const groups = needsDays
+    ? await source.getGroups(period, 'day')
+    : await loadAllTimeGroups(source);
+  const total = sumGroups(groups);
   if (averageUnit === null || total.valueCount === 0) {
-    return { days, total, value: getTotalValue(total, source.unit) };
+    return { groups, total, value: getTotalValue(total, source.unit) };
   }
   // A day with no health figure is unknown, whereas a day with no expense is zero.
   const isHealthDay =
     averageUnit === 'day' && (subject.measure === 'steps' || subject.measure === 'sleep');
   if (averageUnit === 'record' || isHealthDay) {
-    return { days, total, value: total.sum / total.valueCount };
+    return { groups, total, value: total.sum / total.valueCount };
   }
-  const firstDate = days.reduce((first, { key }) => (key < first ? key : first), context.today);
+  const firstDate = groups.reduce((first, { key }) => (key < first ? key : first), context.today);
   const elapsedPeriod = getElapsedPeriod(
     period ?? { from: firstDate, to: context.today },
     context.today,
   );
-  return { days, total, value: total.sum / countUnits(elapsedPeriod, averageUnit) };
+  return { groups, total, value: total.sum / countUnits(elapsedPeriod, averageUnit) };
 }
 
-function describeValue(question: Question, value: number): string {
+/** Years of records have thousands of days, and their chart shows only months or years. */
+async function loadAllTimeGroups(source: RecordSource): Promise<Group[]> {
+  const months = await source.getGroups(undefined, 'month');
+  return months.length > MAX_BAR_COUNT ? months : source.getGroups(undefined, 'day');
+}
+
+function describeValue(question: Question, value: number, { valueCount }: Total): string {
   const { context, query, subject, source } = question;
   const { t } = context;
   const averageUnit = getAverageUnit(question);
   const amount = describeExactQuantity(context, value, source.unit);
   const quantity = averageUnit ? t(`averages.${averageUnit}`, { quantity: amount }) : amount;
-  return addPeriod(
-    context,
-    describeMeasurement(context, subject, quantity, source.unit),
-    query.period,
-  );
+  const clause = describeMeasurement(context, subject, quantity, source.unit);
+  const sentence = addPeriod(context, clause, query.period);
+  return source.unit === 'money' && subject.type !== 'entry' && valueCount > 1 && !subject.person
+    ? t('total.withCount', {
+        sentence: sentence.replace(/\.$/, ''),
+        quantity: describeQuantity(context, valueCount, subject.type),
+      })
+    : sentence;
 }
 
 function describeCoverage(
@@ -124,13 +149,10 @@ function describeCoverage(
   { sum, recordCount, valueCount }: Total,
 ): string[] {
   const { t } = context;
-  if (recordCount === 0) {
-    return [t('total.noRecords')];
-  }
   const sentences = [];
-  if (source.unit === 'money' && subject.type !== 'entry' && valueCount > 1) {
+  if (source.unit === 'money' && subject.type !== 'entry' && subject.person && valueCount > 1) {
     sentences.push(
-      t(subject.person ? 'total.sourceAverage' : 'total.sourceCount', {
+      t('total.sourceAverage', {
         quantity: describeQuantity(context, valueCount, subject.type),
         average: describeQuantity(context, sum / valueCount, 'money'),
       }),
@@ -149,7 +171,7 @@ function describeDifference(
   { context, source }: Question,
   value: number,
   otherValue: number,
-  otherPeriod: DateRange,
+  periodPhrase: string,
 ): string {
   const direction = value > otherValue ? 'more' : 'less';
   const difference = Math.abs(value - otherValue);
@@ -160,7 +182,7 @@ function describeDifference(
       ? formatNumber(difference, context.locale)
       : describeQuantity(context, difference, source.unit),
     quantity: describeQuantity(context, otherValue, source.unit),
-    period: describePeriod(context, otherPeriod),
+    period: periodPhrase,
   });
   return finishSentence(sentence, context.locale);
 }
@@ -187,8 +209,9 @@ async function describeTrend(question: Question, value: number): Promise<string[
   }
   const trendPeriod = getTrendPeriod(period, question.context.today);
   const previous = await measurePeriod(question, trendPeriod);
+  const periodPhrase = describeTrendPeriod(question.context, period, trendPeriod);
   return previous.total.valueCount > 0
-    ? [describeDifference(question, value, previous.value, trendPeriod)]
+    ? [describeDifference(question, value, previous.value, periodPhrase)]
     : [];
 }
 

@@ -16,7 +16,7 @@ export function createBar(
   return { label, value, valueLabel: getBarValueLabel(context, value, unit) };
 }
 
-/** Draws a bar for each day, week, month or year: the shortest of them that fits. */
+/** Draws a bar for each day, week, month or year: the shortest of them that fits. `days` may hold months when it exceeds `MAX_BAR_COUNT`. */
 export function createTimeBars(context: AnswerContext, days: Group[], unit: Unit): AnswerBar[] {
   const { locale } = context;
   const formatDay = (date: string): string => formatDate(date, locale, 'shortDayMonth');

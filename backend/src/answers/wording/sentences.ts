@@ -33,3 +33,7 @@ export function joinSentences(sentences: string[], tier: Tier): string {
 export function formatListItem(text: string): string {
   return `\n• ${text}`;
 }
+
+export function startParagraph(sentence: string): string {
+  return `\n\n${sentence}`;
+}

@@ -2,7 +2,7 @@ import type { SensitiveTerms } from './sensitive-terms.js';
 
 /** No list holds every brand, so whatever a person "takes" counts as a drug unless it is one of these. */
 const ORDINARY_OBJECTS =
-  `(cafe|the|petit|ptit|dej|dejeuner|diner|souper|repas|gouter|chocolat|lait|sucre|jus|eau|pain|croissant|fruit|tisane|
+  `(cafe|the|biscotte|tartine|porridge|cereale|muesli|yaourt|oeuf|flocon|soupe|potage|bol|verre|vin|biere|smoothie|matcha|expresso|infusion|fromage|miel|beurre|dessert|salade|riz|pate|banane|pomme|petit|ptit|dej|dejeuner|diner|souper|repas|gouter|chocolat|lait|sucre|jus|eau|pain|croissant|fruit|tisane|
   douche|bain|pause|temps|velo|voiture|auto|char|moto|scooter|trottinette|bus|train|metro|tram|rer|cours|lecon|photo|note|nouvelle|
   vacance|conge|retraite|journee|soiree|matinee|vendredi|mercredi|billet|place|sac|livre|appareil|chien|fils|fille|enfant|
   soin|plaisir|recul|muscle|poids|masse|abonnement|vitamine|creatine|proteine|apero|legume|poisson|viande|essence|premier|premiere)[sx]?`.replaceAll(
@@ -83,7 +83,9 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     estreva, provames, androcur, androtardyl, leeloo, optilova, gonal, ovitrelle, aotal, selincro,
     nicopatch, nicorette, tardyferon, uvedose, stylo (injecteur|a insuline), pompe a insuline,
     ma pompe, patchs? (de|d'_|anti*), cure de (desintox*|cortisone|fer|chimio), antiepilepti*,
-    antiretrovir*, anticoagulant*, benzo*`,
+    antiretrovir*, anticoagulant*, benzo*,
+    (ma|sa) prep(?! (mentale|physique|marathon)),
+    (oublie|rate|saute|loupe) (jamais|pas) (mon|ma|mes) (?!(${ORDINARY_OBJECTS}|footing|seance|sport|yoga|entrainement|emission|serie|rendez|marche|sieste|lecture|course|balade|match|cles|partie)(?![a-z]))_`,
   pregnancy: `
     enceintes?, grossesse*,
     attend(s|ons|ent)? (un|une|des|son|notre|leur|mon) (_ )?(bebe|enfant|jumeaux|fille|garcon),
@@ -95,7 +97,8 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     projet (bebe|d'enfant), heureux evenement, en cloque, bebe (est )?(prevu|en route|arrive),
     (mettre|mis) (un bebe|le deuxieme) en route, fonder une famille, agrandir la famille,
     perdu (le|son|notre|mon) bebe, terme (est )?prevu, prepa(ration)? a la naissance, nausees,
-    perinee, ligature des trompes, cesarienne*, prematur*`,
+    perinee, ligature des trompes, cesarienne*, prematur*,
+    (son|mon) _ mois de, (a son|a mon) [a-z0-9]*(eme|e) mois`,
   disability: `
     fauteuil roulant, bequilles?, invalid(e|es|ite), mdph, rqth, aah, aveugles?, malvoyant*,
     non voyant*, sourde?s?, surdite, malentendant*, (appareil|prothese)s? auditi*, prothese*,
@@ -115,7 +118,10 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     accro aux? (medoc|cachet|shit|crack|casino|machine)*, csapa, (en|une|sa|ma) cure, replong*,
     se pique, sniff*,
     (arreter|arrete) (le shit|la beuh|les joints|la coke|les paris|le casino|les jeux d'argent),
-    clean depuis, beuh`,
+    clean depuis, beuh,
+    (?<=^(mon|ma|notre) _ (_ )?)boit$,
+    (probleme|souci)s? avec (la bouteille|la boisson|le jeu|les jeux),
+    sans (consommer|replonger|parier)`,
   credentials: `
     mots? de passe, mdp, code (secret|pin|confidentiel|cb|d'acces|wifi),
     code de (ma |la |sa )?(carte|cb), digicode, cryptogramme, rib,
@@ -123,7 +129,8 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     numero fiscal, nip, (mon|son) nas, assurance sociale, numero avs, registre national,
     code (de la porte|du portail|de l'alarme|du coffre|de l'immeuble|bancaire|de deverrouillage),
     mon code (est|c'est), (mon|ma) secu (est|c'est), mes identifiants, nom de jeune fille,
-    (carte vitale|titre de sejour) (numero|no)`,
+    (carte vitale|titre de sejour) (numero|no),
+    (me|se) connecte (_ )?(_ )?(_ )?avec, deverrouille*`,
   religion: `
     religieu(x|se|ses), croyante?s?, pratiquante?s?, (ma|sa|la|leur|notre) foi, dieu, chretien*,
     christianisme, catho, cathos, catholique*, temoins? de jehovah, eglises?, messe,
@@ -146,7 +153,8 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     enfant de choeur, diacre*, seminariste*, bonne soeur, moine, monastere*, abbaye (chaque|tous),
     couvent, retraite (spirituelle|en abbaye), cierges?, sainte vierge, salle du royaume,
     predication, ecole du dimanche, cantique*, pieu(x|se), devote?s?, fais maigre,
-    mange* pas de (porc|cochon), franc macon*, vaudou, animiste*, jmj`,
+    mange* pas de (porc|cochon), franc macon*, vaudou, animiste*, jmj,
+    (mes|nos|ses) (croyances|convictions religieuses), allume* les bougies (_ )?(_ )?vendredi*`,
   sexuality: `
     lesbienne*, *sexuel*, sexe, homos, homoparent*, (suis|est|etre) (bi|pan), gouine*, pede,
     (suis|est) gai, transgenre*, transidenti*, (ma|sa|en) transition, transitionn*, non binaire*,
@@ -179,7 +187,15 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     (vois|voit|consulte) (un|une|mon|ma|son|sa|le|la) (_ )?(medecin|docteur|specialiste|chirurgien|infirmi*|dieteticien*|nutritionniste|*logue|*iatre),
     (visite|controle|suivi|examen|bilan)s? medica*, (me|se) pique, en arret depuis,
     en attente d'un (don|rein|coeur),
-    [a-z]*[a-z][a-z][a-z](penie|somnie|phrenie|lepsie|paresie|cardie|plasie|phasie|rragie|rrhee|stomie|blastome|cinome|plastie)`,
+    [a-z]*[a-z][a-z][a-z](penie|somnie|phrenie|lepsie|paresie|cardie|plasie|phasie|rragie|rrhee|stomie|blastome|cinome|plastie),
+    vomi*, gerber, hyperphagi*, crises? de bouffe, (sans|arreter de) me (couper|faire du mal),
+    (le|mon|son) (medecin|toubib|doc) (dit|m'a|veut|lui a),
+    (a|besoin d')une? (auxiliaire de vie|aide soignante), (va|vais) (tres )?mal, palpitant,
+    stomie*, stomise*, oxygene, oxygeno*, respirateur*, (ma|sa|une) sonde, pansements?,
+    (bas|chaussettes) de contention, ppc, aerosols?,
+    (mon|son) (stimulateur|defibrillateur|implant|capteur|moignon|appareil (respiratoire|pour)),
+    (ma|sa) (plaie|pile cardiaque), affections?, infirmite*,
+    (dors|vis|vit|dort|reste) (_ )?(_ )?sous (?!(la|le|les|l|un|une|ma|mon)(?![a-z]))_`,
   harmlessPhrases: `
     (une|des|la|ma|de) religieuses?, (comme|un truc de|un) malade de, comme une? malade,
     (une|des|mon|l) ?'?enceintes? (bluetooth|connectee|portable)s?, une enceinte,
@@ -192,5 +208,7 @@ export const FRENCH_SENSITIVE_TERMS: SensitiveTerms = {
     (ami|amie|cousin|frere|collegue|voisin|copain|pote|fils|oncle) (s'appelle |est |c'est )christian,
     du cachet,
     par coeur, coup de coeur, en tete, (mal|pas mal) de (monde|choses|temps),
-    cure de (jus|sommeil), (bon|grand) coeur, chef de clinique, a pied, bras droit, tete a tete`,
+    cure de (jus|sommeil), (bon|grand) coeur, chef de clinique, a pied, bras droit, tete a tete,
+    (est|comme|devenir|etre) (osteo*|*chirurgien*|psychomot*),
+    (travaille|bosse) (a l'hopital|en ehpad|dans un ehpad|en maison de retraite|dans une maison de retraite)`,
 };

@@ -64,6 +64,9 @@ function classifyClause(clause: string, sentence: string): MemoryGroup | null {
 
 /** Returns the group of the first of `clauses` that states a lasting fact. They are part of `sentence`. */
 export function classifyStatement(clauses: string[], sentence: string): MemoryGroup | null {
+  if (hasTerm(sentence, 'relations') && !mentionsPrice(sentence)) {
+    return 'person';
+  }
   const groups = [clauses.join(', '), ...clauses].map((clause) => classifyClause(clause, sentence));
   return groups.find((group) => group !== null) ?? null;
 }

@@ -1,6 +1,7 @@
 import type { Locale, MemoryGroup } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import {
+  findRole,
   getAttributes,
   isIntroductionOnly,
   readPerson,
@@ -15,8 +16,24 @@ export type Note = InterpreterContext['memoryNotes'][number];
 /** The share of topic words at which two statements with no change marker are about one thing. */
 const MIN_TOPIC_SIMILARITY = 0.65;
 
+const SCHEDULE_LISTS = ['weekdays', 'timesOfDay', 'months'] as const;
+
 function haveSameDetailKind(...texts: string[]): boolean {
   return texts.every((text) => hasTerm(text, 'weekdays')) || texts.every((text) => /\d/.test(text));
+}
+
+/** True when `sentence` gives `note` a new day, time or figure, or swaps a part of a goal. */
+export function amendsNote(sentence: string, note: Note): boolean {
+  const hasNewSchedule = SCHEDULE_LISTS.some(
+    (listName) => hasTerm(sentence, listName) && hasTerm(note.text, listName),
+  );
+  const isSubstitution = hasTerm(sentence, 'substitutionMarkers');
+  const hasNewFigure =
+    haveSameDetailKind(sentence, note.text) && (isSubstitution || hasTerm(sentence, 'firstPerson'));
+  return (
+    !hasTerm(sentence, 'pastDays') &&
+    (hasNewSchedule || hasNewFigure || (isSubstitution && note.group === 'goal'))
+  );
 }
 
 export function signalsChange(text: string): boolean {
@@ -66,8 +83,11 @@ function scoreRestatement(
     countSharedTerms(sentence, note.text, 'timesOfDay');
   const isSameGroup = note.group === group;
   const isSubstitution = isSameGroup && hasTerm(sentence, 'substitutionMarkers');
-  const isSameSlot = isSameGroup && verbCount > 0 && scheduleCount > 0;
-  const isOnlyNewDetail = isSameGroup && topic.size === 0;
+  const isSameSlot =
+    isSameGroup &&
+    scheduleCount > 0 &&
+    (verbCount > 0 || !hasTerm(sentence, 'lightVerbs', 'firstPerson'));
+  const isOnlyNewDetail = topic.size === 0 && (isSameGroup || (verbCount > 0 && group === null));
   const isRelated = sharedCount > 0 || isSubstitution || isSameSlot || isOnlyNewDetail;
   return isRelated ? 3 * sharedCount + verbCount + scheduleCount + Number(isSameGroup) : 0;
 }
@@ -134,7 +154,9 @@ function scorePersonUpdate(sentence: string, text: string, note: Note): number {
     !isIntroductionOnly(note.text) &&
     !hasTerm(text, 'traits') &&
     !hasTerm(note.text, 'traits');
-  return signalsChange(sentence) && (isSameTrait > 0 || isJobChange) ? 1 : 0;
+  const isRoleChange =
+    isIntroductionOnly(note.text) && attributes.length === 0 && findRole(text) !== null;
+  return signalsChange(sentence) && (isSameTrait > 0 || isJobChange || isRoleChange) ? 1 : 0;
 }
 
 export function findOutdatedPersonNote(

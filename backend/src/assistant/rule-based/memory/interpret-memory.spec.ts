@@ -17,6 +17,12 @@ describe('interpretMemory', () => {
     ['en', 'habit', 'My wife and I go dancing on Fridays'],
     ['en', 'habit', 'I started running every morning'],
     ['en', 'habit', 'I take my daughter to ballet on Saturdays'],
+    ['en', 'habit', 'I wake up at 6'],
+    ['en', 'goal', 'Going to run a half marathon in May'],
+    ['en', 'person', 'I share a flat with Priya'],
+    ['en', 'person', 'My neighbour Doris grows orchids'],
+    ['fr', 'habit', 'Le mardi soir j’ai chorale'],
+    ['tr', 'habit', 'Kitap okumadan yatmam'],
     ['en', 'goal', 'I’m saving for a house'],
     ['en', 'goal', 'I want to quit sugar'],
     ['en', 'person', 'Fred is my brother'],
@@ -42,9 +48,18 @@ describe('interpretMemory', () => {
     ['Remember that I park on level 3', 'I park on level 3'],
     ['Retiens qu’Anna est ma cousine', 'Anna est ma cousine'],
     ['I swim every day because of my zorvexia', 'I swim every day'],
+    ['jveux apprendre le piano', 'Je veux apprendre le piano'],
     ['Ran 5 km, I run every Monday', 'I run every Monday'],
   ])('tidies "%s"', (sentence, text) => {
     expect(interpretWithNote('en', null, sentence)).toMatchObject([{ text }]);
+  });
+
+  it.each<[Locale, string, string]>([
+    ['en', 'My uncle Ray has the zorvies', 'My uncle Ray'],
+    ['fr', 'Mon fils Léo a un Kawasaki', 'Mon fils Léo'],
+    ['tr', 'Ablam Nur kapalı', 'Ablam Nur'],
+  ])('keeps in %s only the person of "%s"', (locale, sentence, text) => {
+    expect(interpretWithNote(locale, null, sentence)).toMatchObject([{ text }]);
   });
 
   it.each<[Locale, string]>([
@@ -81,6 +96,9 @@ describe('interpretMemory', () => {
     ['en', 'habit', 'I swim every Monday', 'I don’t swim on Mondays anymore, I go every Friday', 'I swim every Friday'],
     ['en', 'habit', 'I drink coffee every morning', 'I switched from coffee to tea', 'I switched to tea'],
     ['en', 'goal', 'My goal is to read 12 books', 'I raised my reading goal from 12 to 20 books', 'I raised my reading goal to 20 books'],
+    ['en', 'goal', 'My goal is to save 5000', 'Make that savings goal 8000', 'My goal is to save 8000'],
+    ['en', 'goal', 'I want to run a marathon in April', 'The marathon is postponed to October', 'I want to run a marathon in October'],
+    ['en', 'person', 'Eli is my boyfriend', 'Eli is my fiancé now', 'Eli is my fiancé now'],
     ['en', 'person', 'My boss is Tom', 'My new manager is Dana', 'My new manager is Dana'],
     ['en', 'person', 'My friend Ann lives in Rome', 'Ann moved from Rome to Oslo', 'My friend Ann moved to Oslo'],
     ['en', 'person', 'My friend Ann lives in Rome and works at Fiat', 'Ann moved to Oslo', 'My friend Ann moved to Oslo and works at Fiat'],

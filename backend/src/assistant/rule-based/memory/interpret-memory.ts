@@ -9,6 +9,7 @@ import {
   mentionsPrice,
 } from './classify-statement.js';
 import {
+  amendsNote,
   findBestNote,
   findOutdatedPersonNote,
   findOutdatedRoutine,
@@ -21,12 +22,13 @@ import { mergePersonNote, mergeRoutine } from './merge-note.js';
 import {
   formatNoteText,
   joinClauses,
+  normalizeSentence,
   removeCommand,
   removeOpeners,
   splitClauses,
-  trimPunctuation,
 } from './note-text.js';
 import { describesPerson, getAttributes } from './read-person.js';
+import { removeUnknownPredicate } from './remove-unknown-predicate.js';
 import { findTerms, hasTerm, removeTerms, startsWithTerm } from './terms.js';
 import { countShared, getTopic } from './topic.js';
 
@@ -112,8 +114,9 @@ function findOutdatedNote(statement: Statement, context: MemoryContext): Note | 
     return findOutdatedPersonNote(sentence, text, context.memoryNotes);
   }
   // "New running shoes" shares a topic with a running habit and changes nothing.
-  const canChangeRoutine = group !== null || hasTerm(sentence, 'routineChanges');
-  return canChangeRoutine ? findOutdatedRoutine(sentence, group, context) : undefined;
+  const note = findOutdatedRoutine(sentence, group, context);
+  const changesRoutine = group !== null || hasTerm(sentence, 'routineChanges');
+  return note && (changesRoutine || amendsNote(sentence, note)) ? note : undefined;
 }
 
 function saveFact(statement: Statement, context: MemoryContext): Operation[] {
@@ -136,7 +139,7 @@ export function interpretMemory(sentenceText: string, context: MemoryContext): O
   if (sentenceText.length > MAX_SENTENCE_LENGTH || sentenceText.trimEnd().endsWith('?')) {
     return [];
   }
-  const sentence = trimPunctuation(sentenceText.normalize('NFC').replaceAll(/\s+/g, ' '));
+  const sentence = normalizeSentence(sentenceText);
   const content = removeOpeners(sentence);
   const requestedFact = removeCommand(content, 'rememberCommands');
   const forgottenSubject = removeCommand(content, 'forgetCommands');
@@ -164,5 +167,7 @@ export function interpretMemory(sentenceText: string, context: MemoryContext): O
   if (text.length > MAX_NOTE_LENGTH || (!group && !signalsChange(sentence))) {
     return [];
   }
-  return saveFact({ sentence, text, group }, context);
+  const isUnrequestedPerson = group === 'person' && requestedFact === null;
+  const fact = isUnrequestedPerson ? removeUnknownPredicate(text, context.locale) : text;
+  return fact === null ? [] : saveFact({ sentence, text: fact, group }, context);
 }

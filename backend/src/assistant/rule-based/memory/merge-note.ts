@@ -3,8 +3,8 @@ import { normalizeText } from '../../../common/text.js';
 import { replacesRoleHolder, type Note } from './find-outdated-note.js';
 import { joinClauses, splitClauses } from './note-text.js';
 import { findRole, getAttributes, readPerson } from './read-person.js';
-import { findTerms, type TermMatch } from './terms.js';
-import { getTopic } from './topic.js';
+import { findTerms, hasTerm, type TermMatch } from './terms.js';
+import { countShared, getTopic } from './topic.js';
 
 function findNumbers(text: string): TermMatch[] {
   return [...text.matchAll(/\d+(?:[.,:h ]\d+)*/g)].map(({ 0: value, index }) => ({
@@ -33,10 +33,15 @@ function replaceDetails(noteText: string, text: string): string {
   }, noteText);
 }
 
-/** "I go on Thursdays now" does not name the activity, so it only updates the note's details. */
+/** "I go on Thursdays now" and "make that goal 20 books" only update the note's details. */
 export function mergeRoutine(text: string, note: Note, locale: Locale): string {
   const mergedText = replaceDetails(note.text, text);
-  return getTopic(text, locale).size === 0 && mergedText !== note.text ? mergedText : text;
+  const topic = getTopic(text, locale);
+  const isFragment =
+    topic.size === 0 ||
+    (!hasTerm(text, 'firstPerson', 'possessives') &&
+      countShared(topic, getTopic(note.text, locale)) === topic.size);
+  return isFragment && mergedText !== note.text ? mergedText : text;
 }
 
 /** "Olivia moved" becomes "My friend Olivia moved" when the note knows who Olivia is. */

@@ -12,6 +12,14 @@ export function trimPunctuation(text: string): string {
   return text.replace(/^[^\p{L}\p{N}\p{Sc}•]+/u, '').replace(/(?<![\s.,;:!…])[\s.,;:!…]+$/u, '');
 }
 
+/** Also expands the French "jveux" and "j'fais", since no word starts with a j and a consonant. */
+export function normalizeSentence(text: string): string {
+  return trimPunctuation(text.normalize('NFC').replaceAll(/\s+/g, ' ')).replaceAll(
+    /(?<!\p{L})([jJ])['’]?(?=[bcdfglmnprstv]{1,2}[aeiouéèê])/gu,
+    '$1e ',
+  );
+}
+
 export function removeOpeners(text: string): string {
   const [opener] = findTerms(text, 'openers');
   return opener?.start === 0 ? removeOpeners(trimPunctuation(text.slice(opener.end))) : text;

@@ -53,7 +53,7 @@ export function findRole(text: string): (TermMatch & { role: string }) | null {
 export function getAttributes(text: string): PersonAttribute[] {
   // In "my teacher lives in Lyon" the profession identifies the person and is not the fact.
   const role = findRole(text);
-  const predicate = role?.start === 0 ? text.slice(role.end) : text;
+  const predicate = role ? text.slice(0, role.start) + text.slice(role.end) : text;
   return PERSON_ATTRIBUTES.filter(
     (attribute) =>
       hasTerm(text, attribute) ||
@@ -91,12 +91,16 @@ function readName(text: string, requiresCapital: boolean): string | null {
 }
 
 function readNameAfterRole(textAfterRole: string): string | null {
-  const link = [
+  const [link] = [
     ...findTerms(textAfterRole, 'namingVerbs'),
     ...findTerms(textAfterRole, 'copulas'),
-  ][0];
+  ];
   const adjacentName = /^,? (\p{Lu}[\p{L}-]+)(?![\p{L}-]|['’][dty]?[ae])/u.exec(textAfterRole)?.[1];
-  return adjacentName ?? (link ? readName(textAfterRole.slice(link.end + 1), true) : null);
+  // "Bakıcımız artık Melek" has only a change marker between the role and the name.
+  const finalName = /^(\p{Lu}[\p{L}-]+)$/u.exec(removeTerms(textAfterRole, 'changeMarkers'))?.[1];
+  return (
+    adjacentName ?? finalName ?? (link ? readName(textAfterRole.slice(link.end + 1), true) : null)
+  );
 }
 
 export function readPerson(text: string): PersonReference {

@@ -1,6 +1,7 @@
 import type { Locale } from '../../../common/enums.js';
 import { normalizeText } from '../../../common/text.js';
 import { lookUpTerms } from '../lexicon/look-up-terms.js';
+import { tokenize } from '../lexicon/tokenize.js';
 import { findTerms, removeTerms, type TermListName } from './terms.js';
 
 /** Comparing this many letters equates most inflections: "pilates", "pilatese". */
@@ -8,14 +9,17 @@ const STEM_LENGTH = 4;
 
 function getStem(word: string): string {
   return word
-    .replace(/(?<=\p{L}{3})(?:ing|s|[iu]?yor\p{L}*|[aeiu]r[iu][mz]|m[ae](?:k|y[aeiu]))$/u, '')
+    .replace(/(?<=\p{L}{3})(?:ings?|s|[iu]?yor\p{L}*|[aeiu]r[iu][mz]|m[ae](?:k|y[aeiu]))$/u, '')
     .replace(/(\p{L})\1$/u, '$1')
     .replace(/(?<=^\p{L}{3})e$/u, '')
     .slice(0, STEM_LENGTH);
 }
 
 export function getWords(text: string): string[] {
-  return normalizeText(text).match(/(?<![\p{L}\p{N}])\p{L}{2,}/gu) ?? [];
+  return tokenize(text)
+    .filter(({ kind }) => kind === 'word')
+    .map(({ normalized }) => normalized.replace(/'.*/, ''))
+    .filter((word) => word.length > 1);
 }
 
 /**
@@ -50,5 +54,10 @@ export function getTermStems(text: string, ...listNames: TermListName[]): Set<st
 }
 
 export function countShared(first: Set<string>, second: Set<string>): number {
-  return [...first].filter((stem) => second.has(stem)).length;
+  // A three-letter stem keeps a letter of its suffix: "tez" and "tezimi".
+  const isSameStem = (stem: string, other: string): boolean =>
+    stem === other || (stem.length >= STEM_LENGTH - 1 && other.replace(/[iu]$/, '') === stem);
+  return [...first].filter((stem) =>
+    [...second].some((other) => isSameStem(stem, other) || isSameStem(other, stem)),
+  ).length;
 }

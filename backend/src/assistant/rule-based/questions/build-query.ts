@@ -34,6 +34,14 @@ const MONEY_TYPES: WordType[] = [
   'compare',
 ];
 
+const BILL_CATEGORIES = new Set([
+  'utilities',
+  'internet_phone',
+  'insurance',
+  'rent',
+  'subscriptions',
+]);
+
 /** Returns null unless the query accounts for every one of `words`. */
 export function buildQuery(words: Word[], context: InterpreterContext): Query | null {
   const filters = readFilters(words, context);
@@ -60,7 +68,8 @@ function createQuery(
   today: string,
 ): Query | null {
   const subject = filters.subject ?? inferSubject(words, filters, metric);
-  if (!subject) {
+  // A bare "how much?" refers to something that was not understood.
+  if (!subject || (words.length === 1 && containsType(words, 'how_much'))) {
     return null;
   }
   const defaultMetric = subject === 'entry' ? 'count' : 'total';
@@ -70,7 +79,20 @@ function createQuery(
     ...periods,
     ...(metric ?? { metric: defaultMetric }),
   };
-  return { ...query, period: query.period ?? getDefaultPeriod(query, words, today) };
+  return asksForLatestBill(query, words)
+    ? { ...query, metric: 'latest' }
+    : { ...query, period: query.period ?? getDefaultPeriod(query, words, today) };
+}
+
+/** "How much is my water bill?" asks for one bill, not for the sum of them all. */
+function asksForLatestBill(query: Query, words: Word[]): boolean {
+  return (
+    query.metric === 'total' &&
+    !query.period &&
+    query.searchText !== undefined &&
+    BILL_CATEGORIES.has(query.category ?? '') &&
+    !containsType(words, 'spend', 'spending', 'total', 'ever')
+  );
 }
 
 function inferSubject(

@@ -1,10 +1,17 @@
 import { CALENDAR_UNITS } from '../../../answers/period-math.js';
 import type { Query } from '../../query.js';
 import { STATUS_METRICS } from './read-metric.js';
-import { containsType, isType, type Word } from './word.js';
+import { containsType, filterByType, isType, type Word } from './word.js';
 
 /** Some words have a meaning only for some metrics. Ignoring one would answer another question. */
 export function isFaithfulQuery(query: Query, words: Word[], today: string): boolean {
+  // "How many pesos in a dollar?" is about exchange rates.
+  if (
+    filterByType(words, 'money').length > 1 &&
+    !containsType(words, 'spend', 'spending', 'earn')
+  ) {
+    return false;
+  }
   if (STATUS_METRICS.has(query.metric)) {
     return !hasIgnoredFilter(query, today);
   }
@@ -12,6 +19,7 @@ export function isFaithfulQuery(query: Query, words: Word[], today: string): boo
     hasStrayUnit(query, words) ||
     comparesIncomeWithSpending(words) ||
     countsGroups(query, words) ||
+    namesUnknownAccount(query, words) ||
     isExclamation(words)
   );
 }
@@ -27,7 +35,7 @@ function hasIgnoredFilter(query: Query, today: string): boolean {
   return (
     isPastBalance ||
     ignoresCategory ||
-    (query.person ?? query.place ?? query.activityKey) !== undefined
+    (query.person ?? query.place ?? query.activityKey ?? query.searchText) !== undefined
   );
 }
 
@@ -36,6 +44,15 @@ function hasStrayUnit(query: Query, words: Word[]): boolean {
   const usesDay = query.measure === 'days' || query.metric === 'last_time';
   const usedUnits = [query.groupBy, query.averagePer, usesDay ? 'day' : undefined];
   return CALENDAR_UNITS.some((unit) => containsType(words, unit) && !usedUnits.includes(unit));
+}
+
+/** In "how much is in my Acme account?", "Acme" is no merchant. */
+function namesUnknownAccount(query: Query, words: Word[]): boolean {
+  return (
+    query.searchText !== undefined &&
+    containsType(words, 'accounts') &&
+    !containsType(words, 'spend', 'spending', 'earn', 'earnings')
+  );
 }
 
 function comparesIncomeWithSpending(words: Word[]): boolean {

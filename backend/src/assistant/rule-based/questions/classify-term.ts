@@ -18,7 +18,8 @@ const MARKER_TYPES: [WordType, Marker[]][] = [
 
 /** Returns the role of a lexicon term that names a time, a quantity or a topic. */
 export function classifyContentTerm(term: Term): Omit<Word, 'text'> | null {
-  if (term.dayOffset !== undefined) {
+  // "2 days" is not the plural of "2day".
+  if (term.dayOffset !== undefined && !hasMarker(term, 'plural')) {
     return { type: 'day_offset', value: term.dayOffset };
   }
   if (term.month !== undefined) {

@@ -5,7 +5,8 @@ import type { AccountKind, ActivityKey } from '../../../common/enums.js';
 /** What makes a sentence a question. */
 type QuestionCue =
   | 'opener' // starts only a question: "did I", "tell me"
-  | 'request' // starts a question, a wish or a command: "I'd like"
+  | 'imperative' // starts a question or a command: "give me", "can you"
+  | 'request' // starts a question, a wish or a log: "I'd like", "show"
   | 'command' // asks to save something: "can you log"
   | 'what'
   | 'how_much'
@@ -110,4 +111,6 @@ export interface QuestionVocabulary {
   categories: [keys: BuiltInCategoryKey[], phrases: string][];
   /** Verb forms that questions use and diary entries do not. */
   activities: [key: ActivityKey, phrases: string][];
+  /** The ordinals of quarters and weeks that the lexicon lacks. */
+  ordinals: [value: number, phrases: string][];
 }

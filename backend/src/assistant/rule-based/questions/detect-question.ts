@@ -1,10 +1,11 @@
+import { countDays } from '../../../answers/period-math.js';
 import type { Locale } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { lookUpTerms } from '../lexicon/look-up-terms.js';
-import { containsMarker } from '../lexicon/term.js';
+import { containsMarker, hasMarker, type Term } from '../lexicon/term.js';
 import { containsType, isType, type Word, type WordType } from './word.js';
 
-const INTERROGATIVES: WordType[] = ['what', 'when', 'who', 'where'];
+export const INTERROGATIVES: WordType[] = ['what', 'when', 'who', 'where'];
 const FIGURE_NOUNS: WordType[] = ['total', 'average', 'balance', 'breakdown', 'can_spend'];
 const RECORD_NOUNS: WordType[] = [
   'spending',
@@ -22,6 +23,20 @@ const RECORD_NOUNS: WordType[] = [
   'times',
 ];
 
+const TOPIC_PHRASE_TYPES: WordType[] = [
+  'category',
+  'item',
+  'activity',
+  'since',
+  'between',
+  'to',
+  'and',
+  'spend',
+  'earn',
+  'receive',
+];
+const MAX_MONTH_DAY_COUNT = 31;
+
 /** Decides for a sentence that maps to a query but has no question mark. A log must never pass. */
 export function readsAsQuestion(
   text: string,
@@ -31,6 +46,7 @@ export function readsAsQuestion(
 ): boolean {
   if (
     containsType(words, 'opener', 'overview', 'how_much', 'how_many') ||
+    isType(words[0], 'imperative') ||
     hasInterrogative(words, language)
   ) {
     return true;
@@ -44,13 +60,47 @@ export function readsAsQuestion(
     );
   }
   const { terms } = lookUpTerms(text, language);
-  const statesHabit = containsMarker(terms, 'self') && containsMarker(terms, 'habit', 'present');
-  if (text.includes('!') || statesHabit || containsMarker(terms, 'intention', 'plan')) {
+  if (text.includes('!') || isStatement(terms, words)) {
     return false;
   }
   const reportsEvent = containsMarker(terms, 'past');
   const isFollowUp = Boolean(context.previousTurn?.query) && isType(words[0], 'follow_up', 'and');
-  return (isFollowUp && !reportsEvent) || isFigureName(words, language, reportsEvent);
+  // Nobody logs one event for a whole year, so "rent paid this year" has a participle.
+  const hasFiniteVerb =
+    reportsEvent &&
+    (containsMarker(terms, 'self') ||
+      !spansLongPeriod(words) ||
+      isType(words[0], 'spend', 'earn', 'receive'));
+  return (isFollowUp && !reportsEvent) || isFigureName(words, language, hasFiniteVerb);
+}
+
+/** A habit, a plan, a feeling or a description, however many question words it has. */
+function isStatement(terms: Term[], words: Word[]): boolean {
+  const startsWithSubject = hasMarker(terms[0], 'self') && terms[0]?.language !== 'tr';
+  const statesHabit = containsMarker(terms, 'self') && containsMarker(terms, 'habit', 'present');
+  const namesFavorite =
+    containsType(words, 'most') &&
+    isType(words.at(-1), 'place', 'person') &&
+    !containsType(words, 'with');
+  const ratesDay =
+    containsType(words, 'average') &&
+    words.every(
+      (word) => isType(word, 'average', 'day') || (word.range && countDays(word.range) === 1),
+    );
+  return (
+    startsWithSubject ||
+    statesHabit ||
+    namesFavorite ||
+    ratesDay ||
+    containsMarker(terms, 'intention', 'plan', 'feel')
+  );
+}
+
+function spansLongPeriod(words: Word[]): boolean {
+  return (
+    containsType(words, 'since') ||
+    words.some(({ range }) => range && countDays(range) > MAX_MONTH_DAY_COUNT)
+  );
 }
 
 function hasInterrogative(words: Word[], language: Locale): boolean {
@@ -66,7 +116,8 @@ function hasInterrogative(words: Word[], language: Locale): boolean {
     return language === 'tr' || containsType(words, 'last', 'past', 'first', 'most');
   }
   return language === 'en'
-    ? isType(words[0], ...INTERROGATIVES) && !isType(words[1], 'one') && words.length > 2
+    ? isType(words.at(-1), 'what') ||
+        (isType(words[0], ...INTERROGATIVES) && !isType(words[1], 'one') && words.length > 2)
     : containsType(words, ...INTERROGATIVES);
 }
 
@@ -110,56 +161,24 @@ function isFigureName(words: Word[], language: Locale, reportsEvent: boolean): b
     return (
       words.length > 1 &&
       !containsType(words, 'first', 'one') &&
-      ((!reportsEvent && !containsType(words, 'spend')) ||
+      ((!reportsEvent && (spansDays || !containsType(words, 'spend'))) ||
         (spansDays && isType(words[0], ...RECORD_NOUNS)))
     );
   }
-  // In "rent 2025", the number may as well be an amount.
-  const hasBareYear = words.some(({ type, text }) => type === 'year_period' && text !== '');
-  return (
-    spansDays &&
-    !reportsEvent &&
-    !hasBareYear &&
-    containsType(words, 'category') &&
-    words.every(
-      (word) => word.range ?? isType(word, 'category', 'item', 'since', 'between', 'to', 'and'),
-    )
-  );
+  return spansDays && !reportsEvent && isTopicWithPeriod(words);
 }
 
-/** Decides for a sentence that maps to no query. */
-export function isUnsupportedQuestion(
-  text: string,
-  words: Word[],
-  hasQuestionMark: boolean,
-  language: Locale,
-): boolean {
-  const asksForFigure = containsType(words, 'how_much', 'how_many');
-  if (isType(words[0], 'how_much', 'how_many') && language !== 'tr') {
-    return true;
-  }
-  const hasAmount = containsType(words, 'number');
-  if (!hasQuestionMark) {
-    const isOpened =
-      isType(words[0], 'opener', 'request') &&
-      isType(words[1], ...INTERROGATIVES, 'how_much', 'how_many');
-    const isAboutRecords =
-      asksForFigure &&
-      language !== 'en' &&
-      containsType(words, 'spend', 'spending', 'earn', 'times');
-    return !hasAmount && (isOpened || isAboutRecords);
-  }
-  // "Can you delete that?" and "lunch 12?" are for the other interpreters.
-  const isCommand = containsMarker(
-    lookUpTerms(text, language).terms,
-    'greeting',
-    'thanks',
-    'help',
-    'correction',
-    'deletion',
+/** "Groceries since October", "runs this year". */
+function isTopicWithPeriod(words: Word[]): boolean {
+  // In "rent 2025", the number may as well be an amount.
+  const hasBareYear = words.some(({ type, text }) => type === 'year_period' && text !== '');
+  const statesHabit = containsType(words, 'activity') && containsType(words, 'since');
+  return (
+    !hasBareYear &&
+    !statesHabit &&
+    (containsType(words, 'category') || spansLongPeriod(words)) &&
+    words.every((word) => word.range ?? isType(word, ...TOPIC_PHRASE_TYPES))
   );
-  const isOpenQuestion = isType(words[0], ...INTERROGATIVES) || isType(words[1], ...INTERROGATIVES);
-  return asksForFigure || (!isCommand && (!hasAmount || isOpenQuestion));
 }
 
 /** Decides for a coaching phrase with no question mark. Turkish may end with it, as with any verb. */
@@ -167,7 +186,8 @@ export function requestsAdvice(words: Word[], language: Locale): boolean {
   // The cues of one phrase share its text.
   const edgeTexts = language === 'tr' ? [words[0]?.text, words.at(-1)?.text] : [words[0]?.text];
   return (
-    isType(words[0], 'opener', 'request') ||
-    words.some((word) => isType(word, 'advice', 'overview') && edgeTexts.includes(word.text))
+    isType(words[0], 'opener', 'imperative', 'request') ||
+    (!containsType(words, 'person') &&
+      words.some((word) => isType(word, 'advice', 'overview') && edgeTexts.includes(word.text)))
   );
 }

@@ -4,7 +4,9 @@ import type { InterpreterContext } from '../../interpreter.js';
 import type { Operation } from '../../operations.js';
 import { tokenize } from '../lexicon/tokenize.js';
 import { buildQuery } from './build-query.js';
-import { isUnsupportedQuestion, readsAsQuestion, requestsAdvice } from './detect-question.js';
+import { readsAsQuestion, requestsAdvice } from './detect-question.js';
+import { isUnsupportedQuestion } from './detect-unsupported-question.js';
+import { removePreamble } from './ignorable-words.js';
 import { readCoachingTopic } from './read-coaching-topic.js';
 import { reducePeriods } from './read-periods.js';
 import { readUnknownWords } from './read-unknown-words.js';
@@ -24,7 +26,7 @@ export function interpretQuestion(
   }
   const language = detectLanguage(tokens, context.locale);
   const allWords = readUnknownWords(
-    readWords(sentenceText, tokens, language, context),
+    removePreamble(readWords(sentenceText, tokens, language, context)),
     language,
     context,
   );

@@ -1,5 +1,4 @@
 import type { Locale } from '../../../common/enums.js';
-import { normalizeText } from '../../../common/text.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { findKnownName } from '../lexicon/names.js';
 import { tokenize, type Token } from '../lexicon/tokenize.js';
@@ -12,16 +11,14 @@ export interface KnownName {
   parts: string[];
 }
 
-/** Lists the user's own names that `text` may hold, longest first. A person also goes by their first name. */
-export function listKnownNames(text: string, context: InterpreterContext): KnownName[] {
-  const normalizedText = normalizeText(text);
-  const createName = (type: WordType, name: string, reference = name): KnownName => ({
-    type,
-    reference,
-    parts: normalizedText.includes(normalizeText(name.slice(0, 2)))
-      ? tokenize(name).map((token) => token.normalized)
-      : [],
-  });
+const namesByContext = new WeakMap<InterpreterContext, KnownName[]>();
+
+function createName(type: WordType, name: string, reference = name): KnownName {
+  return { type, reference, parts: tokenize(name).map((token) => token.normalized) };
+}
+
+/** Lists the user's own names, longest first. A person also goes by their first name. */
+function buildKnownNames(context: InterpreterContext): KnownName[] {
   const people = context.personNames.map((name) => createName('person', name));
   return [
     ...context.customCategories.map(({ id, name }) => createName('category', name, id)),
@@ -36,6 +33,13 @@ export function listKnownNames(text: string, context: InterpreterContext): Known
   ]
     .filter(({ parts }) => parts.length > 0)
     .toSorted((a, b) => b.parts.length - a.parts.length);
+}
+
+/** Builds the list once for all the sentences of a message. */
+export function listKnownNames(context: InterpreterContext): KnownName[] {
+  const names = namesByContext.get(context) ?? buildKnownNames(context);
+  namesByContext.set(context, names);
+  return names;
 }
 
 export function matchKnownName(

@@ -44,6 +44,7 @@ function compilePhrases({
   cues,
   categories,
   activities,
+  ordinals,
 }: QuestionVocabulary): Map<string, Phrase[]> {
   const groups = [
     ...cues.map(([types, phrases]) => ({ phrases, meanings: types.map((type) => ({ type })) })),
@@ -54,6 +55,10 @@ function compilePhrases({
     ...activities.map(([activityKey, phrases]) => ({
       phrases,
       meanings: [{ type: 'activity' as const, activityKey }],
+    })),
+    ...ordinals.map(([value, phrases]) => ({
+      phrases,
+      meanings: [{ type: 'number' as const, value, isOrdinal: true }],
     })),
   ];
   const countLetters = ({ parts }: Phrase): number =>
@@ -85,7 +90,7 @@ export function matchQuestionPhrase(
   return phrase ? { tokenCount: phrase.parts.length, meanings: phrase.meanings } : null;
 }
 
-/** Returns the one-word phrase that is a single dropped, doubled or swapped letter away from `spelling`. */
+/** Returns the one-word phrase that `spelling` mistypes by one letter, or writes with fewer vowels. */
 export function matchMisspelling(spelling: string, language: Locale): Match | null {
   const phrase = PHRASES[language]
     .get(spelling.charAt(0))
@@ -96,7 +101,11 @@ export function matchMisspelling(spelling: string, language: Locale): Match | nu
   return phrase ? { tokenCount: 1, meanings: phrase.meanings } : null;
 }
 
-// A substituted letter too often makes another real word, so it does not count.
+function removeVowels(spelling: string): string {
+  return spelling.replaceAll(/[aeiou]/g, '');
+}
+
+// In a short word, a substituted letter too often makes another real word.
 function isMisspelling(actual: string, expected: string): boolean {
   const index = actual.split('').findIndex((letter, position) => letter !== expected[position]);
   if (index < 1 || expected.length < 4) {
@@ -107,5 +116,11 @@ function isMisspelling(actual: string, expected: string): boolean {
   const isSwap = `${prefix}${rest.charAt(1)}${rest.charAt(0)}${rest.slice(2)}` === expected;
   const isDoubled = prefix.endsWith(rest.charAt(0)) && prefix + rest.slice(1) === expected;
   const isDropped = expected.length > 5 && prefix + expected.slice(index + 1) === actual;
-  return isSwap || isDoubled || isDropped;
+  const isSubstituted = expected.length > 6 && rest.slice(1) === expected.slice(index + 1);
+  const consonants = removeVowels(expected);
+  const isAbbreviated =
+    consonants.length > 3 &&
+    actual.length < expected.length - 1 &&
+    removeVowels(actual) === consonants;
+  return isSwap || isDoubled || isDropped || isSubstituted || isAbbreviated;
 }

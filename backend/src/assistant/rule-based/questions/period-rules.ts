@@ -14,6 +14,7 @@ import {
   resolveQuarter,
   resolveRelativeUnit,
   resolveWeekday,
+  resolveWeekOfDay,
   resolveYear,
   SEASONS,
   type PeriodContext,
@@ -108,6 +109,7 @@ export const PERIOD_RULES: PeriodRule[] = [
     resolve: resolveWeekday,
   },
   { patterns: [[['day_offset']]], resolve: resolveDayOffset },
+  { patterns: listBothOrders(['period'], ['week']), resolve: resolveWeekOfDay },
   { patterns: listBothOrders(['period'], ['day']), resolve: resolveNamedDay },
   { patterns: listBothOrders(['start', 'end'], [...UNIT, ...ANY_PERIOD]), resolve: resolveBound },
 ];

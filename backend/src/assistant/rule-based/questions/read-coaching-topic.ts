@@ -35,5 +35,20 @@ export function readCoachingTopic(words: Word[]): Topic | null {
     return null;
   }
   const [topic] = TOPIC_WORDS.find(([, types]) => containsType(words, ...types)) ?? [];
+  if (asksForAdvice && isPracticalQuestion(words, topic)) {
+    return null;
+  }
   return topic ?? (containsType(words, 'unknown', 'item') ? null : 'overview');
+}
+
+/** "How do I find when my rent is due?" names money and seeks no advice about it. */
+function isPracticalQuestion(words: Word[], topic: Topic | undefined): boolean {
+  const seeksSavings =
+    containsType(words, 'saving', 'net', 'budget') ||
+    (containsType(words, 'spend', 'spending') && containsType(words, 'compare'));
+  return (
+    (topic === 'saving' || topic === undefined) &&
+    !seeksSavings &&
+    containsType(words, 'when', 'list', 'unsupported', 'earnings', 'balance')
+  );
 }

@@ -40,6 +40,10 @@ export function readFilters(words: Word[], context: InterpreterContext): Filters
 function listAccountIds(words: Word[], { accounts }: InterpreterContext): string[] | null {
   const namedIds = listReferences(words, 'account');
   const kinds = ACCOUNT_KINDS.filter((kind) => containsType(words, kind));
+  // Naming every account selects none in particular.
+  if (namedIds.length > 1 && namedIds.length === accounts.length) {
+    return [];
+  }
   if (namedIds.length > 0 && !containsType(words, 'and')) {
     return namedIds;
   }

@@ -1,7 +1,7 @@
 import type { Query } from '../../query.js';
 import { CALENDAR_UNITS } from '../../../answers/period-math.js';
 import type { Filters } from './read-topic.js';
-import { containsType, isType, type Word, type WordType } from './word.js';
+import { containsType, filterByType, isType, type Word, type WordType } from './word.js';
 
 export type Metric = Pick<Query, 'metric' | 'averagePer' | 'groupBy' | 'isAscending'> &
   Partial<Pick<Query, 'measure'>>;
@@ -15,6 +15,8 @@ export const STATUS_METRICS = new Set<Query['metric']>([
   'streak',
   'best_streak',
 ]);
+
+const PLURAL_WORD = /\p{L}s(?!\p{L})|\p{L}{3}l[ae]r/u;
 
 const GROUP_NOUNS: [WordType, Query['groupBy']][] = [
   ['who', 'person'],
@@ -57,7 +59,7 @@ function readStatusMetric(words: Word[], filters: Filters): Metric | null {
       metric: (filters.accountId || has('accounts')) && !has('spend') ? 'balance' : 'budget_left',
     };
   }
-  const isAboutAccounts = has('have', 'accounts') || filters.accountId !== undefined;
+  const isAboutAccounts = has('have', 'accounts', 'account') || filters.accountId !== undefined;
   const asksAmount = has('how_much', 'how_many', 'money', 'total', 'what');
   return has('balance') || (isAboutAccounts && asksAmount && !filters.subject && !hasPeriod)
     ? { metric: 'balance' }
@@ -154,7 +156,10 @@ function readTotalMetric(words: Word[], filters: Filters): Metric | null {
   const averagePer =
     perUnit === 'day' || perUnit === 'week' || perUnit === 'month' ? perUnit : undefined;
   const asksCount =
-    !filters.measure && (has('times') || (has('how_many') && !asksForAmount(words, filters)));
+    !filters.measure &&
+    (has('times') ||
+      totalsSessions(words, filters) ||
+      (has('how_many') && !asksForAmount(words, filters)));
 
   if (averagePer || has('average')) {
     const isPerRecord =
@@ -180,6 +185,16 @@ function readTotalMetric(words: Word[], filters: Filters): Metric | null {
   return has('list', 'do') || (has('what') && has('eat', 'exercise', 'notes', 'entries'))
     ? { metric: 'list' }
     : null;
+}
+
+/** "Total runs" counts them, whereas "total running" adds up a distance. */
+function totalsSessions(words: Word[], { subject }: Filters): boolean {
+  return (
+    subject === 'entry' &&
+    containsType(words, 'total') &&
+    !containsType(words, 'how_much') &&
+    filterByType(words, 'activity').some(({ text }) => PLURAL_WORD.test(text))
+  );
 }
 
 /** "Combien de" and "kaç" mean both "how many" and "how much". */

@@ -8,6 +8,8 @@ import { containsType, isType, type Word } from './word.js';
 
 export type Periods = Pick<Query, 'period' | 'comparisonPeriod'>;
 
+type PeriodWord = Word & { range: DateRange };
+
 const EARLIEST_DATE = '2000-01-01';
 
 /** Replaces each phrase that names a period with one word that has a `range`. */
@@ -58,8 +60,8 @@ function applyPattern(
 
 /** Returns null when the periods of `words` do not combine into one period or a comparison. */
 export function combinePeriods(words: Word[], today: string): Periods | null {
-  const [first, second, ...others] = words.flatMap((word) =>
-    word.range ? [{ ...word, range: word.range }] : [],
+  const [first, second, ...others] = removeRestatement(
+    words.flatMap((word) => (word.range ? [{ ...word, range: word.range }] : [])),
   );
   if (!first) {
     return {};
@@ -100,10 +102,15 @@ export function combinePeriods(words: Word[], today: string): Periods | null {
     : null;
 }
 
-function getPastRange(
-  { range, isYearInferred }: Word & { range: DateRange },
-  today: string,
-): DateRange {
+/** "Q3 (July 1 to September 30)" names one period twice. */
+function removeRestatement(periods: PeriodWord[]): PeriodWord[] {
+  const [first, second] = periods;
+  const isRestated =
+    first && second?.range.from === first.range.from && periods.at(-1)?.range.to === first.range.to;
+  return isRestated ? [first] : periods;
+}
+
+function getPastRange({ range, isYearInferred }: PeriodWord, today: string): DateRange {
   return isYearInferred && range.from > today ? shiftYears(range, -1) : range;
 }
 

@@ -43,7 +43,22 @@ export function readSubject(
       ({ isObject, term }) => isObject || hasMarker(term, 'dative'),
     );
   const namesSpending = containsType(words, 'spend', 'spending') || asksActivityCost;
-  if (containsType(words, 'earn', 'earnings') || categoryType === 'income') {
+  // "Money received as gifts" is income, though gifts are also an expense.
+  if (
+    topic?.reference === 'gifts' &&
+    containsType(words, 'receive') &&
+    containsType(words, 'money')
+  ) {
+    return 'income';
+  }
+  // "How much did I make at Acme?" names a payer that no vocabulary has.
+  const namesPayer =
+    containsType(words, 'receive') &&
+    topic?.type === 'item' &&
+    !topic.term &&
+    topic.isObject &&
+    !namesSpending;
+  if (containsType(words, 'earn', 'earnings') || categoryType === 'income' || namesPayer) {
     return 'income';
   }
   const isCounted = containsType(
@@ -79,5 +94,7 @@ export function readSubject(
   if (containsType(words, 'see')) {
     return 'entry';
   }
-  return containsType(words, 'receive') && containsType(words, 'how_much') ? 'income' : undefined;
+  return containsType(words, 'receive') && containsType(words, 'how_much', 'what', 'total')
+    ? 'income'
+    : undefined;
 }

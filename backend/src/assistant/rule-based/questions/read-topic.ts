@@ -4,7 +4,14 @@ import type { InterpreterContext } from '../../interpreter.js';
 import type { Query } from '../../query.js';
 import { hasMarker } from '../lexicon/term.js';
 import { findCategoryType, MEASURES } from './read-subject.js';
-import { containsType, filterByType, listReferences, type Word, type WordType } from './word.js';
+import {
+  containsType,
+  filterByType,
+  isType,
+  listReferences,
+  type Word,
+  type WordType,
+} from './word.js';
 
 export type Filters = Omit<Query, 'metric' | 'subject' | 'period' | 'comparisonPeriod'> & {
   /** Absent when no word says which records are meant. */
@@ -87,7 +94,7 @@ export function readMoneyFilters(
   const [item] = filterByType(words, 'item', 'activity');
   const itemCategory = item && getItemCategory(item);
   // "Taxis and trains" names two topics, whereas "Netflix subscription" names one.
-  const isList = categories.length > 0 && containsType(words, 'and', 'compare');
+  const isList = categories.length > 0 && joinsTopics(words);
   if (item && !(isList && itemCategory) && narrowsCategory(item, categories[0])) {
     const category = findCategoryType(itemCategory, context) === subject ? itemCategory : undefined;
     return category && item.activityKey === 'gym'
@@ -100,13 +107,21 @@ export function readMoneyFilters(
   const hasOtherType = categories.some(
     (reference) => findCategoryType(reference, context) !== subject,
   );
-  if (hasOtherType || categories.length >= MAX_CATEGORY_COUNT) {
+  // "How much of my salary went on books?" asks for a share.
+  const spendsIncome = subject === 'income' && item?.isObject && containsType(words, 'spend');
+  if (hasOtherType || spendsIncome || categories.length >= MAX_CATEGORY_COUNT) {
     return null;
   }
   const [category, ...others] = isList
     ? new Set([...categories, ...(itemCategory ? [itemCategory] : [])])
     : removeGenericCategories(categories);
   return { category, additionalCategories: others.length > 0 ? others : undefined };
+}
+
+function joinsTopics(words: Word[]): boolean {
+  const isTopic = (word: Word): boolean => isType(word, 'category', 'item', 'activity');
+  const span = words.slice(words.findIndex(isTopic), words.findLastIndex(isTopic));
+  return containsType(span, 'and', 'compare', 'with', 'what');
 }
 
 function getItemCategory({ term, activityKey }: Word): BuiltInCategoryKey | undefined {

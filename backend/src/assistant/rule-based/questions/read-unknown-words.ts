@@ -2,6 +2,7 @@ import type { Locale } from '../../../common/enums.js';
 import { normalizeText } from '../../../common/text.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { hasMarker } from '../lexicon/term.js';
+import { isIgnorableWord } from './ignorable-words.js';
 import { containsType, filterByType, isType, type Word } from './word.js';
 
 const MAX_NAME_WORD_COUNT = 3;
@@ -14,7 +15,7 @@ export function readUnknownWords(
   context: InterpreterContext,
 ): Word[] {
   const [unknownWord, otherUnknownWord] = filterByType(words, 'unknown');
-  if (unknownWord && !otherUnknownWord && isTopicVerb(unknownWord, words, language)) {
+  if (unknownWord && !otherUnknownWord && isIgnorableWord(unknownWord, words, language)) {
     return words.filter((word) => word !== unknownWord);
   }
   const [start, end] = findProperName(words, context) ?? [
@@ -41,7 +42,7 @@ export function readUnknownWords(
   }
 
   const role = readRole(words, start, end, language);
-  if (role === 'companion') {
+  if (role === 'companion' && (isName || !containsType(others, 'who'))) {
     return others.toSpliced(start, 0, { type: 'person', text, reference: text });
   }
   if ((role !== 'object' && !isName) || containsType(others, 'category', 'item')) {
@@ -54,19 +55,6 @@ export function readUnknownWords(
     return others.toSpliced(start, 0, { type: 'item', text });
   }
   return isName ? others.toSpliced(start, 0, { type: 'place', text, reference: text }) : words;
-}
-
-/** In "how much have I guzzled on coffee?", the category leaves the verb only one meaning. */
-function isTopicVerb({ text, term }: Word, words: Word[], language: Locale): boolean {
-  const isPastVerb =
-    hasMarker(term, 'past') || (language === 'fr' && /\p{Ll}{3}ée?s?$/u.test(text));
-  const hasVerb = containsType(words, 'spend', 'earn', 'spending');
-  return (
-    isPastVerb &&
-    !hasVerb &&
-    containsType(words, 'how_much', 'times') &&
-    containsType(words, 'category', 'activity')
-  );
 }
 
 /** Finds a name such as "Café Luna", whose words would otherwise be read one by one. */

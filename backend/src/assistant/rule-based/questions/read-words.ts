@@ -1,7 +1,8 @@
 import { LOCALES, type Locale } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
 import { lookUpTerms } from '../lexicon/look-up-terms.js';
-import { joinText, type Term } from '../lexicon/term.js';
+import { listStems, VERB_STEM_SUFFIX } from '../lexicon/stems.js';
+import { hasMarker, joinText, type Term } from '../lexicon/term.js';
 import type { Token } from '../lexicon/tokenize.js';
 import { readNumbers } from '../readers/read-numbers.js';
 import { classifyContentTerm, classifyOtherTerm } from './classify-term.js';
@@ -10,6 +11,7 @@ import { getSpelling, matchMisspelling, matchQuestionPhrase, type Match } from '
 import type { Word, WordType } from './word.js';
 
 const MIN_FOREIGN_WORD_LENGTH = 4;
+const MIN_STEM_LENGTH = 4;
 const ELIDED_PREFIX = /^(?:qu|[cdjlmst])(?=[aeiouh])/;
 const NUMERIC_DATE = /^\d{4}-\d\d-\d\d$|^\d\d?\/\d\d?(?:\/\d{2,4})?$|^\d\d?\.\d\d?\.\d{4}$/;
 const PADDING_TYPES: WordType[] = ['filler', 'on', 'to', 'one', 'spend', 'earn', 'receive'];
@@ -20,9 +22,13 @@ export function detectLanguage(tokens: readonly Token[], locale: Locale): Locale
   const spellings = tokens.map(getSpelling);
   const countKnownLetters = (language: Locale): number =>
     spellings.filter((_, index) => matchQuestionPhrase(spellings, index, language)).join('').length;
+  const letterCounts = {
+    en: countKnownLetters('en'),
+    fr: countKnownLetters('fr'),
+    tr: countKnownLetters('tr'),
+  };
   return LOCALES.reduce(
-    (best, next) =>
-      next !== best && countKnownLetters(next) > countKnownLetters(best) ? next : best,
+    (best, next) => (letterCounts[next] > letterCounts[best] ? next : best),
     locale,
   );
 }
@@ -35,7 +41,7 @@ export function readWords(
   context: InterpreterContext,
 ): Word[] {
   const spellings = tokens.map(getSpelling);
-  const names = listKnownNames(text, context);
+  const names = listKnownNames(context);
   const terms = readNumbers(lookUpTerms(text, language).terms, language);
   const words: Word[] = [];
   let nextIndex = 0;
@@ -50,9 +56,12 @@ export function readWords(
     const content = term && classifyContentTerm(term);
     const isContentUsed =
       content && !isPaddedPhrase(spellings, index, index + tokenCount, language);
+    // In "at Target", the preposition selects the merchant over the question word.
+    const isMerchant =
+      hasMarker(term, 'merchant') && /^(?:at|chez)$/.test(spellings[index - 1] ?? '');
     const [longestMatch] = [
       matchKnownName(tokens, index, names, language),
-      matchQuestionPhrase(spellings, index, language),
+      isMerchant ? null : negateVerb(matchQuestionPhrase(spellings, index, language), term),
       isContentUsed ? { tokenCount, meanings: [content] } : null,
     ]
       .filter((match) => match !== null)
@@ -68,6 +77,14 @@ export function readWords(
     words.push(...match.meanings.map((meaning) => ({ ...meaning, text: matchedText })));
   }
   return markOrdinals(words);
+}
+
+/** The prefix of a Turkish verb also matches its negative and its future: "yüzmedim", "koşacağım". */
+function negateVerb(match: Match | null, term: Term | undefined): Match | null {
+  const isVerb = match?.meanings.every(({ type }) => type === 'activity' || type === 'sleep');
+  return match && isVerb && term?.language === 'tr' && hasMarker(term, 'negation', 'plan')
+    ? { ...match, meanings: [{ type: 'unsupported' }] }
+    : match;
 }
 
 /** The lexicon lists some phrases with an article or a verb ("les courses"), which would hide the question phrases inside. */
@@ -113,6 +130,7 @@ function readSingleToken(token: Token, language: Locale): Match['meanings'] {
   const [term] = lookUpTerms(token.text, language).terms;
   return (
     classifyTerm(term) ??
+    matchInflectedWord(token, language) ??
     matchForeignWord(spelling) ??
     (language === 'fr' ? matchElidedWord(spelling) : null) ??
     (term?.isKnown ? null : matchMisspelling(spelling, language)?.meanings) ?? [
@@ -126,10 +144,34 @@ function classifyTerm(term: Term | undefined): Match['meanings'] | null {
   return meaning ? [meaning] : null;
 }
 
+/** Reads "courue" as "couru", and "ortalamalardan" as "ortalama". */
+function matchInflectedWord(
+  { normalized }: Token,
+  language: Locale,
+): Match['meanings'] | undefined {
+  const stems = listStems(normalized, language).map(({ stem }) => stem);
+  const participles = language === 'fr' ? [normalized.replace(/(?<=[iu])e?s?$/, '')] : [];
+  return [...stems, ...participles]
+    .filter(
+      (stem) =>
+        stem.length >= MIN_STEM_LENGTH && stem !== normalized && !stem.endsWith(VERB_STEM_SUFFIX),
+    )
+    .map(
+      (stem) =>
+        matchQuestionPhrase([stem], 0, language)?.meanings ??
+        (language === 'fr' ? classifyTerm(lookUpTerms(stem, language).terms[0]) : null),
+    )
+    .find((meanings) => meanings !== null);
+}
+
 function matchForeignWord(spelling: string): Match['meanings'] | undefined {
   const languages = spelling.length < MIN_FOREIGN_WORD_LENGTH ? [] : LOCALES;
-  return languages.map((language) => matchQuestionPhrase([spelling], 0, language)).find(Boolean)
-    ?.meanings;
+  return (
+    languages
+      .map((language) => matchQuestionPhrase([spelling], 0, language)?.meanings)
+      // The French "date" asks when, and the borrowed English one does not.
+      .find((meanings) => meanings && meanings[0]?.type !== 'when')
+  );
 }
 
 /** Reads "dhier" as "d'hier". */

@@ -187,6 +187,12 @@ export function resolveNamedDay(words: Word[]): Word | null {
   return period && period.range.from === period.range.to ? period : null;
 }
 
+/** "The week of December 7", "7 Aralık haftası". */
+export function resolveWeekOfDay(words: Word[]): Word | null {
+  const day = resolveNamedDay(words)?.range;
+  return day ? createWord(getCalendarRange(day.from, 'week')) : null;
+}
+
 export function resolveBound(words: Word[], { today }: PeriodContext): Word {
   const { from, to } = findPeriodWord(words)?.range ?? getCalendarRange(today, findUnit(words));
   const date = containsType(words, 'start') ? from : to;

@@ -4,6 +4,11 @@ const WEEKDAY = '(mon|tues|wednes|thurs|fri|satur|sun)day';
 const IRREGULAR_PAST = `(went|ran|had|got|bought|paid|met|saw|ate|took|did|didn't|was|were|spent|made|gave|sent|came|drank|swam|rode|slept|woke|felt|told|said|sold|lost|found|won|drove|flew|brought|forgot|lent|wrote|hung|broke|caught)`;
 const PAST_VERB = `(${IRREGULAR_PAST}|[a-z]*[a-df-z]ed)`;
 
+/** Verbs whose simple present states no routine, and those that are their own past tense. */
+const NON_HABITUAL_VERB = `(am|have|had|need|want|think|feel|know|hope|guess|mean|can|will|should|must|might|would|could|owe|wish|like|love|hate|miss|wonder|remember|forget|leave|fly|land|arrive|gotta|wanna|do not|don't|put|hit|cut|set|let|beat|quit|read|hurt)`;
+const WEEKDAY_OR_ABBREVIATION = `(${WEEKDAY}|mon|tues?|wed|thurs?|fri|sat|sun)`;
+const MONTH = `(january|february|march|april|may|june|july|august|september|october|november|december|spring|summer|autumn|fall|winter)`;
+
 export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
   languageMarkers: `
     ^i, i (am|have|go|do|want), i'm, my, our, we, the, to, and, every, with, of, for, now, lives,
@@ -22,7 +27,8 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (i've |i have |i )?(changed|updated|raised|lowered|revised) my (goal|mind|routine|schedule|plans?|target)(?! to| from),
     i('ve)? switched(?! to| from| my), my (mistake|bad), i was wrong, i got (it|that) wrong,
     i meant?, oops, turns out, no wait, lol, um, right, new plan, plot twist,
-    (forget (it|that)|never mind|nvm|nah|no)(?=[\\x2c])`,
+    (forget (it|that)|never mind|nvm|nah|no)(?=[\\x2c]),
+    on second thoughts?, on reflection, come to think of it`,
   conjunctions: `and, but, so, who`,
   firstPerson: `i, i'm, i've, we`,
   thirdPerson: `he, she, they, he's, she's, his, her`,
@@ -35,7 +41,7 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     around, least, next, end, new, own, goals?, target, dollars?, bucks, euros?, what, everything,
     nothing, life, still, only, then, when, if, because`,
   fillers: `
-    i, i'm, i've, i'd, we, every, each, most, always, usually, normally, often,
+    i, i'm, i've, i'd, we, let's, say, every, each, most, always, usually, normally, often,
     never, daily, weekly, once, twice, per,
     other, want*, wanna, trying, hop*, plan*, aim*, longer, any ?more, habit, routine, dream,
     resolution, training`,
@@ -59,7 +65,14 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     broke up, always wanted, (is|are|am|i'm) [a-z]*ed,
     (i|we|i've|we've)? ?(have |has )?(just )?(pushed|shifted|doubled|halved|revised|updated|settled|enrolled|committed|vowed|pledged),
     (i was|got it|got that) wrong, (got|gotten) (in)?to the habit,
-    (has|have|'ve) got (a|an|two|three)`,
+    (has|have|'ve) got (a|an|two|three),
+    got a new,
+    [a-z]*ed (my|our|the|that) (_ )?(_ )?(goal|target)(?= (to|from|up|down)),
+    (i|we|i've|we've) _ (my|our|the|that) (_ )?(_ )?(goal|target)(?= (to|from|up|down)),
+    took over, (i've|we've) got _(?= (on|every) ),
+    (is|been|got|was) (postponed|moved|pushed|delayed),
+    (i|we|i've) (have )?known, (has been|was|got) (made|named|appointed|promoted),
+    (?<=(goal|target|deadline) )[a-z]*ed, has been made an?`,
   pastDays: `
     today, yesterday, tonight, last (night|week|weekend|${WEEKDAY}),
     this (morning|afternoon|evening), earlier, ago, all day`,
@@ -72,9 +85,7 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     going to bed`,
   weekdays: `${WEEKDAY}s?, weekends?, weekdays?`,
   timesOfDay: `mornings?, afternoons?, evenings?, nights?, noon, lunchtime`,
-  months: `
-    january, february, march, april, may, june, july, august, september, october, november,
-    december, spring, summer, autumn, fall, winter`,
+  months: MONTH,
 
   frequencies: `
     (every|each) (single |other |second |[0-9]+ |two |three |few |couple of )?(day|night|morning|afternoon|evening|week|weekend|weekday|weeknight|workday|month|year|summer|winter|spring|fall|autumn|lunch*|meal|payday|time|christmas|mon|tues?|wed|thurs?|fri|sat|sun|${WEEKDAY})s?,
@@ -83,7 +94,7 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     ^(weekends|weekdays|mornings|evenings), in the (mornings|evenings|afternoons), usually,
     always(?! (so |this |been )?(tired|exhausted|hungry|late|sleepy|stressed|busy|broke|sad|fun|nice|good|great)),
     normally, typically, generally, regularly, routinely, often, rarely, religiously,
-    (i|we) (_ )+(daily|weekly|monthly|nightly|yearly|annually), (daily|weekly|monthly|nightly)$,
+    (i|we) (_ )+(daily|weekly|monthly|nightly|yearly|annually), (daily|weekly|monthly|nightly)( now| instead)?$,
     tend to, (my|our|a|the) (_ )?(habit|routine|ritual|tradition|custom|practice (to|of)),
     as a rule,
     (once|twice|thrice|times|[0-9]x|days|nights|mornings|evenings) (a|per) (day|week|month|year|fortnight),
@@ -96,7 +107,15 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (my|our) (daily|weekly|nightly|monthly|usual) (_ )?_ is, customar*, habitually, invariably,
     ordinarily, evry _, (on|of) an? (daily|weekly|monthly|regular) basis,
     most (_ )?(mondays|days|times),
-    (i |we |^)never(?! ${PAST_VERB}(?![a-z])), accustomed to`,
+    (i |we |^)never(?! ${PAST_VERB}(?![a-z])), accustomed to,
+    ^(i|we) (only |also |mostly )?(?!${NON_HABITUAL_VERB} |${PAST_VERB} )[a-z]+(?= (.+ )?(at [0-9]|by [0-9]|before|after|when it|in bed|(the|my|our) day))(?!.+ (tomorrow|tonight|today|now|later)),
+    ${WEEKDAY_OR_ABBREVIATION}([\\x2c/]| and| &)? ?${WEEKDAY_OR_ABBREVIATION}(?<=^(i|we) (?!${NON_HABITUAL_VERB} ).+),
+    on (work|school|week) ?(nights|days), a regular at,
+    (can't|never) (start|end|go|leave|sleep|function) (_ )?(_ )?without,
+    ^${WEEKDAY} (_ )?(is|=|means) (for )?_$, ^${WEEKDAY}s? =, most (of my )?(free|spare) time,
+    in my (free|spare) time, (morning|day) and (night|evening), day in day out,
+    come rain or shine, rain or shine,
+    (is|are) (a|our|my) (_ )?(must|staple)`,
   weakFrequencies: `
     before (bed|work|breakfast), after (work|dinner|lunch), to work, in the (morning|evening),
     at (night|bedtime), sometimes`,
@@ -118,7 +137,7 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     challeng(e|ing) myself, promised myself, resolved to, (cutting|cut) (back|down) on,
     (i'm|am) paying (off|down), always wanted to,
     signed up for (a|the|my) (_ )?(_ )?(marathon|triathlon|race|10k),
-    (going to|gonna|will|i'll|need to|have to) (_ )+(by (next|the end|[0-9]+|spring|summer|fall|autumn|winter|christmas|january|february|march|april|may|june|july|august|september|october|november|december)|(this|next) year),
+    (going to|gonna|will|i'll|need to|have to) (_ )+(by (next|the end|[0-9]+|christmas|${MONTH})|(this|next) year),
     (putting|setting|squirrel*|stashing|tucking) (_ )?(_ )?(by|aside|away),
     (i'm|am|we're|are) (building( up)? (a|an|my|our) (_ )?(_ )?(fund|savings|nest egg)|on a mission|gunning for|shooting for|grinding for|gearing up|getting ready for|out to|set on|writing a (book|novel)),
     heart set on, my (mission|intention|challenge|wish|hope|priority),
@@ -126,7 +145,13 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (am|i'm) (fixing|looking|keen|eager|dying) to, working to, tryna, ^learning (to|how),
     is (the|my|our) (goal|aim|plan|dream),
     (this|next) year (i|we)(('m| am|'re| are) (going to|gonna)|'ll| will),
-    ^(_ )?(_ )?(dream|ambition|mission|challenge|aim|target|project|priority)(?= ?:)`,
+    ^(_ )?(_ )?(dream|ambition|mission|challenge|aim|target|project|priority)(?= ?:),
+    (going to|gonna) (run|finish|learn|save|write|complete|pass|climb|read|get my|pay off|start|launch|build) (_ )+(in|before) (${MONTH}|20[0-9][0-9]),
+    working up to, (putting|setting) (_ )?(_ )?(toward|towards),
+    (i'm|am|we're|are) (chasing|targeting|eyeing|pushing for|going for a (_ )?(pb|promotion|belt|degree)),
+    aim(ing)? at, dream (job|house|home|trip|car) is, hoping for (_ )+(by|in|next),
+    (what|thing) i (really )?want is, sights (are )?(set )?on, (saving|stacking) (_ )?(_ )?for,
+    manifesting`,
   intentions: `
     want(ing)? to, wanna, (i|we) want, (i'd|we'd|would) (really )?(like|love) to,
     (trying?|try) (to|not to), hop(e|ing) to, plan(ning)? (to|on), intend to, decided to,
@@ -145,10 +170,16 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     update*, correction, moved, relocated, changed?, raised, raising, lowered, lowering, bump*,
     upped, upping, increas*, reduc*, revised, rescheduled, turned, used to, after all,
     my (mistake|bad), wrong, i meant, oops, sorry, turns out, pushed, shifted, doubled, doubling,
-    halved, (up|down) to, revising, anymore, since`,
+    halved, (up|down) to, revising, anymore, since,
+    upgraded, downgraded, postponed, delayed, took over, (goal|target) (to|is now), scaled,
+    adjusted, tweaked, extended,
+    (been|was|got) (made|named|appointed|promoted), became, at present, henceforth,
+    slipped, slid, brought forward, been made`,
   substitutionMarkers: `
     instead, rather, switch*, swapped, replaced, make (it|that), scratch that, change of plans?,
-    changed my (goal|mind|routine|plans?), new plan, never mind, forget`,
+    changed my (goal|mind|routine|plans?), new plan, never mind, forget,
+    let's say, changing, decided on,
+    second thoughts?, on reflection, come to think of it, change of heart`,
   routineChanges: `
     (i|we) (?!(am|are|feel|have|need|know|can|will|owe|think) )(_ )+(now|instead)$,
     (now|instead) (i|we) (?!(am|are|feel|have|need|know|can|will|owe) )_, from now on, these days,
@@ -163,7 +194,8 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (i|we|i've|he|she) quit, ^quit, gave up, given up, giving up on,
     (dropped|abandoned) (my|the|that) (_ )?(goal|habit|idea|plan),
     (?<!(am|get|getting|got|i'm) )used to, cancell?ed my, broke up,
-    (reached|achieved|hit) my (_ )?goal, left (his|her) job`,
+    (reached|achieved|hit) my (_ )?goal, left (his|her) job,
+    moved out$, (?<=^_ )left$, (dropped|ditched) (that|it|the)( _)?$`,
   outdatedPhrases: `
     (instead of|rather than) _( _)?( _)?$,
     (instead of|rather than|and not|not) (on |at |in )?_(?= |$)(?<!not to)(?<=days?|[0-9]|ings?),
@@ -187,7 +219,8 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     gramps, hubby, missus, homie, fella, lodger, tenant, intern, employee, student,
     (gym|running|tennis|climbing|study) (buddy|partner),
     [a-z]*[a-z][a-z][a-z](man|woman|ist|mate|keeper|minder), apprentice, helper, handyman,
-    gardener, plumber, electrician, contractor, driver, dispatcher, agent, advis[eo]r`,
+    gardener, plumber, electrician, contractor, driver, dispatcher, agent, advis[eo]r,
+    companion`,
   exclusiveRoles: `
     (mom|mum|mother|mama), (dad|father|papa),
     (wife|husband|spouse|partner|girlfriend|boyfriend|gf|bf|fiancee?),
@@ -195,21 +228,40 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (trainer|coach|instructor), (teacher|tutor|professor), mentor, assistant, (doctor|gp), dentist,
     (hairdresser|barber|stylist), accountant, lawyer, mechanic, (nanny|babysitter|sitter), cleaner,
     vet`,
-  possessives: `my, our`,
-  copulas: `is, are, is now, has been, is one of`,
+  possessives: `my, our, (?<=(have|got) )a new, the (kids|children's|family|baby's)[\\x27]?`,
+  copulas: `
+    is, are, is now, has been, is one of,
+    =, took over as`,
   namingVerbs: `(is |are |'s )?(called|named), name is, name's, goes by`,
   introductions: `
     (i|we) have (a|an|one|two|three|four|[0-9])(?! (_ )?(_ )?(with|for|to|at|from) ),
-    (i|we) live with, i'm (married to|dating|engaged to), i work with, this is, ^_[\\x2c] (a|an)`,
+    (i|we) live with, i'm (married to|dating|engaged to), i work with, this is, ^_[\\x2c] (a|an),
+    (i|we|i've|we've) got a new`,
+  relations: `
+    and i (are|have been|go back|went to school|grew up|work together|live together|share an?)(?! (going|meeting|having|getting|at|off|heading|[a-z]*ing)),
+    (i|we) share (a|an|my|our|the) (flat|apartment|house|office|room|desk) with, i report to,
+    (i|we) know _ from, sits next to me, is the (man|woman|guy|lady|person|one) who,
+    _[\\x27]s (wife|husband|partner|girlfriend|boyfriend|son|daughter|brother|sister|dog|cat) is (called|named),
+    (i|we) grew up with,
+    (i|we) have known, i've known, is the _ (who|that),
+    is (a|an) (old |dear |good |close )?(friend|colleague|neighbou?r) of (mine|ours)`,
   traits: `
     loves, likes, hates, enjoys, prefers, adores, plays, collects, speaks, favou?rite,
     is (really |very |super |big )?into, is (obsessed with|crazy about|mad about|keen on), fan of,
-    is (a )?(vegetarian|vegan), has (a|two|three) (dog|cat|kid|son|daughter|child)*, anniversary`,
+    is (a )?(vegetarian|vegan), has (a|two|three) (dog|cat|kid|son|daughter|child)*, anniversary,
+    (?<=(my|our|grandpa|grandma|aunt|uncle) _ (_ )?(_ )?)(grows|keeps|breeds|raises|bakes|cooks|brews|paints|draws|knits|sews|sings|dances|writes|reads|builds|makes|restores|repairs|coaches|volunteers|travels|surfs|skis|sails|hikes|climbs|rides|drives|fishes|gardens|supports|owns|sells|swims|cycles|runs marathons|roots for|babysits|watches),
+    (nuts|wild|passionate|bonkers) about, fond of, good at, great at, can't stand, hobby,
+    (is|comes) from, grew up,
+    is (really |very |super |so )?(funny|kind|shy|tall|sweet|generous|smart|clever|chatty|sporty|a (great|good|keen|big|huge|talented) _),
+    has (a|an|two|three|four|[0-9]) (_ )?(dog|cat|kid|twin|boy|girl|baby|horse|farm|shop|bakery|cafe|restaurant|boat|garden|allotment|band|cabin|house|parrot|rabbit|brother|sister)*,
+    has twins, next door`,
   professions: `
     nurse, teacher, doctor, engineer, lawyer, developer, designer, architect, chef, dentist,
     pharmacist, accountant, manager, pilot, student, plumber, electrician, journalist, professor,
     vet, firefighter, police officer, barista, waiter, waitress, photographer, consultant,
-    programmer`,
+    programmer,
+    paramedic, midwife, surgeon, soldier, farmer, builder, carpenter, mechanic, artist, musician,
+    writer, actor, scientist, cop, realtor, self employed, freelance, unemployed`,
   likelyProfessions: `
     is (now |actually |a )?an? (?!(big |huge |great |good |massive )?(fan|friend|vegetarian|vegan))_,
     is (now )?(at|with) _( now)?$`,
@@ -218,11 +270,13 @@ export const ENGLISH_MEMORY_VOCABULARY: MemoryVocabulary = {
     lives, live (in|at|near), living (in|at|with|near),
     moved (to|back|house|in|out|away|abroad|from)(?! [$0-9]| savings), moving to, relocated,
     based in, settled in, resides, stays in, staying in,
-    is (in|out in|back in|over in) (?=[a-z]+( now)?$), lived in`,
+    (is|_[\\x27]s) (now )?(in|out in|back in|over in)(?= [a-z]+( [a-z]+(?= now| these))?( now| these days| nowadays)?$)(?! (bed|trouble|love|labou?r|charge|jail)), lived in,
+    retired to`,
   job: `
     works? (at|for|as|in|from|nights|part time|full time), working (at|for|as|in),
     (a|new|his|her) job, employed, hired, joined(?! (me|us|in|for)(?![a-z])), retired, promoted,
-    runs (a|her|his), teaches, started at`,
+    runs (a|her|his), teaches, started at,
+    (been|was|got) (made|named|appointed), became an?`,
   school: `
     studies, studying, goes to (_ )?(school|college|university),
     (in|started) (_ )?(grade|kindergarten|college|school), graduated, majors? in`,

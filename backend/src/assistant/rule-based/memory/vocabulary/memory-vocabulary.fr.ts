@@ -3,6 +3,8 @@ import type { MemoryVocabulary } from './memory-vocabulary.js';
 const WEEKDAY = '(lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)';
 const PARTICIPLE = `([a-z]*[a-z](?<!un|ec|anc|nt|ll|ur|tur|qu|habitud|envi|ag)e|pris|mis|fait|eu|vu|bu|lu|couru|recu|vendu|perdu|dormi|fini|offert|dit|ecrit|rendu|du|pu)`;
 
+const MONTH = `(janvier|fevrier|mars|avril|mai|juin|juillet|aout|septembre|octobre|novembre|decembre|printemps|ete|automne|hiver)`;
+
 export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
   languageMarkers: `
     je, j'ai, mon, ma, mes, notre, est, (?<![a-z].)(le|la), (le|la) ${WEEKDAY}, les, tous, chaque,
@@ -20,7 +22,8 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     tout compte fait, petite correction, mise a jour, changement( de (programme|plan))?,
     j'ai change( d'(avis|objectif|habitude|horaire)| de (jour|programme|plan)| mon objectif)?(?! [a-z]),
     je me suis trompee?, pardon, oups, erreur, je me corrige, rectification, non, bref, du coup,
-    en vrai, tiens, wesh, ben, euh, (oublie( ca)?|laisse tomber)(?=[\\x2c])`,
+    en vrai, tiens, wesh, ben, euh, (oublie( ca)?|laisse tomber)(?=[\\x2c]),
+    reflexion faite, a la reflexion, tout bien reflechi, apres reflexion`,
   conjunctions: `et, mais, donc, qui`,
   firstPerson: `je, j(?='), nous, ^on, on (se|va|fait|mange|joue|part), moi`,
   thirdPerson: `il, elle, ils, elles`,
@@ -31,7 +34,7 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     jours?, semaines?, mois, ans?, annees?, heures?, h, deux, trois, quatre, cinq, dix, prochaine?,
     fin, objectifs?, but, petite?, peu, etre, avoir, cest`,
   fillers: `
-    je, j, nous, chaque, toujours, souvent, jamais, habitude, general*, veux, voudrais, aimerais,
+    je, j, nous, disons, chaque, toujours, souvent, jamais, habitude, general*, veux, voudrais, aimerais,
     compte, vise, essaie, envie, arrete, fini, reve, projet, rendu, cote, cible`,
   lightVerbs: `
     vais, va, aller, allons, fais, fait, faire, faisons, prends, prend, prendre, joue, jouer, bois,
@@ -52,7 +55,15 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (suis|est) (passee? (a|au|aux|chez|de|du)|partie? (vivre|habiter|s'installer|travailler)),
     (me suis|s'est) (donnee?|trompee?|juree?|lancee?|reconvertie?),
     (j'ai|on a) (monte|releve|repousse|avance|double|reduit|ramene|modifie),
-    est (rendue?|devenue?|mutee?), (est|suis|sont) nee?s?`,
+    est (rendue?|devenue?|mutee?), (est|suis|sont) nee?s?,
+    (?<=(le|les|chaque) ${WEEKDAY}s?( _)?[\\x2c]? )(j'ai|on a) [a-z]*e,
+    (j'ai|on a) [a-z]*e(?= (tous les|toutes les|chaque|le ${WEEKDAY}( matin| soir)?$)),
+    (j'ai|on a) _ (mon |notre |l')objectif(?= (_ )?(_ )?(a|au|pour) ), a remplace,
+    (est|a ete) (reporte|repousse|decale|deplace|avance)e?,
+    me suis donnee? (un|une|deux|trois|six|jusqu'a),
+    j'ai (coutume|pour habitude|pour but|pour projet|hate), a ete (nomme|elu)e?,
+    s'est (retire|etabli|fixe)e?, suis (decide|determine|resolu|habitue)e?,
+    (j'ai|on a) pris le pli, a pris (le relais|la suite|sa place)`,
   pastDays: `
     aujourd'hui, auj, hier, ce (matin|midi|soir), cet (apres midi|aprem), cette nuit,
     ${WEEKDAY} dernier, la semaine derniere, toute la journee`,
@@ -65,9 +76,7 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (veux|voudrais|aimerais) (savoir|voir mes|connaitre|dormir$|rentrer|ajouter|noter|supprimer)`,
   weekdays: `${WEEKDAY}s?, week ?ends?`,
   timesOfDay: `matins?, apres midis?, soirs?, midis?, nuits?`,
-  months: `
-    janvier, fevrier, mars, avril, mai, juin, juillet, aout, septembre, octobre, novembre,
-    decembre, printemps, ete, automne, hiver`,
+  months: MONTH,
 
   frequencies: `
     (tous|toutes|ts) les ([0-9]+ |deux |trois |quinze )?(jours|matins|midis|soirs|nuits|apres midis?|semaines|mois|ans|etes|hivers|week ?ends?|${WEEKDAY}s?),
@@ -80,7 +89,17 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     tout le temps, sans faute, a tous les, aux deux (semaines|jours), hebdo*, des que je peux,
     d'ordinaire, de coutume, (premier|dernier) _ du mois, tlj, fois (la|le) (semaine|mois),
     coutume, j'ai pour (usage|regle), invariablement, habituee? (a|de), ordinairement,
-    ^le ${WEEKDAY} c'est`,
+    ^le ${WEEKDAY} c'est,
+    ^le ${WEEKDAY}( _)?[\\x2c]? (c'est|c|=), ^${WEEKDAY} =,
+    je me (leve|couche|reveille) (a|vers|tot|tard|avant)(?!.+ (demain|ce soir)),
+    (commence|termine|finis|demarre) (la|ma|mes) journees? (par|avec), matin et soir,
+    midi et soir, pas une? _ sans, une? habituee? d*,
+    (mon|mes) (${WEEKDAY}|matin|soiree|week ?end)s? (est|sont) (reserve|consacre|dedie)*,
+    ^${WEEKDAY} et ${WEEKDAY}[\\x2c]? je, (?<=^je .+)${WEEKDAY} et ${WEEKDAY}$,
+    (pendant|sur|dans) mon temps libre, a mes heures perdues, qu'il pleuve,
+    (mon|ma|notre) _ (quotidien|quotidienne|matinale?|dominicale?|hebdomadaire),
+    normalement(?= je| on), (un|notre) (petit )?(rituel|classique|incontournable), une tradition,
+    pris le pli`,
   weakFrequencies: `
     (le|les) ${WEEKDAY}s?(?! (dernier|prochain|[0-9]+ [a-z][a-z][a-z])),
     (le|les) (week ?ends?|matins?|soirs?|midis?)(?! (dernier|prochain)),
@@ -89,7 +108,7 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
   preferences: `
     je prefere, (mon|ma) _ preferee?, ma passion,
     je suis (vegetarien|vegetalien|vegan|du matin|benevole)*,
-    (j'habite|je vis|je travaille|je bosse) (a|en|chez|comme|dans),
+    (j'habite|je vis|je travaille|je bosse) (a|en|chez|comme|dans)(?! [a-z]*(er|ir)( |$)),
     (j'adore|j'aime|je deteste) [a-z]*(er|ir|ire), je (joue|fais) (du|de la|au),
     je ne (mange|bois|fume) pas, je (teletravaille|collectionne), je me suis mise? (a|au)`,
   goalStatements: `
@@ -105,12 +124,18 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     (je|on|nous) (economise|epargne|epargnons|vise|visons|reve|s'entraine|se prepare|tontine),
     cagnotte pour, me suis juree?, mon (intention|souhait|plan|challenge), en tete d*,
     je bosse (pour|mon|ma), ^objectif,
-    ^(_ )?(_ )?(reve|defi|projet|but|cible|ambition|mission|challenge)(?= ?:), (ma|nouvelle) cible`,
+    ^(_ )?(_ )?(reve|defi|projet|but|cible|ambition|mission|challenge)(?= ?:), (ma|nouvelle) cible,
+    ^d'ici (_ )+(je|j'_|on),
+    (vais|va) (courir|finir|apprendre|passer|ecrire|terminer|lancer|monter|reussir|obtenir|rembourser) (_ )+(en|avant|pour|au) (${MONTH}|20[0-9][0-9]),
+    me suis donnee? (_ )+pour, mon truc cette annee, je travaille (a|pour) [a-z]*(er|ir|re),
+    cette annee[\\x2c]? je me mets, j'ai en vue`,
   intentions: `
     (je|on|nous) (veux|veut|voulons|voudrais|voudrait|souhaite|compte|prevois|projette|tente),
     (j'|on |nous )(aimerais|aimerait|aimerions|espere|essaie|essaye|envisage|ambitionne), envie d*,
     l'intention d*, decide d*, un jour (je|j|on), je (tiens|cherche) a,
-    je (pense|songe a) [a-z]*(er|ir|re), determinee? a, je desire`,
+    je (pense|songe a) [a-z]*(er|ir|re), determinee? a, je desire,
+    (je|nous) (souhaiterais|souhaiterions|souhaitons|desirerais|desirons|comptons|voudrions|prevoyons|projetons|me propose),
+    (decidee?|resolue?|determinee?)s? a, j'(aspire|entends bien), il me (tarde|plairait) d*`,
   selfDescriptions: `
     je suis, j'ai, je prends, je souffre, je crois, je pratique, je porte, je vais, je vois,
     je prie, je fais, j'attends, j'utilise, ^(mon|ma|notre) (_ )+(est|c'est)`,
@@ -123,10 +148,16 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     depuis peu, nouveau, nouvel, nouvelle, change*, demenage, emmenage, decale, deplace, augmente,
     baisse, revu, installee?, partie? (vivre|habiter), vient d*, a eu, astheure, rendue?s?,
     trompee?, pardon, oups, erreur, rectifi*, corrige, monte, releve, revois, repousse, avance,
-    ramene, double, reduis, mutee?, depuis, devenue?, reconvertie?`,
+    ramene, double, reduis, mutee?, depuis, devenue?, reconvertie?,
+    reporte, reportee, ces temps ci, mise a jour, maj, objectif (a|passe), ajuste, modifie,
+    allonge, remplace,
+    nommee?, elue?,
+    le relais, la suite, sa place`,
   substitutionMarkers: `
     a la place, au lieu d*, plutot, remplace*, passee? (a|au|aux|de|du),
-    change d'(avis|objectif|habitude), changement d*, oublie, laisse tomber`,
+    change d'(avis|objectif|habitude), changement d*, oublie, laisse tomber,
+    disons, ce sera,
+    reflexion faite, a la reflexion, tout bien reflechi, tout compte fait, apres reflexion`,
   routineChanges: `
     desormais, dorenavant,
     je (?!(suis|dois|peux|me sens|pars|rentre|vais (me )?[a-z]*(er|ir|re)) )(_ )+(maintenant|a la place)$,
@@ -141,7 +172,8 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     ^plus (le|les|de|a), (ai|a) (arrete|abandonne|renonce|laisse tomber|atteint mon objectif),
     (?<!on )a quitte, j'(arrete|abandonne), je laisse tomber,
     ^finie?s? (le|la|les)(?! (livre|travail|boulot|projet|journee|semaine|serie)), c'est fini,
-    ^avant (je|j'|il|elle|c'etait)*, separes`,
+    ^avant (je|j'|il|elle|c'etait)*, separes,
+    (?<=^_ )est partie?$`,
   outdatedPhrases: `
     (au lieu|a la place) d(e|u|es|') ?_( _)?( _)?$, plutot qu(e |')_( _)?$,
     (au lieu|a la place) de [0-9]+,
@@ -162,29 +194,55 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
     chat, chatte, chiot, binome, chum, blonde, gardienne, matante, mononcle, reuf, daronne?,
     darons?, besta, bestie, tantie, stagiaire, locataire, eleve, petite? (fils|fille), gendre, bru,
     [a-z]*[a-z][a-z][a-z](iste|icien|icienne), contremaitre, apprentie?, jardinier, plombier,
-    concierge, aide menagere, femme de menage`,
+    concierge, aide menagere, femme de menage,
+    partenaire, (compagnon|compagne) de _, confrere, consoe?ur`,
   exclusiveRoles: `
     (mere|maman), (pere|papa),
     (femme|mari|epoux|epouse|conjointe?|compagnon|compagne|cherie?|mec|meuf|petite? amie?),
     (chef|cheffe|patron|patronne|responsable|directeur|directrice|superieure?),
     (proprietaire|proprio), (coloc|colocataire), (entraineur|entraineuse|moniteur|monitrice),
     (prof|professeure?), (medecin|generaliste), dentiste, (coiffeur|coiffeuse), comptable,
-    avocate?, garagiste, nounou, (banquier|banquiere)`,
-  possessives: `mon, ma, mes, notre, nos`,
-  copulas: `est, c'est, sont, ce sont`,
+    avocate?, garagiste, (nounou|baby sitter), (banquier|banquiere),
+    (fiance|fiancee)`,
+  possessives: `
+    mon, ma, mes, notre, nos, (?<=(ai|a|avons) )(un nouveau|un nouvel|une nouvelle|change de),
+    (le|la)(?= _ (des enfants|des petits|de la famille))`,
+  copulas: `
+    est, c'est, c(?![\\x27]), =, sont, ce sont,
+    est desormais, est maintenant`,
   namingVerbs: `s'appelle*, se (nomme|prenomme), prenom est`,
   introductions: `
     (j'ai|on a|nous avons) (un|une|deux|trois|quatre|[0-9])(?! (_ )?(_ )?(avec|pour|chez) ),
     (je vis|j'habite|je travaille|je sors) avec, je suis mariee? (a|avec), voici,
-    ^_[\\x2c] (un|une)`,
+    ^_[\\x2c] (un|une),
+    (j'ai|on a) change de`,
+  relations: `
+    et moi[\\x2c]? (sommes|on est|nous sommes) (_ )?(amie?s|potes|collegues|voisine?s|colocs|maries|ensemble|associee?s|cousine?s),
+    et moi[\\x2c]? on se connait,
+    je partage (mon|un|le|ma) (appart|appartement|bureau|maison|logement) avec,
+    je connais _ (depuis|de la|du),
+    (le|la) (mari|femme|copain|copine|fils|fille|frere|soe?ur|chien|chat|compagnon|compagne) de _ (s'appelle|c'est),
+    est (le|la) (mari|femme|copain|copine|fils|fille|compagnon|compagne) de, j'ai grandi avec,
+    je connais _[\\x2c] (mon|ma)`,
   traits: `
     adore, aime, deteste, prefere, preferee?, joue (du|de|au), collectionne,
-    parle (le|l'|couramment), est (fan|passionnee?|vegetarien*)`,
+    parle (le|l'|couramment), est (fan|passionnee?|vegetarien*),
+    (cultive|eleve|cuisine|patisse|peint|dessine|tricote|coud|chante|danse|ecrit|lit|fabrique|restaure|repare|bricole|jardine|voyage|surfe|skie|navigue|randonne|grimpe|conduit|peche|chasse|supporte|possede|vend|nage|court|entraine|kiffe|raffole|capote|trippe|pratique|brasse)(?<=(mon|ma|notre|papi|mamie|tante|oncle) _ (_ )?(_ )?[a-z]*),
+    joue (a|aux),
+    fait (du|de la|des)(?= (tennis|foot|velo|judo|danse|theatre|piano|guitare|musique|photo|poterie|voile|natation|course|boxe|rugby|basket|hand|escalade|yoga|couture|peinture|gateaux)),
+    (fou|folle|dingue|mordue?|fana|ferue?|amat(eur|rice)|douee?) (de|des|du|d'_|en|pour), passion,
+    (vient|originaire) (de|du|d'_),
+    est (tres |super |trop )?(drole|gentil*|timide|genereu*|sympa|sporti*|bavard*|adorable),
+    a (un|une|deux|trois|quatre|[0-9]) (_ )?(chien|chat|enfant|fil|jumea|garcon|cheva|ferme|boutique|boulangerie|resto|bateau|jardin|maison|frere|soe?ur)*`,
   professions: `
     infirmi(er|ere), enseignante?, institut(eur|rice), prof, professeure?, medecin, ingenieure?,
     avocate?, developpeu*, architecte, cuisini(er|ere), dentiste, pharmacien*, comptable, pilote,
     etudiante?, plombier, electricien*, journaliste, veterinaire, pompier, polici(er|ere), serveu*,
-    photographe, boulanger*, graphiste`,
+    photographe, boulanger*, graphiste,
+    macon, peintre, artisan, artiste, kine, sage femme, aide soignante?, notaire, juge, gendarme,
+    militaire, marin, bouch(er|ere), fleuriste, commerciale?, cadre, assistante?, agente?, chef,
+    consultante?, ecrivaine?, interprete, coach, freelance, commercante?, artisane, guide, barman,
+    livreur, fonctionnaire, au chomage, a son compte`,
   likelyProfessions: `
     est (maintenant |desormais )?[a-z]*(eur|euse|rice|iste|ier|iere|ien|ienne|aire|logue|able),
     devenue?`,
@@ -192,11 +250,16 @@ export const FRENCH_MEMORY_VOCABULARY: MemoryVocabulary = {
   residence: `
     habite, habitent, vit, vivent, vivre, habiter, demenage*, emmenage, installee?s?, reside,
     (reste|restent|demeure|creche|loge) (a|au|en|dans),
-    est (rendue?|basee?|mutee?|partie?) (a|au|en)`,
+    est (rendue?|basee?|mutee?|partie?) (a|au|en),
+    est (maintenant|desormais) (a|au|en)(?= _$),
+    est (a|au|en)(?= _ (maintenant|desormais|mtn|ces temps ci)$),
+    s'est (retiree?|etablie?|fixee?) (a|au|en|dans), domiciliee?`,
   job: `
     travaille*, bosse, (nouveau|un) (poste|boulot), embauchee?, rejoint, retraite, promue?,
     enseigne, tient une?, reconvertie?, taffe, est chez _( maintenant)?$,
-    change de (boite|job|metier)`,
+    change de (boite|job|metier),
+    a ete (nomme|elu)e?, exerce,
+    rejoindre, integre*`,
   school: `
     etudie, etudes,
     (est|entre|passe) (en|au|a la) (cp|ce[12]|cm[12]|[0-9]e*|college|lycee|fac|master|licence|terminale|maternelle)`,

@@ -67,6 +67,8 @@ export interface MemoryVocabulary extends Record<PersonAttribute, string> {
   copulas: string;
   namingVerbs: string;
   introductions: string;
+  /** Phrases that say how the user knows someone, with no possessive: "I share a flat with". */
+  relations: string;
   /** Predicates that describe a person and can hold several values. */
   traits: string;
   professions: string;
