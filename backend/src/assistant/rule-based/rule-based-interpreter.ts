@@ -17,6 +17,9 @@ interface ParsedSentence {
   clauses: Clause[];
 }
 
+/** Marks the number that follows as money, in any of the three languages. */
+const PAYMENT_VERB = 'cost';
+
 /** Understands English, French and Turkish from word lists. See docs/interpreter.md. */
 export class RuleBasedInterpreter extends Interpreter {
   interpretMessage(text: string, context: InterpreterContext): Promise<Operation[]> {
@@ -61,7 +64,23 @@ function interpretSentences(
     statementClauses.push(...separated.statementClauses);
     otherOperations.push(...memoryOperations, ...separated.questionOperations);
   }
-  return [...buildRecords(statementClauses, rememberedSentences, context), ...otherOperations];
+  return [
+    ...buildRecords(statementClauses, rememberedSentences, context),
+    ...removeUnsupportedQuestions(otherOperations),
+  ];
+}
+
+/** "Am I broke? What is my balance?" gets its answer with no apology. */
+function removeUnsupportedQuestions(operations: Operation[]): Operation[] {
+  const isAnswered = operations.some(({ operation }) => operation === 'run_query');
+  return operations.filter(
+    (operation) =>
+      !(
+        isAnswered &&
+        operation.operation === 'respond' &&
+        operation.intent === 'unsupported_question'
+      ),
+  );
 }
 
 /** The earlier message already saved any entry, so only the money is new. */
@@ -81,9 +100,6 @@ function completePurchase(
       'entryIndex' in operation ? { ...operation, entryIndex: undefined } : operation,
     );
 }
-
-/** Marks the number that follows as money, in any of the three languages. */
-const PAYMENT_VERB = 'cost';
 
 function selectReply(sentences: readonly ParsedSentence[]): Operation {
   const intent = sentences

@@ -1,6 +1,6 @@
 import { containsMarker, hasMarker } from '../lexicon/term.js';
 import { containsReading, hasCategory, isContentWord, type Span } from '../readers/span.js';
-import { isIncomeKey } from '../records/category-keys.js';
+import { isInCategory, isIncomeKey } from '../records/category-keys.js';
 import { type Clause, isAmount } from './clause.js';
 import { isPaidByOther } from './is-paid-by-other.js';
 
@@ -41,12 +41,11 @@ export function classifyModality(clause: Clause): Modality | null {
   if (verbal === 'negated' || verbal === 'planned') {
     return verbal;
   }
+  const namesMeal = spans.some((span) => isInCategory(span, 'eating_out'));
   const namesIncome = spans.some(
     (span) =>
       isIncomeKey(span.category) &&
-      (hasMarker(span, 'payer')
-        ? !containsMarker(spans, 'meal', 'venue')
-        : !hasMarker(span, 'generic', 'sell')),
+      (hasMarker(span, 'payer') ? !namesMeal : !hasMarker(span, 'generic', 'sell')),
   );
   if ((containsMarker(spans, 'other_paid') && !namesIncome) || isPaidByOther(clause)) {
     return 'paid_by_other';
@@ -122,6 +121,7 @@ function readVerbalModality({ spans: clauseSpans, sentence, language }: Clause):
 function isCompletedAction(span: Span): boolean {
   const isAction =
     span.activityKey !== undefined ||
+    span.category === 'refund' ||
     hasMarker(
       span,
       'spend',

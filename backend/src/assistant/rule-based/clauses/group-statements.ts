@@ -115,7 +115,12 @@ function isDetail(clause: ClassifiedClause, statement: Statement): boolean {
     return true;
   }
   const contentCount = spans.filter(isContentWord).length;
-  if (clause.boundary === 'and' && contentCount > 0 && containsReading(spans, 'quantity')) {
+  if (
+    clause.boundary === 'and' &&
+    contentCount > 0 &&
+    containsReading(spans, 'quantity') &&
+    containsReading(statementSpans, 'quantity')
+  ) {
     return false;
   }
   if (clause.boundary === 'sentence') {

@@ -1,6 +1,6 @@
 import { containsMarker, hasMarker } from '../lexicon/term.js';
-import { findGovernor, hasCategory, isContentWord, isPerson, type Span } from '../readers/span.js';
-import { isIncomeKey } from '../records/category-keys.js';
+import { findGovernor, isContentWord, isPerson, type Span } from '../readers/span.js';
+import { isInCategory, isIncomeKey } from '../records/category-keys.js';
 import { type Clause, isAmount, isVerb } from './clause.js';
 
 const CASES = ['dative', 'ablative', 'locative', 'comitative', 'accusative', 'possessor'] as const;
@@ -22,7 +22,7 @@ export function isPaidByOther({ spans, language }: Clause): boolean {
   // A client who pays for lunch pays the restaurant, not the user.
   if (
     containsMarker(before, 'payer') &&
-    containsMarker(spans, 'meal', 'venue') &&
+    spans.some((span) => isInCategory(span, 'eating_out')) &&
     !containsMarker(before, 'self', 'with', 'comitative', 'dative')
   ) {
     return true;
@@ -57,9 +57,7 @@ function findVerbIndex(spans: readonly Span[]): number {
 
 function paysUserInTurkish(spans: readonly Span[], verb: Span): boolean {
   const hasOtherRecipient = spans.some(
-    (span) =>
-      hasMarker(span, 'dative') &&
-      (isPerson(span) || (hasCategory(span) && span.category !== 'gifts')),
+    (span) => hasMarker(span, 'dative') && span.category !== 'gifts' && !isAmount(span),
   );
   const namesIncome = spans.some((span) => isIncomeKey(span.category) && !hasMarker(span, 'sell'));
   return (
@@ -78,7 +76,9 @@ function isOtherSubject(spans: readonly Span[], index: number, verb: Span): bool
     hasMarker(spans[index + 1], 'for');
   const isHeadNoun =
     verb.language === 'tr' ||
-    !spans.slice(index + 1).some((other) => isContentWord(other) && !isPerson(other));
+    !spans
+      .slice(index + 1)
+      .some((other) => isContentWord(other) && !isPerson(other) && !isVerb(other));
   // An unknown noun that buys something is a person: "mon chum a payé".
   const isUnknownPerson =
     !span.isKnown &&

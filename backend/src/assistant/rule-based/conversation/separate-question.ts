@@ -31,7 +31,11 @@ export function separateQuestion(
   const leadingClauses = questionClause ? clauses.slice(0, clauses.indexOf(questionClause)) : [];
   // A query accounts for every word of its sentence: "refunds received in December, total?"
   const isOneQuery = wholeOperations?.some(({ operation }) => operation === 'run_query') === true;
-  if (questionClause && leadingClauses.some(isOneQuery ? statesOwnEvent : reportsSomething)) {
+  const isPunctuated = /\p{P}/u.test(questionClause?.separator ?? '');
+  const isMixed = isOneQuery
+    ? leadingClauses.some(isPunctuated ? statesOwnEvent : statesValue)
+    : leadingClauses.some(reportsSomething);
+  if (questionClause && isMixed) {
     const questionOperations = interpretQuestion(getRemainder(questionClause), context) ?? [];
     return { statementClauses: leadingClauses, questionOperations };
   }
@@ -41,10 +45,14 @@ export function separateQuestion(
   };
 }
 
-function statesOwnEvent({ spans }: Clause): boolean {
+function statesValue({ spans }: Clause): boolean {
+  return containsReading(spans, 'amount', 'quantity');
+}
+
+function statesOwnEvent(clause: Clause): boolean {
   return (
-    containsReading(spans, 'amount', 'quantity') ||
-    (containsMarker(spans, 'self') && containsMarker(spans, 'past'))
+    statesValue(clause) ||
+    (containsMarker(clause.spans, 'self') && containsMarker(clause.spans, 'past'))
   );
 }
 

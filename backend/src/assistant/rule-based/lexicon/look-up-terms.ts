@@ -136,7 +136,10 @@ function selectCandidate(
     const isForeign = candidate.language !== undefined && candidate.language !== language;
     if (
       isForeign &&
-      (isFirstName(token.normalized) || (isOwnWord && candidate.markers.includes('function_word')))
+      (isFirstName(token.normalized) ||
+        (isOwnWord &&
+          (candidate.markers.includes('function_word') ||
+            candidate.meaning.category === undefined)))
     ) {
       return false;
     }

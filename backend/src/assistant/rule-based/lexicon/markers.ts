@@ -92,6 +92,7 @@ type NumberMarker =
   | 'approximation'
   | 'label' // precedes an identifier: "room 12"
   | 'measure' // follows a number that is not money: "3 kg"
+  | 'delay' // follows the number of a flight or a train
   | 'percent'
   | 'times'
   | 'party_size';

@@ -62,7 +62,9 @@ function listTurkishStems(word: string): StemCandidate[] {
   const [base = '', detachedSuffix] = word.split("'");
   if (detachedSuffix !== undefined) {
     const markers = parseDetachedSuffix(detachedSuffix);
-    return markers ? [{ stem: base, markers }] : [];
+    // A compound name keeps its own suffix before the apostrophe: "Köprüsü'ne".
+    const stems = [base, base.replace(/(?<=...[aeiou])s[iu]$/, '')];
+    return markers ? [...new Set(stems)].map((stem) => ({ stem, markers })) : [];
   }
   const candidates: StemCandidate[] = [];
   for (let length = word.length - 1; length >= MIN_TURKISH_STEM_LENGTH; length -= 1) {

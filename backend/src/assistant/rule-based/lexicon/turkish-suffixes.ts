@@ -19,7 +19,7 @@ const CASE = [
   `(?<comitative>y?l[ae]n?)`,
 ].join('|');
 const NOUN_SUFFIXES = new RegExp(
-  `^.${DERIVATION}${PLURAL}${POSSESSIVE}(?:l[ae]r)?(?:${CASE})?${COPULA}$`,
+  `^.${DERIVATION}${PLURAL}${POSSESSIVE}(?:l[ae]r)?(?:${CASE}|ki)?${COPULA}$`,
 );
 const NOUN_MARKERS = [
   'plural',
@@ -42,6 +42,7 @@ const NON_FINITE =
 
 const VERB_FORMS: [pattern: string, markers: Marker[]][] = [
   [`${NEGATIVE}(?:[ae](?:${PAST_SELF}|${PAST_OTHER}|z)|[iu]yor\\w{0,4})`, ['negation']],
+  ['y?[ae]m[ae](?:m|y[iu]z)', ['negation']],
   [`(?:y?[ae]bil)?(?:${PAST_SELF})|[iu]?yordu[mk]`, ['past', 'self']],
   [`(?:[iu]?n|[iu]l)(?:${PAST_OTHER})`, ['past']],
   [`${PAST_OTHER}|[iu]?yordu`, ['past', 'third_person']],
@@ -80,6 +81,10 @@ export function parseNounSuffix(stem: string, suffix: string): Marker[] | null {
 
 /** After an apostrophe the buffer consonant follows pronunciation ("TL'ye"), so both are tried. */
 export function parseDetachedSuffix(suffix: string): Marker[] | null {
+  // The distributive ("400'erden") states a unit price, as the ablative does.
+  if (/^s?[ae]r(?:d[ae]n)?$/.test(suffix)) {
+    return ['ablative'];
+  }
   return parseNounSuffix('a', suffix) ?? parseNounSuffix('t', suffix);
 }
 

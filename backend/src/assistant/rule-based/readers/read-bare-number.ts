@@ -1,5 +1,6 @@
 import type { Marker } from '../lexicon/markers.js';
 import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { isIdentifier } from './is-identifier.js';
 import { getThousandsScale, resolveSeparator } from './read-money.js';
 import {
   getNumber,
@@ -8,6 +9,7 @@ import {
   isAttached,
   isContentWord,
   isIntegerBetween,
+  listNeighbors,
   type ReaderContext,
   type ReaderMatch,
   type Span,
@@ -60,7 +62,7 @@ export function readBareNumber(
     ) {
       return { reading: { type: 'count', value: number }, spanCount: 1 };
     }
-    if (!isExplicit && isIdentifier(spans, index, number)) {
+    if (!isExplicit && isIdentifier(spans, index)) {
       return { reading: { type: 'irrelevant' }, spanCount: 1 };
     }
   }
@@ -70,7 +72,7 @@ export function readBareNumber(
       type: 'amount',
       value: value * scale + (cents?.value ?? 0) / 100,
       isExplicit,
-      isAmbiguous,
+      isAmbiguous: isAmbiguous || (cents !== null && mayMeanHundreds(spans, index)),
     },
     spanCount: scale > 1 ? 2 : 1 + (cents?.spanCount ?? 0),
   };
@@ -98,6 +100,17 @@ function readSpokenCents(
     isIntegerBetween(value, 10, 99)
     ? { value, spanCount }
     : null;
+}
+
+/** "Two fifty" is 2.50 for a coffee, but may be 250 for a plumber. */
+function mayMeanHundreds(spans: readonly Span[], index: number): boolean {
+  return listNeighbors(spans, index, 5).some(
+    (span) =>
+      hasMarker(span, 'provider') ||
+      span.category === 'rent' ||
+      span.category === 'flights' ||
+      span.category === 'lodging',
+  );
 }
 
 function isMeasured(spans: readonly Span[], index: number): boolean {
@@ -134,82 +147,12 @@ function isPartySize(spans: readonly Span[], index: number, number: number): boo
   const isTableSize =
     hasMarker(previous, 'for') &&
     (isValue(spans[index - 2]) ||
-      (hasMarker(spans[index - 2], 'meal', 'venue') &&
+      ((hasMarker(spans[index - 2], 'meal', 'venue') || spans[index]?.language !== undefined) &&
         spans.slice(index + 1, index + 4).some(isValue)));
   const isDivisor =
     (containsMarker(before, 'split') && !before.some(hasCategory)) ||
     hasMarker(spans[index + 1], 'split');
   return isIntegerBetween(number, 2, MAX_PARTY_SIZE) && (isFrenchParty || isDivisor || isTableSize);
-}
-
-function isIdentifier(spans: readonly Span[], index: number, number: number): boolean {
-  const [previous, span, next, afterNext] = [-1, 0, 1, 2].map((offset) => spans[index + offset]);
-  const hasLetterSuffix =
-    isAttached(next) && next?.kind === 'word' && !hasMarker(next, 'approximation');
-  const isRoadNumber =
-    previous?.text === '-' &&
-    isAttached(previous) &&
-    /^\p{Lu}{1,2}$/u.test(spans[index - 2]?.text ?? '');
-  const isOrdinal = isAttached(next) && next?.text === '.' && afterNext?.kind === 'word';
-  const isScore = [index - 1, index + 1].some(
-    (dashIndex) =>
-      spans[dashIndex]?.text === '-' &&
-      isAttached(spans[dashIndex]) &&
-      getNumber(spans[dashIndex - 1]) !== undefined &&
-      spans[dashIndex + 1]?.kind === 'number',
-  );
-  const isYear =
-    isIntegerBetween(number, 1900, 2100) &&
-    hasMarker(previous, 'at', 'since') &&
-    !hasMarker(previous, 'clock');
-  return (
-    followsLabel(spans, index) ||
-    (hasMarker(previous, 'determiner') &&
-      !hasMarker(previous, 'indefinite', 'of') &&
-      isContentWord(next) &&
-      number < 20) ||
-    hasMarker(span, 'locative', 'possessor') ||
-    /^0[0-9]|•/.test(`${span?.stem}${previous?.text}${next?.text}`) ||
-    number === 0 ||
-    isRepetitionCount(spans, index) ||
-    hasLetterSuffix ||
-    isRoadNumber ||
-    (hasMarker(previous, 'indefinite') &&
-      spans[index - 2]?.normalized === 'got' &&
-      !isContentWord(next)) ||
-    isOrdinal ||
-    isScore ||
-    isYear
-  );
-}
-
-/** "Room 12", "temp of 39". In "karaoke room 18" the label ends the name of a purchase. */
-function followsLabel(spans: readonly Span[], index: number): boolean {
-  const previous = spans[index - 1];
-  const isLinked = hasMarker(previous, 'of', 'copula', 'at') || previous?.text === ':';
-  const labelIndex = index - (isLinked ? 2 : 1);
-  const isOnlyNumber =
-    index === spans.length - 1 &&
-    spans.slice(-5, -1).every((span) => span.kind !== 'number' && !hasReading(span, 'amount'));
-  return (
-    hasMarker(spans[labelIndex], 'label') &&
-    !(
-      isOnlyNumber &&
-      hasMarker(spans[labelIndex - 1], 'pastime') &&
-      hasCategory(spans[labelIndex - 1])
-    )
-  );
-}
-
-/** "Bench 3x8 at 135". */
-function isRepetitionCount(spans: readonly Span[], index: number): boolean {
-  const before = spans.slice(Math.max(0, index - 6), index);
-  const isSetNotation = before
-    .slice(-4)
-    .some((span, offset, near) => span.normalized === 'x' && near[offset - 1]?.kind === 'number');
-  return (
-    isSetNotation && !before.some((span) => hasCategory(span) && span.activityKey === undefined)
-  );
 }
 
 function countsNoun(
@@ -228,9 +171,11 @@ function countsNoun(
   // A terse list alternates names and prices: "coffee 4 snacks 6".
   const isInList =
     hasCategory(previous) &&
+    !(hasMarker(previous, 'merchant') && hasMarker(next, 'plural')) &&
+    !(number <= 3 && next.normalized.endsWith('s')) &&
     (getNumber(afterNext) !== undefined || hasReading(afterNext, 'amount'));
   const followsMoneyVerb =
-    hasMarker(previous, 'earn', 'receive', 'give', 'cost') && !/s$/.test(next.normalized);
+    hasMarker(previous, 'earn', 'receive', 'give', 'cost') && !next.normalized.endsWith('s');
   if (
     isInList ||
     followsMoneyVerb ||

@@ -50,7 +50,10 @@ export function readMoney(
   const hasSuffix = isCurrencySuffix(spans, unitIndex, hasPrefix);
   const currency = getCurrency(spans[hasSuffix ? unitIndex : index], context);
   // In "a euro account" the article belongs to the last noun.
-  const isAdjective = numberSpan.kind === 'word' && hasCategory(spans[unitIndex + 1]);
+  const isAdjective =
+    hasMarker(numberSpan, 'determiner') &&
+    numberSpan.kind === 'word' &&
+    hasCategory(spans[unitIndex + 1]);
   if (!hasPrefix && (!hasSuffix || isAdjective)) {
     return null;
   }

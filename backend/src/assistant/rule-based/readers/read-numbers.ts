@@ -67,7 +67,10 @@ function readRun(terms: readonly Term[], index: number, language: Locale): Numbe
   }
   const run = extendWithWords(terms, index, digits);
   const isBareArticle = run.termCount === 1 && hasMarker(term, 'indefinite');
-  return isBareArticle ? null : run;
+  const next = terms[index + 1];
+  const isCounting =
+    !hasMarker(term, 'determiner') && (hasMarker(next, 'measure') || isNumberWord(next));
+  return isBareArticle && !isCounting ? null : run;
 }
 
 function readDigits(terms: readonly Term[], index: number, language: Locale): NumberRun | null {

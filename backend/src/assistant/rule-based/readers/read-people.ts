@@ -1,20 +1,12 @@
 import type { Locale } from '../../../common/enums.js';
-import type { Marker } from '../lexicon/markers.js';
 import { isFirstName } from '../lexicon/names.js';
 import { listStems, type StemCandidate } from '../lexicon/stems.js';
 import { hasMarker, isCapitalized, joinText } from '../lexicon/term.js';
+import { isListSeparator, markCompanions, NAME_CASES } from './mark-companions.js';
 import type { UserLabels } from './read-user-labels.js';
-import { findGovernor, isPerson, type Span } from './span.js';
+import { isPerson, type Span } from './span.js';
 
 const MAX_NAME_LENGTH = 40;
-const NAME_CASES: Marker[] = [
-  'comitative',
-  'dative',
-  'accusative',
-  'ablative',
-  'locative',
-  'possessor',
-];
 
 /** Marks people's names, and which people and relatives were with the user. */
 export function readPeople(spans: readonly Span[], labels: UserLabels, language: Locale): Span[] {
@@ -71,7 +63,6 @@ function listNameForms({ normalized, stem }: Span, language: Locale): StemCandid
   const possessiveForms = normalized.endsWith("'s")
     ? [{ stem, markers: ['possessor' as const] }]
     : [];
-  // The shortest suffix chain is last: "Ayşeyle" is "Ayşe" and "-yle", not "Ayşey" and "-le".
   return [{ stem: normalized, markers: [] }, ...possessiveForms, ...turkishForms];
 }
 
@@ -154,14 +145,10 @@ function precedesCue(spans: readonly Span[], index: number): boolean {
   return (
     isNextName &&
     (isTurkishList ||
-      (index > 0 && isFirstName(afterNext.stem) && hasMarker(next, 'and')) ||
+      (isFirstName(afterNext.stem) && hasMarker(next, 'and')) ||
       hasMarker(spans[index - 1], 'with') ||
       isPerson(spans[index - 2]))
   );
-}
-
-export function isListSeparator(span: Span | undefined): boolean {
-  return span?.text === ',' || span?.text === '+' || hasMarker(span, 'and');
 }
 
 function createNameSpan(
@@ -177,7 +164,12 @@ function createNameSpan(
       : spelling.charAt(0).toUpperCase();
   const { kind, text, normalized, start, end, gap } = span;
   return {
-    ...{ kind, text, normalized, start, end, gap },
+    kind,
+    text,
+    normalized,
+    start,
+    end,
+    gap,
     stem: form.stem,
     isKnown: true,
     markers: new Set(form.markers),
@@ -210,38 +202,4 @@ function extendName(previous: Span, span: Span, labels: UserLabels): Span {
     markers: span.isKnown ? new Set() : span.markers,
     personName: labels.personNames.get(stem) ?? spelling,
   };
-}
-
-/** English and French put "with" before a list of people. Turkish marks its last member. */
-function markCompanions(spans: readonly Span[]): Span[] {
-  const result = spans.map((span) => ({ ...span }));
-  for (const [index, span] of result.entries()) {
-    const governor = findGovernor(result, index);
-    const isAfterWith = hasMarker(governor, 'with') && governor?.language !== 'tr';
-    const isListed =
-      isListSeparator(governor) &&
-      result.slice(Math.max(0, index - 3), index).some((other) => other.isCompanion);
-    const isApposition = governor?.isCompanion === true && hasMarker(governor, 'relative');
-    const isSubject =
-      hasMarker(result[index + 1], 'past') &&
-      result[index + 1]?.language !== 'tr' &&
-      governor?.text === ',';
-    span.isCompanion = isPerson(span) && (isAfterWith || isApposition || (isListed && !isSubject));
-  }
-  for (const [index, span] of [...result.entries()].reverse()) {
-    const [next, afterNext] = [result[index + 1], result[index + 2]];
-    const isBeforeWith =
-      hasMarker(span, 'comitative') || (next?.language === 'tr' && hasMarker(next, 'with'));
-    const isListed =
-      isListSeparator(next) && afterNext?.isCompanion === true && !hasMarker(span, ...NAME_CASES);
-    const hasTitle =
-      next?.isCompanion === true &&
-      next.language === 'tr' &&
-      span.personName !== undefined &&
-      span.markers.size === 0;
-    const isWithSelf =
-      hasMarker(next, 'and') && /^(?:i|moi|ben)$/.test(afterNext?.normalized ?? '');
-    span.isCompanion ||= isPerson(span) && (isBeforeWith || isListed || hasTitle || isWithSelf);
-  }
-  return result;
 }

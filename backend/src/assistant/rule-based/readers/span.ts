@@ -116,3 +116,18 @@ export function findGovernor(spans: readonly Span[], index: number): Span | unde
     .slice(Math.max(0, index - 3), index)
     .findLast((span) => !hasMarker(span, 'determiner', 'approximation') || hasMarker(span, 'of'));
 }
+
+/** "After the gym", "spor sonrası": the span at `index` is not what its clause is about. */
+export function isCircumstance(spans: readonly Span[], index: number): boolean {
+  const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
+  return (
+    (governor?.language !== 'tr' && hasMarker(governor, 'circumstance')) ||
+    (next?.language === 'tr' && hasMarker(next, 'circumstance'))
+  );
+}
+
+export function findQuantity(spans: readonly Span[], unit: EntryUnit): number | undefined {
+  return listReadings(spans, 'quantity').find(
+    (reading) => reading.unit === unit && reading.value > 0,
+  )?.value;
+}

@@ -33,7 +33,7 @@ export function buildCommitment(
     return null;
   }
   return containsMarker(spans, 'intention')
-    ? buildGoal(statement, unit, context)
+    ? buildGoal(statement, unit)
     : buildRecurringPayment(statement, unit, context);
 }
 
@@ -80,12 +80,8 @@ function findNextDate(
   return weekday === undefined ? undefined : addDays(today, (weekday - getWeekday(today) + 7) % 7);
 }
 
-function buildGoal(
-  statement: Statement,
-  period: CalendarUnit,
-  context: InterpreterContext,
-): Operation | null {
-  const measure = readSpendingLimit(statement, context) ?? readActivityTarget(listSpans(statement));
+function buildGoal(statement: Statement, period: CalendarUnit): Operation | null {
+  const measure = readSpendingLimit(statement) ?? readActivityTarget(listSpans(statement));
   if (period === 'year' || measure === null) {
     return null;
   }
@@ -106,7 +102,7 @@ function buildGoal(
   };
 }
 
-function readSpendingLimit(statement: Statement, context: InterpreterContext): GoalMeasure | null {
+function readSpendingLimit(statement: Statement): GoalMeasure | null {
   const spans = listSpans(statement);
   const [amount] = statement.clauses.flatMap(listAmounts);
   const isLimit = containsMarker(spans, 'limit') && !containsMarker(spans, 'save');

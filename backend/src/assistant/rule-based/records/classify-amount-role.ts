@@ -59,7 +59,10 @@ export function classifyAmountRole(
   if (isDiscount(before, after, isAmount(spans[index + 2]))) {
     return 'discount';
   }
-  if (isBeside('balance') || (isNear('balance') && !containsMarker(spans, 'spend', 'tip'))) {
+  if (
+    !containsMarker(spans, 'tip') &&
+    (isBeside('balance') || (isNear('balance') && !containsMarker(spans, 'spend')))
+  ) {
     return 'balance';
   }
   return isBeside('tip') ||
@@ -79,7 +82,9 @@ function isFormerPrice(before: Span[], after: Span[], isTurkish: boolean): boole
   const isPrefix = (span: Span): boolean =>
     hasMarker(span, 'former_price') && !hasMarker(span, 'circumstance');
   return isTurkish
-    ? hasMarker(after[0], 'former_price', 'negation') || before.some(isPrefix)
+    ? hasMarker(after[0], 'former_price', 'negation') ||
+        hasMarker(after[1], 'former_price') ||
+        before.some(isPrefix)
     : containsMarker(before.slice(0, 2), 'former_price') || hasMarker(before[0], 'negation');
 }
 

@@ -1,10 +1,11 @@
 import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
 import { type Clause, isSpecificPurchase, isVerb } from '../clauses/clause.js';
 import { listSpans, type Statement } from '../clauses/group-statements.js';
-import { containsMarker, hasMarker, isCapitalized } from '../lexicon/term.js';
-import { findGovernor, hasCategory, isPerson, type Span } from '../readers/span.js';
-import { isInCategory, isIncomeKey } from './category-keys.js';
+import { containsMarker, hasMarker } from '../lexicon/term.js';
+import { findGovernor, isPerson, type Span } from '../readers/span.js';
+import { isIncomeKey } from './category-keys.js';
 import { namesAccount } from './find-accounts.js';
+import { isReceived, isSender } from './is-received.js';
 import type { SelectedAmount } from './select-amount.js';
 
 /** Returns the income category when the user received `amount`, and null when the user paid it. */
@@ -12,155 +13,90 @@ export function classifyIncome(
   statement: Statement,
   amount: SelectedAmount,
 ): BuiltInCategoryKey | null {
-  const spans = listSpans(statement);
-  const sources = statement.clauses
-    .filter((clause) => clause.sentence === amount.clause.sentence || clause === statement.head)
+  const { head, clauses } = statement;
+  const sources = clauses
+    .filter((clause) => clause === head || clause.sentence === amount.clause.sentence)
     .flatMap(listIncomeSources);
-  const namedSource =
-    sources.find((span) => hasMarker(span, 'dominant')) ??
-    sources.find((span) => !hasMarker(span, 'generic'));
-  const verbClause = amount.clause.spans.some(isVerb) ? amount.clause : statement.head;
-  const isRefund =
-    namedSource?.category === 'refund' &&
-    verbClause.spans.every((span) => !hasMarker(span, 'self'));
+  const namedSource = selectNamedSource(sources);
+  const verbClause = amount.clause.spans.some(isVerb) ? amount.clause : head;
+  const hasSelfSubject = containsMarker(verbClause.spans, 'self');
   // In "the bond matured and paid 40" the source is the subject of both verbs.
-  const isSubject =
-    verbClause !== statement.head &&
+  const isSourceSubject =
     verbClause.boundary === 'and' &&
-    statement.head.spans.some((span) => span === namedSource);
-  if (!isRefund && !isSubject && isPaidByUser(verbClause)) {
+    verbClause !== head &&
+    head.spans.some((span) => span === namedSource);
+  const isRefundToUser = namedSource?.category === 'refund' && !hasSelfSubject;
+  if (!isRefundToUser && !isSourceSubject && isPaidByUser(verbClause)) {
     return null;
   }
-  const isReturn = sources.some((span) => span.category === 'refund' && hasMarker(span, 'past'));
-  if (namedSource?.category ?? isReturn) {
-    return namedSource?.category ?? 'refund';
+  if (namedSource?.category !== undefined) {
+    return namedSource.category;
   }
+  const statementSpans = listSpans(statement);
   const isPaidByClient =
     containsMarker(sources, 'payer') &&
     containsMarker(verbClause.spans, 'spend', 'give', 'other_paid') &&
-    !containsMarker(verbClause.spans, 'self');
-  if (
-    !isPaidByClient &&
-    !isReceived(amount, spans) &&
-    !isReceived({ ...amount, clause: verbClause }, spans)
-  ) {
+    !hasSelfSubject;
+  if (!isPaidByClient && !isReceived({ amount, verbClause, statementSpans })) {
     return null;
   }
-  if (containsMarker(spans, 'back')) {
-    return 'refund';
-  }
-  return sources.findLast(hasCategory)?.category ?? inferSource(spans);
+  return containsMarker(statementSpans, 'back')
+    ? 'refund'
+    : (sources.at(-1)?.category ?? inferSource(statementSpans));
 }
 
-/** A client who comes to lunch is no source of income. */
-function listIncomeSources({ spans }: Clause): Span[] {
-  return spans.filter(
-    (span, index) =>
-      isIncomeKey(span.category) &&
-      !hasMarker(findGovernor(spans, index), 'with', 'circumstance') &&
-      !(
-        hasMarker(span, 'payer') &&
-        (hasMarker(span, 'dative') || hasMarker(findGovernor(spans, index), 'to', 'at'))
-      ) &&
-      !hasMarker(span, 'comitative') &&
-      !(hasMarker(spans[index + 1], 'meal') && span.category === 'freelance'),
+/** A source that makes the amount income by itself. Selling shares is income from investments. */
+function selectNamedSource(sources: readonly Span[]): Span | undefined {
+  const soldInvestment = containsMarker(sources, 'sell')
+    ? sources.find((span) => span.category === 'investment')
+    : undefined;
+  return (
+    soldInvestment ??
+    sources.find((span) => hasMarker(span, 'dominant')) ??
+    sources.find((span) => !hasMarker(span, 'generic')) ??
+    sources.find((span) => span.category === 'refund' && hasMarker(span, 'past'))
   );
 }
 
+/** A client who comes to lunch, or whom the user travels to, is no source of income. */
+function listIncomeSources({ spans }: Clause): Span[] {
+  return spans.filter((span, index) => {
+    const governor = findGovernor(spans, index);
+    const isCompany = hasMarker(governor, 'with', 'circumstance') || hasMarker(span, 'comitative');
+    const isDestination =
+      hasMarker(span, 'dative') ||
+      hasMarker(governor, 'to', 'at') ||
+      hasMarker(spans[index + 1], 'meal');
+    return isIncomeKey(span.category) && !isCompany && !(hasMarker(span, 'payer') && isDestination);
+  });
+}
+
+/** A verb of paying with no subject is the user's: "paid 30 in interest". */
 function isPaidByUser({ spans, language }: Clause): boolean {
   const verbIndex = spans.findIndex(
-    (span) =>
-      hasMarker(span, 'past') &&
-      (hasMarker(span, 'spend', 'give', 'charge') || span.stem === 'rembourse'),
+    (span) => hasMarker(span, 'past') && hasMarker(span, 'spend', 'give', 'charge'),
   );
   const verb = spans[verbIndex];
   if (verb === undefined || containsMarker(spans, 'self_object', 'receive')) {
     return false;
   }
-  if (language === 'tr') {
-    return hasMarker(verb, 'self', 'charge');
-  }
   const before = spans.slice(0, verbIndex);
-  if (verb.category === 'refund') {
-    return hasMarker(before.at(-1), 'self');
+  if (language === 'tr' || verb.category === 'refund') {
+    return (
+      hasMarker(verb, 'self', 'charge') || (language !== 'tr' && hasMarker(before.at(-1), 'self'))
+    );
   }
-  const hasSourceSubject = before.some(
-    (span) => isIncomeKey(span.category) || isSender(span) || namesAccount(span),
-  );
-  const followsVerb =
+  // French puts the participle after its noun: "retraite versée".
+  const isPassive =
     verb.language === 'fr' &&
     hasMarker(verb, 'give') &&
-    !containsMarker(before, 'self') &&
     spans.some((span) => isIncomeKey(span.category));
-  return containsMarker(before, 'self') || !(hasSourceSubject || followsVerb);
+  return containsMarker(before, 'self') || !(isPassive || before.some(canPayUser));
 }
 
-function isReceived(
-  { clause, span, isExplicit }: SelectedAmount,
-  statementSpans: readonly Span[],
-): boolean {
-  const { spans, language } = clause;
-  const previous = findGovernor(spans, spans.indexOf(span));
-  const isBill =
-    !containsMarker(statementSpans, 'payer') &&
-    statementSpans.some((other) => isInCategory(other, 'bills', 'fees', 'tax_payment'));
-  const namesPurchase = statementSpans.some(
-    (other) => hasCategory(other) && !isIncomeKey(other.category),
-  );
-  const isGivenToUser =
-    language === 'tr'
-      ? spans.some(
-          (other) =>
-            hasMarker(other, 'give', 'spend', 'deposit') && hasMarker(other, 'third_person'),
-        ) && !containsMarker(spans, 'provider', 'charge')
-      : containsMarker(spans, 'give', 'spend') &&
-        (containsMarker(spans, 'self_object') ||
-          (isSender(spans.find((other) => !hasMarker(other, 'determiner'))) &&
-            containsMarker(spans, 'give')));
-  const isFromPerson = statementSpans.some(
-    (other, index) =>
-      isPerson(other) &&
-      (hasMarker(other, 'ablative') || hasMarker(findGovernor(statementSpans, index), 'from')),
-  );
-  const takesAmount = hasMarker(previous, 'arrive', 'receive') || previous?.normalized === 'got';
-  return (
-    previous?.text === '+' ||
-    hasMarker(
-      language === 'tr'
-        ? spans.slice(spans.indexOf(span), spans.indexOf(span) + 3).find(isVerb)
-        : spans[spans.indexOf(span) - 1],
-      'earn',
-    ) ||
-    (containsMarker(spans, 'third_person') &&
-      containsMarker(spans, 'cost') &&
-      spans.some((other) => other.category === 'entertainment' && hasMarker(other, 'ablative'))) ||
-    (/^(?:got|j'ai eu)$/i.test(spans[spans.indexOf(span) - 1]?.text ?? '') &&
-      hasMarker(spans[spans.indexOf(span) + 1], 'for', 'from')) ||
-    (isFromPerson && containsMarker(spans, 'give', 'transfer')) ||
-    (statementSpans.some((other) => other.category === 'freelance') &&
-      (isExplicit || containsMarker(spans, 'payer') || spans.at(-1) === span) &&
-      !namesPurchase &&
-      !containsMarker(spans, 'buy')) ||
-    (isGivenToUser &&
-      !spans.some(
-        (other) => other.category === 'bills' || isInCategory(other, 'fees', 'tax_payment'),
-      )) ||
-    (containsMarker(statementSpans, 'receive') &&
-      (!isBill || (takesAmount && !spans.some(isSpecificPurchase)))) ||
-    (containsMarker(spans, 'arrive') && (!namesPurchase || (takesAmount && language === 'en'))) ||
-    (containsMarker(spans, 'obtain') &&
-      containsMarker(spans, 'back') &&
-      hasMarker(spans[spans.indexOf(span) + 1], 'back')) ||
-    (isFromPerson &&
-      !spans.some((other) => isSpecificPurchase(other) && other.category !== 'gifts'))
-  );
-}
-
-/** A person or a company's name: "Acme wired 3k". */
-function isSender(span: Span | undefined): boolean {
-  return (
-    isPerson(span) || (span !== undefined && !span.isKnown && isCapitalized(span) && !isVerb(span))
-  );
+function canPayUser(span: Span): boolean {
+  const isAcronym = /^[A-Z]{2,4}$/.test(span.text);
+  return isIncomeKey(span.category) || isSender(span) || namesAccount(span) || isAcronym;
 }
 
 function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
@@ -178,7 +114,7 @@ function inferSource(spans: readonly Span[]): BuiltInCategoryKey {
   const isFromSeller =
     containsMarker(spans, 'give') &&
     spans.some((span) => hasMarker(span, 'merchant') || span.category === 'insurance');
-  if (isFromSeller || spans.some(isPerson)) {
+  if (isFromSeller || (spans.some(isPerson) && !containsMarker(spans, 'earn'))) {
     return spans.some(isSpecificPurchase) ? 'refund' : 'gift_income';
   }
   const isWon = spans.some((span) => span.category === 'entertainment');

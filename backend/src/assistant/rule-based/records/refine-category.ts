@@ -1,8 +1,8 @@
 import type { BuiltInCategoryKey } from '../../../categories/built-in-categories.js';
 import { containsMarker, hasMarker, isCapitalized } from '../lexicon/term.js';
-import { findGovernor, isPerson, type Span } from '../readers/span.js';
+import { findGovernor, isCircumstance, isPerson, type Span } from '../readers/span.js';
 import { getTopLevelKey, isInCategory } from './category-keys.js';
-import { type CategoryChoice, isCircumstance } from './select-category.js';
+import type { CategoryChoice } from './select-category.js';
 
 const NEW = /^(?:new|nouve|neuf|yeni)/;
 
@@ -50,7 +50,11 @@ function findPurposeCategory(
   ) {
     return 'pets';
   }
-  const targets = spans.filter((_, index) => isPurpose(spans, index));
+  const targets = spans.filter(
+    (span, index) =>
+      isPurpose(spans, index) ||
+      (span.category === 'car_maintenance' && choice?.category === 'electronics'),
+  );
   if (
     !isGoods &&
     !(hasMarker(choice?.span, 'generic') && targets.some((span) => span.category === 'gifts'))

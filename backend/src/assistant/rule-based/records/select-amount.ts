@@ -62,7 +62,11 @@ export function selectAmount(
     paid === total ? paid.value : adjustPrice(paid.value, paid.span, spans) + (tip?.value ?? 0);
   const isOwnPayment = amounts.length > 1 && !tip && paid !== total;
   const value =
-    isSplit && !isOwnPayment && !confirmsPayment(paid.clause) ? sum / countPayers(spans) : sum;
+    isSplit &&
+    !isOwnPayment &&
+    (!confirmsPayment(paid.clause) || containsMarker(paid.clause.spans, 'split'))
+      ? sum / countPayers(spans)
+      : sum;
   const isAsStated = value === paid.value && paid.role !== 'each' && paid.role !== 'unit_rate';
   return isAsStated
     ? paid
@@ -98,14 +102,14 @@ function listPaidAmounts({ clauses }: Statement): SelectedAmount[] {
 
 /** "Paid 40", or after a price that was only mentioned, "bought it". */
 function confirmsPayment({ spans, modality }: ClassifiedClause): boolean {
-  const verbs = spans.filter((span) => hasMarker(span, 'past'));
+  const verbs = spans.filter((span) => hasMarker(span, 'past') && !hasMarker(span, 'third_person'));
   const hasPaymentVerb = spans.some(isAmount)
     ? containsMarker(verbs, 'spend', 'give')
     : containsMarker(verbs, 'spend', 'obtain', 'give', 'receive') &&
       spans.filter(isContentWord).length <= 3;
   return (
     modality === 'actual' &&
-    !containsMarker(spans, 'abandoned') &&
+    (!containsMarker(spans, 'abandoned') || spans.some(isAmount)) &&
     (hasPaymentVerb || containsMarker(spans, 'self_paid'))
   );
 }
@@ -148,12 +152,20 @@ function selectPrice(prices: SelectedAmount[]): SelectedAmount | 'unclear' | und
   }
   const explicitPrices = prices.filter(({ isExplicit }) => isExplicit);
   const candidates = explicitPrices.length > 0 ? explicitPrices : prices;
+  // In "10 class pack 180" the earlier number counts a noun.
+  const countsItems = candidates.slice(0, -1).every(({ clause, span, isExplicit }) => {
+    const next = clause.spans
+      .slice(clause.spans.indexOf(span) + 1)
+      .find(({ text }) => text !== '-');
+    return !isExplicit && isContentWord(next);
+  });
   const introduced = candidates.filter(({ clause, span }) => {
     const index = clause.spans.indexOf(span);
     return (
       hasMarker(clause.spans[index - 1], 'for', 'cost', 'spend') ||
       hasMarker(clause.spans[index + 1], 'cost', 'spend', 'give') ||
-      hasMarker(span, 'dative')
+      hasMarker(span, 'dative') ||
+      (index === clause.spans.length - 1 && countsItems)
     );
   });
   const [first, ...others] = introduced.length === 1 ? introduced : candidates;

@@ -2,7 +2,7 @@ import type { BuiltInCategoryKey } from '../../../categories/built-in-categories
 import type { Locale } from '../../../common/enums.js';
 import { type Clause, isAmount } from '../clauses/clause.js';
 import { hasMarker } from '../lexicon/term.js';
-import { findGovernor, isContentWord, type Span } from '../readers/span.js';
+import { findGovernor, isCircumstance, isContentWord, type Span } from '../readers/span.js';
 import { isIncomeKey } from './category-keys.js';
 
 export interface CategoryChoice {
@@ -43,7 +43,7 @@ function listChoices(clause: Clause): ScoredChoice[] {
     const distance = language === 'tr' && amountIndex >= 0 ? Math.abs(amountIndex - index) : index;
     const score =
       getBaseScore(span) -
-      (isCircumstance(spans, index) ? CIRCUMSTANCE_PENALTY : 0) -
+      (isIncidental(spans, index) ? CIRCUMSTANCE_PENALTY : 0) -
       (isModifier(spans, index, language) ? 2 : 0) +
       (amountIndex >= 0 ? PRICED_CLAUSE_BONUS : 0) -
       distance / 100;
@@ -76,17 +76,16 @@ function getBaseScore(span: Span): number {
   if (span.activityKey !== undefined) {
     return span.category ? SCORES.activity : SCORES.genericMerchant - 1;
   }
-  return hasMarker(span, 'venue') && !hasMarker(span, 'merchant') ? SCORES.venue : SCORES.item;
+  return hasMarker(span, 'venue') ? SCORES.venue : SCORES.item;
 }
 
-/** "After the gym", "to the restaurant", "spor sonrası". */
-export function isCircumstance(spans: readonly Span[], index: number): boolean {
-  const [governor, next] = [findGovernor(spans, index), spans[index + 1]];
-  return (
-    (governor?.language !== 'tr' && hasMarker(governor, 'circumstance')) ||
-    (hasMarker(governor, 'with') && spans[index]?.category === 'insurance') ||
-    (next?.language === 'tr' && hasMarker(next, 'circumstance'))
-  );
+/** "After the gym", "with insurance", "at my desk". */
+function isIncidental(spans: readonly Span[], index: number): boolean {
+  const [governor, span] = [findGovernor(spans, index), spans[index]];
+  const isCovered = hasMarker(governor, 'with') && span?.category === 'insurance';
+  const isSeat =
+    hasMarker(governor, 'at') && span?.category === 'furniture' && !hasMarker(span, 'merchant');
+  return isCircumstance(spans, index) || isCovered || isSeat;
 }
 
 /** The head of a compound is its last noun, except in French: "coffee table", "table de ping-pong". */

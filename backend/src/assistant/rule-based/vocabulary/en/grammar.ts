@@ -76,7 +76,7 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
       have my eye on, keen to, reckon i'll, fixing to, finna, boutta, ima, imma, tryna, shall,
       due to pay, pencilled in, penciled in, holding out for, on the fence, toying with,
       in two minds, itching to, dying to, would've, could've, should've, might've, was tempted,
-      came close to, this close to, need, needs`,
+      came close to, this close to, need, needs, was set to, was due to, would have`,
   },
   {
     markers: ['intention', 'plan'],
@@ -207,4 +207,5 @@ export const ENGLISH_GRAMMAR: WordGroup[] = [
     markers: ['adjective'],
     phrases: 'new, old, big, small, little, large, cheap, extra, more, other, different',
   },
+  { markers: ['encounter'], phrases: 'over' },
 ];

@@ -151,7 +151,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       threw out, held, went home, got home, came home, got back, got up, done, ran out,
       ran out of, ran late, ran till, ran until, ran over, ran long, ran errands,
       ran some errands, ran a meeting, walked in, dropped off, turned out, worked, hit, landed,
-      arrived, showed up, lost, walked into, walked out of`,
+      arrived, showed up, lost, walked into, walked out of, lasted`,
   },
   {
     phrases: `
@@ -406,7 +406,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
       pushed the buggy, pushed the pram, pushed the stroller, trudged, took the dog out,
       did laps`,
   },
-  { markers: ['label'], phrases: 'temp of' },
+  { markers: ['label'], phrases: 'temp of, shot a, shot an, carded' },
   { markers: ['employer'], phrases: 'boss, manager, foreman, gaffer, employer' },
   {
     markers: ['child'],
@@ -417,4 +417,10 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
   },
   { activityKey: 'run', markers: ['pastime'], phrases: 'easy, tempo, recovery, splits' },
   { activityKey: 'gym', markers: ['pastime'], phrases: 'lift' },
+  {
+    markers: ['label', 'symptom'],
+    phrases: 'scale said, scale says, scale read, scale reads, scale showed',
+  },
+  { activityKey: 'swim', markers: ['pastime'], phrases: 'laps, lengths' },
+  { activityKey: 'read', markers: ['pastime'], phrases: 'audiobook, ebook' },
 ];

@@ -46,7 +46,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
       came out with, came away with, left with, ended up with, shouted, nipped in for,
       popped in for, squared up, settled up, paid up, tapped, chucked in, threw in, kicked in,
       went in on, stung for, got stung, got done for, out of pocket for, bet, staked, recharged,
-      topped, covered`,
+      topped, covered, from me, out of me, off me, off of me`,
   },
   { markers: ['spend'], phrases: 'pay, buy, spend, paying, buying, spending, purchase, payment' },
   {
@@ -66,7 +66,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
       cost me, cost us, ran me, added up to, ended up being, ended up costing, worked out to,
       down the drain, gone, went out, came out, went through, left my account, autopaid, autopay,
       lighter, poorer, out the door, cost a fortune, came in under, rang up, rang up at,
-      walked out, rang up as, scanned at, turned out to be, ended up at`,
+      walked out, rang up as, scanned at, turned out to be, ended up at, cleared`,
   },
   {
     markers: ['charge', 'past'],
@@ -87,7 +87,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
     phrases: `
       received, recieved, earned, won, collected, credited, was credited, cashed, pocketed,
       inherited, paid me, paid us, paid out, got sent, was given, brought in, raked in, netted,
-      cleared, banked, bagged, pulled in, took home, took in, got given, been given, was handed,
+      banked, bagged, pulled in, took home, took in, got given, been given, was handed,
       landed me, nets me, came my way, paid into my account, went into my account,
       dropped into my account, in my account, in the bank, cash in hand, got tipped, tipped me,
       was awarded, awarded, accrued`,
@@ -157,9 +157,13 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['split'],
     phrases: `
       split, splitting, divided, went halves, went dutch, halfsies, shared the bill,
-      shared the cost`,
+      shared the cost, halved, shared, went fifty fifty, 50/50, fifty fifty, divvied, divvied up,
+      split evenly, each paid half`,
   },
-  { markers: ['tip'], phrases: 'tip, tipped, gratuity' },
+  {
+    markers: ['tip'],
+    phrases: 'tip, tipped, gratuity, on top, waiter, waitress, for the driver, for the server',
+  },
   {
     markers: ['former_price'],
     phrases: `
@@ -219,7 +223,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
       not bothering, won't be, not for me, so no, i'll pass, too dear, went without,
       card declined, got declined, was declined, bounced, payment failed, waiting for a sale,
       waiting for it to drop, i'll wait, gonna wait, holding out, stayed in the cart,
-      abandoned the cart`,
+      abandoned the cart, that's a no, it's a no, cancelled in time, canceled in time,
+      not doing it, forget it`,
   },
   {
     markers: ['other_paid'],
@@ -398,10 +403,7 @@ export const ENGLISH_MONEY: WordGroup[] = [
       deposit returned, deposit refunded, deposit was returned, security deposit came back,
       security deposit back, security deposit returned, security deposit refunded`,
   },
-  {
-    markers: ['earn'],
-    phrases: 'earned, cleared, netted, pulled in, brought in, raked in, took in',
-  },
+  { markers: ['earn'], phrases: 'earned, netted, pulled in, brought in, raked in, took in' },
   { category: 'freelance', markers: ['generic', 'payer'], phrases: 'client, customer, homeowner' },
   { markers: ['earn', 'past'], phrases: 'made' },
   {
@@ -409,11 +411,19 @@ export const ENGLISH_MONEY: WordGroup[] = [
     markers: ['dominant'],
     phrases: `
       depop sale, vinted sale, ebay sale, poshmark sale, marketplace sale, sale of my, buyback,
-      trade in`,
+      trade in, revenue, ad revenue, proceeds, profit, creator fund`,
   },
   {
     markers: ['discount', 'voucher'],
     phrases: `
       coupon, voucher, promo code, store voucher, gift card balance, minus, rewards, in points`,
+  },
+  { phrases: 'a check, a cheque' },
+  { markers: ['negation'], phrases: 'no way, not a chance, no chance, not paying, not buying' },
+  {
+    category: 'restaurant',
+    markers: ['generic'],
+    phrases: `
+      picked up the check, picked up the tab, got the check, got the tab, grabbed the check`,
   },
 ];

@@ -153,4 +153,9 @@ export const ENGLISH_QUANTITIES: WordGroup[] = [
   { time: '18:00', phrases: 'teatime' },
   { number: 500, phrases: 'half a grand' },
   { markers: ['percent'], phrases: 'percent, per cent, pct' },
+  {
+    markers: ['delay'],
+    phrases: `
+      delayed, late, running late, diverted, boarding, departs, departed, on time, rerouted`,
+  },
 ];

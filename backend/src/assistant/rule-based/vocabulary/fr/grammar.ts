@@ -87,7 +87,7 @@ export const FRENCH_GRAMMAR: WordGroup[] = [
       ça me dirait, j'ai envie, ai envie, grave envie, chaud pour, faudra que, va y avoir,
       suis supposé, supposé, à voir si, inchallah, incha allah, si dieu veut, quand j'aurai,
       dès que possible, manqué d', à deux doigts de, à deux doigts d', passé proche d',
-      passé proche de`,
+      passé proche de, allait, allaient, devaient, aurait dû, aurait pu`,
   },
   {
     markers: ['intention', 'plan'],

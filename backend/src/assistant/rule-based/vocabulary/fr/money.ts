@@ -128,9 +128,11 @@ export const FRENCH_MONEY: WordGroup[] = [
   },
   {
     markers: ['split'],
-    phrases: 'partagé, divisé, moitié-moitié, moit-moit, fait moitié, coupé en',
+    phrases: `
+      partagé, divisé, moitié-moitié, moit-moit, fait moitié, coupé en, à parts égales,
+      chacun sa moitié, fifty-fifty, 50/50, réparti`,
   },
-  { markers: ['tip'], phrases: 'pourboire, pourliche' },
+  { markers: ['tip'], phrases: 'pourboire, pourliche, garçon, serveur, serveuse, pour le service' },
   {
     markers: ['former_price'],
     phrases: `
@@ -154,12 +156,12 @@ export const FRENCH_MONEY: WordGroup[] = [
       devis, estimation, estimé, coûte, coûtent, vaut, valent, augmente, augmenté, augmentation,
       monte à, grimpé, demande, demandent, réclame, propose, proposé, trop cher, trop chère,
       trop chers, c'est trop, hors de prix, pas les moyens, repéré, essayé, en vitrine,
-      à partir de, paraît, en ce moment, annoncé, veut, passe à, passent à, chiffré, chiffre à,
-      tarif annoncé, facturent, affichent, vu en, vu un, vu une, vu des, est rendu à, rendu à,
-      rendue à, rendus à, sont rendus à, soumission, ils veulent, ils demandent, en demande,
-      en veut, flambe, flambent, a doublé, se vend, se vendent, coté, facture envoyée,
-      envoyé la facture, envoyé ma facture, envoyé une facture, impayé, impayée, de nos jours,
-      pensais, croyais, je m'attendais à, actuellement, pour l'instant, étiquette`,
+      à partir de, paraît, en ce moment, annoncé, veut, chiffré, chiffre à, tarif annoncé,
+      facturent, affichent, vu en, vu un, vu une, vu des, est rendu à, rendu à, rendue à,
+      rendus à, sont rendus à, soumission, ils veulent, ils demandent, en demande, en veut,
+      flambe, flambent, a doublé, se vend, se vendent, coté, facture envoyée, envoyé la facture,
+      envoyé ma facture, envoyé une facture, impayé, impayée, de nos jours, pensais, croyais,
+      je m'attendais à, actuellement, pour l'instant, étiquette, passe, passent`,
   },
   {
     markers: ['abandoned'],
@@ -179,7 +181,7 @@ export const FRENCH_MONEY: WordGroup[] = [
       remis en rayon, sans façon, très peu pour moi, hors de question, c'est mort, refusée,
       carte refusée, paiement refusé, paiement rejeté, pas passé, pas passée,
       j'attends les soldes, j'attends que ça baisse, j'attends une promo, resté dans le panier,
-      panier abandonné, tenu bon`,
+      panier abandonné, tenu bon, c'est non, résilié à temps, annulé à temps, no way, pas moyen`,
   },
   {
     markers: ['other_paid'],
@@ -230,7 +232,8 @@ export const FRENCH_MONEY: WordGroup[] = [
       virement du salaire, prime de noel, congés payés, indemnités, boni, bonus, chèque de paie,
       chèque de paye, paye rentrée, paye déposée, pécule, pécule de vacances, avs, rente,
       ma rente, treizième, 13e salaire, recette du jour, heures supplémentaires, prime de panier,
-      intérim, paie d'intérim, paye d', alternance, job étudiant, paye du, paie du, gratif`,
+      intérim, paie d'intérim, paye d', alternance, job étudiant, paye du, paie du, gratif,
+      jour de paye, jour de paie`,
   },
   {
     category: 'freelance',
@@ -320,7 +323,9 @@ export const FRENCH_MONEY: WordGroup[] = [
   {
     category: 'other_income',
     markers: ['dominant'],
-    phrases: "prime de parrainage, prime de bienvenue, prime d'ouverture",
+    phrases: `
+      prime de parrainage, prime de bienvenue, prime d'ouverture, revenus, bénéfice,
+      recettes pub, monétisation`,
   },
   {
     markers: ['earn', 'past', 'self'],
@@ -330,5 +335,16 @@ export const FRENCH_MONEY: WordGroup[] = [
     markers: ['discount', 'voucher'],
     phrases: `
       bon d'achat, bon de réduction, code promo, moins, carte fidélité, cagnotte fidélité`,
+  },
+  { markers: ['encounter'], phrases: 'reçu' },
+  {
+    markers: ['negation'],
+    phrases: `
+      no way, pas moyen, hors de question, pas question, jamais de la vie, même pas en rêve`,
+  },
+  {
+    category: 'restaurant',
+    markers: ['generic'],
+    phrases: "a pris l'addition, qui a pris l'addition",
   },
 ];

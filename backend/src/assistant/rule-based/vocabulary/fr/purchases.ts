@@ -42,20 +42,20 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       pop-corn, popcorn, grec frites, américain, dürüm, shawarma, chawarma, bánh mì, banh mi,
       bibimbap, gyoza, samoussa, bento, brochettes, grillades, confit, andouillette, aligot,
       flammekueche, tarte flambée, pissaladière, socca, fish and chips, nuggets, big mac,
-      happy meal, menu enfant, menu du jour, formule midi, plateau, plateau repas, salade césar,
-      taboulé, chili, osso buco, carbonade, fricadelle, mitraillette, croque-madame,
-      club sandwich, pan bagnat, beignet, chichis, crème brûlée, mousse au chocolat, fondant,
-      millefeuille, paris-brest, cannelé, crumble, café gourmand, sorbet, marrons chauds,
-      gamelle, tourtière, pâté chinois, smoked meat, sous-marin, guédille, roteux, pogo,
-      queue de castor, beigne, timbits, pouding chômeur, fèves au lard, ragoût, rôties, gruau,
-      cornet de frites, boulets, chicons au gratin, waterzooi, stoemp, vol-au-vent,
-      croquettes de crevettes, dagobert, rösti, röstis, papet, filets de perche, bircher, harira,
-      msemen, pastilla, brik, chorba, mafé, yassa, thieb, thiéboudienne, attiéké, alloco, garba,
-      ndolé, bokit, accras, colombo, rougail, cari, sandwich grec, crousty, tenders, brochette,
-      potée, petit salé, bouillon, pot au feu, pokebowl, poké, buddha bowl, tonkatsu, udon, soba,
-      donburi, okonomiyaki, sashimi, chirashi, yakitori, bao, dim sum, raviolis chinois,
-      canard laqué, tom yum, loc lac, mezzé, mezze, manouché, moussaka, focaccia, burrata,
-      antipasti, ceviche, empanadas, quesadilla, nachos, menu dégustation, assiette`,
+      happy meal, menu enfant, menu du jour, formule midi, plateau repas, salade césar, taboulé,
+      chili, osso buco, carbonade, fricadelle, mitraillette, croque-madame, club sandwich,
+      pan bagnat, beignet, chichis, crème brûlée, mousse au chocolat, fondant, millefeuille,
+      paris-brest, cannelé, crumble, café gourmand, sorbet, marrons chauds, gamelle, tourtière,
+      pâté chinois, smoked meat, sous-marin, guédille, roteux, pogo, queue de castor, beigne,
+      timbits, pouding chômeur, fèves au lard, ragoût, rôties, gruau, cornet de frites, boulets,
+      chicons au gratin, waterzooi, stoemp, vol-au-vent, croquettes de crevettes, dagobert,
+      rösti, röstis, papet, filets de perche, bircher, harira, msemen, pastilla, brik, chorba,
+      mafé, yassa, thieb, thiéboudienne, attiéké, alloco, garba, ndolé, bokit, accras, colombo,
+      rougail, cari, sandwich grec, crousty, tenders, brochette, potée, petit salé, bouillon,
+      pot au feu, pokebowl, poké, buddha bowl, tonkatsu, udon, soba, donburi, okonomiyaki,
+      sashimi, chirashi, yakitori, bao, dim sum, raviolis chinois, canard laqué, tom yum,
+      loc lac, mezzé, mezze, manouché, moussaka, focaccia, burrata, antipasti, ceviche,
+      empanadas, quesadilla, nachos, menu dégustation, assiette`,
   },
   {
     category: 'coffee',
@@ -86,7 +86,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     phrases: `
       bar, pub, troquet, bar à vin, terrasse, afterwork, after work, happy hour, guinguette,
       buvette, comptoir, taverne, microbrasserie, estaminet, stamm, carnotzet, maquis, bar tabac,
-      chicha, rade`,
+      chicha, rade, pot d'équipe`,
   },
   {
     category: 'food_delivery',
@@ -249,7 +249,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     markers: ['provider'],
     phrases: `
       femme de ménage, aide ménagère, jardinier, déménageur, déneigeur, concierge,
-      aide à domicile, homme à tout faire, laveur de vitres, paysagiste, élagueur, gardien`,
+      aide à domicile, homme à tout faire, laveur de vitres, paysagiste, élagueur, gardien,
+      dératiseur, désinsectiseur`,
   },
   {
     category: 'home_repair',
@@ -276,7 +277,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       motoculteur, souffleuse, accordeur, pvc, gaine, placoplâtre, mortier, colle à carrelage,
       ragréage, bastaing, chevrons, tuiles, zinguerie, déchetterie, déchèterie,
       location de bétonnière, bétonnière, échafaudage, disqueuse, perforateur, bâche,
-      barre d'appui, rampe, négoce`,
+      barre d'appui, rampe, négoce, dépannage chaudière, dépannage plomberie, dépannage serrure`,
   },
   {
     category: 'furniture',
@@ -304,7 +305,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
   {
     category: 'internet_phone',
     phrases: `
-      internet, box, box internet, fibre, wifi, forfait mobile, forfait téléphone, forfait tel,
+      internet, box internet, fibre, wifi, forfait mobile, forfait téléphone, forfait tel,
       forfait portable, facture de téléphone, facture téléphone, facture tel, facture mobile,
       carte sim, abonnement téléphone, abonnement mobile, orange, free, red by sfr, cellulaire,
       cell, compte de cell, gsm, natel, abonnement gsm, swisscom, sunrise, fizz, koodo, fido,
@@ -431,7 +432,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       mercerie, canne, loupe, déambulateur, essuies, torchons, drap de bain, ressourcerie,
       emmaüs, noz, stokomani, centrakor, foir'fouille, bazar, kruidvat, galaxus, digitec, jumia,
       ficus, monstera, pothos, cactus, bonsaï, fougère, terrarium, encens, diffuseur, céramique,
-      pellicule, moleskine, stylo plume, sac de voyage, lampe frontale, tirage`,
+      pellicule, moleskine, stylo plume, sac de voyage, lampe frontale, tirage, maquette,
+      modèle réduit`,
   },
   {
     category: 'shopping',
@@ -479,10 +481,10 @@ export const FRENCH_PURCHASES: WordGroup[] = [
     category: 'subscriptions',
     phrases: `
       streaming, stockage, cloud, logiciel, nom de domaine, hébergement web, antivirus, canal,
-      licence logiciel, ovh, serveur, sauvegarde, gestionnaire de mots de passe, ocs, ligue 1+,
-      le figaro, libération, ouest-france, télérama, abonnement presse, abonnement journal,
-      qobuz, adn, prime video, abonnement prime, tou.tv, illico, club illico, la presse,
-      le devoir, iptv, notre temps, téléassistance`,
+      licence logiciel, ovh, sauvegarde, gestionnaire de mots de passe, ocs, ligue 1+, le figaro,
+      libération, ouest-france, télérama, abonnement presse, abonnement journal, qobuz, adn,
+      prime video, abonnement prime, tou.tv, illico, club illico, la presse, le devoir, iptv,
+      notre temps, téléassistance`,
   },
   {
     category: 'subscriptions',
@@ -627,7 +629,8 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       pipette, anti-tiques, stérilisation, castration, puce électronique, éducateur canin,
       dressage, foin, graines pour oiseaux, aquariophilie, garde du chien, garde du chat,
       pension canine, moulée, maréchal-ferrant, maréchal, grain pour les poules, mondou, tom&co,
-      fressnapf, qualipet, hôtel pour chien, hôtel pour chat, pension du chien, pension du chat`,
+      fressnapf, qualipet, hôtel pour chien, hôtel pour chat, pension du chien, pension du chat,
+      d'aquarium`,
   },
   {
     category: 'pets',
@@ -668,7 +671,7 @@ export const FRENCH_PURCHASES: WordGroup[] = [
       frais mensuels, frais de guichet, frais de transaction, frais de rappel, amende d'ordre,
       pv de stationnement, frais d'envoi d'argent, frais de transfert, timbre amende, apostille,
       frais swift, frais de visa, frais de plateforme, consulat, traduction assermentée,
-      titre de séjour`,
+      titre de séjour, coffre à la banque, location du coffre, coffre-fort`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'frais, cotisation, commission' },
   {
@@ -701,4 +704,5 @@ export const FRENCH_PURCHASES: WordGroup[] = [
   { category: 'internet_phone', markers: ['device'], phrases: 'téléphone, tel, portable' },
   { category: 'groceries', markers: ['generic'], phrases: "bouteille de, bouteille d'" },
   { category: 'restaurant', markers: ['merchant', 'venue'], phrases: 'domac, bk' },
+  { category: 'internet_phone', markers: ['generic'], phrases: 'box' },
 ];

@@ -108,12 +108,13 @@ export const FRENCH_QUANTITIES: WordGroup[] = [
   {
     markers: ['label'],
     phrases: `
-      salle, chambre, appartement, appart, porte, numéro, no, ligne, quai, voie, siège, rang,
-      niveau, terminal, sortie, version, taille, pointure, page, chapitre, épisode, bâtiment,
-      bureau, pèse, poids, score, tension, température, code, zone, tome, table numéro,
-      vol numéro, étape, classé`,
+      salle, chambre, appartement, appart, porte, numéro, ligne, quai, voie, siège, rang, niveau,
+      terminal, sortie, version, taille, pointure, page, chapitre, épisode, bâtiment, bureau,
+      pèse, poids, score, tension, température, code, zone, tome, table numéro, vol numéro,
+      étape, classé`,
   },
   { markers: ['indefinite'], phrases: 'neuf' },
   { markers: ['quarter'], phrases: 'et quart' },
   { markers: ['percent'], phrases: 'pour cent, pourcent' },
+  { markers: ['delay'], phrases: "en retard, retardé, supprimé, à l'heure, embarquement, dérouté" },
 ];

@@ -295,7 +295,7 @@ export const MERCHANTS: WordGroup[] = [
       gofundme, unicef, red cross, oxfam, wwf, greenpeace, amnesty, salvation army, st jude,
       restos du cœur, croix-rouge, secours populaire, téléthon, msf, médecins sans frontières,
       leetchi, interflora, lösev, kızılay'a, tema vakfı, ahbap, darüşşafaka, afad, tegv,
-      çiçeksepeti, çiçek sepeti, wikipedia`,
+      çiçeksepeti, çiçek sepeti, wikipedia, st. jude`,
   },
   {
     category: 'children',

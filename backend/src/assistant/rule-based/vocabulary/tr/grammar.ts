@@ -2,7 +2,7 @@ import type { WordGroup } from '../../lexicon/vocabulary.js';
 
 export const TURKISH_GRAMMAR: WordGroup[] = [
   { markers: ['determiner'], phrases: 'bu, şu, birkaç, biraz, bazı, bir sürü, benim, bizim' },
-  { number: 1, markers: ['determiner', 'indefinite'], phrases: 'bir, bi' },
+  { number: 1, markers: ['determiner', 'indefinite'], phrases: 'bir, bi, one' },
   { markers: ['and'], phrases: 've' },
   {
     markers: ['sequence'],
@@ -122,7 +122,8 @@ export const TURKISH_GRAMMAR: WordGroup[] = [
       ara, son, ilk, başka, karşı, doğru, günü, an, ad, at, it, hat, mal, not ettim, pas,
       sana da, kara, bi tık, bayaa, çook, şimdiden, hepten, iyice, epeyce, azıcık, birazcık,
       accık, gine, habire, de, da, yüzünden, yüzüne, yüzde yüz, altında, altına, altından,
-      aferin, binde, binası, üstünde`,
+      aferin, binde, binası, üstünde, öne, kiralık, saatimi, saatim, kendi, kendisine, kendimi,
+      efendi, ciddi, maddi, haydi, vadi, resmi`,
   },
   { markers: ['or'], phrases: 'veya, ya da' },
   {

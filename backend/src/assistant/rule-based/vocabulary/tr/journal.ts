@@ -15,7 +15,8 @@ export const TURKISH_JOURNAL: WordGroup[] = [
   {
     activityKey: 'cycle',
     phrases: `
-      bisiklet sür-, bisiklete bin-, bisiklet turu, pedalla-, pedal çevir-, bisikletle`,
+      bisiklet sür-, bisiklete bin-, bisiklet turu, pedalla-, pedal çevir-, bisikletle,
+      kondisyon bisikleti, kondisyon bisikletine bin-, sabit bisiklet`,
   },
   { activityKey: 'cycle', markers: ['pastime'], phrases: 'bisiklet' },
   { activityKey: 'cycle', category: 'fitness', phrases: 'spinning' },
@@ -49,7 +50,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       judo, karate, tekvando, güreş, eskrim, kayak, snowboard, paten, buz pateni, kaykay, sörf,
       kano, yelken, dalış, binicilik, dans, zumba, tango, jimnastik, okçuluk, ip atla-, maç yap-,
       top oyna-, kürek çek-, aerobik, bale dersi, halk oyunları, halay, salsa, atletizm,
-      muay thai, aikido, kaya tırmanışı, su jimnastiği, bocce`,
+      muay thai, aikido, kaya tırmanışı, su jimnastiği, bocce, kayak yap-`,
   },
   {
     activityKey: 'other',
@@ -157,7 +158,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       şekerim çık-, şekerim düş-, tansiyonum çık-, tansiyonum düş-, tansiyonum fırla-,
       güneş çarp-, cereyanda kal-, balgam, hırıltı`,
   },
-  { markers: ['ache'], phrases: 'acı-, şiş-, yan-, kaşın-, şişti' },
+  { markers: ['ache'], phrases: 'acı-, şiş-, yan-, kaşın-, şişti, tutuk, ağrılı, şiş' },
   {
     markers: ['body_part'],
     phrases: `
@@ -188,7 +189,8 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       ferahla-, içim açıl-, kuş gibi, yüzüm gül-, şen, hevesli, coşkulu, minnet, şükret-,
       tazelen-, dinlenmiş, keyfim gıcır, içim ferah, gönlüm hoş, gönlüm rahat,
       keyfime diyecek yok, keyifler yerinde, keyifler gıcır, mis gibi hisset-, yüreğim ferah,
-      mest ol-, bahtiyar, mesut oldum, sevinçten, gururlan-, duygulan-`,
+      mest ol-, bahtiyar, mesut oldum, sevinçten, gururlan-, duygulan-, gönlüm ferah, ferah,
+      sevinç, neşe, huzur dolu`,
   },
   {
     mood: 3,
@@ -216,7 +218,7 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       moralim yok, neşem yok, tadım tuzum yok, hasret, yalnızlık, sıkıntılı, sıkıntı bas-,
       efkar bas-, ayar ol-, uyuz ol-, tilt ol-, canım burnumda, sinirim tepemde, sinirden,
       sinir küpü, barut gibi, burnumdan solu-, tepem attı, öfkelen-, hiddetli, huysuz, tükenmiş,
-      gıcık, aksi`,
+      gıcık, aksi, hüzün, keder, sıkıntı, endişe, öfke, kasvet, burukluk, gerginlik`,
   },
   {
     mood: 1,
@@ -258,4 +260,6 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       vizesinden, vizeden, finalden, finalinden, sınavdan, sınavından, quizden, denemeden,
       bütten`,
   },
+  { markers: ['label', 'symptom'], phrases: 'tartıda, kiloyum' },
+  { activityKey: 'read', markers: ['pastime'], phrases: 'sesli kitap' },
 ];

@@ -86,7 +86,7 @@ export const TURKISH_MONEY: WordGroup[] = [
       payıma düş-, düştü`,
   },
   { markers: ['split'], phrases: 'bölüş-, paylaş-, böl-, yarı yarıya, alman usulü, kırış-' },
-  { markers: ['tip'], phrases: 'bahşiş' },
+  { markers: ['tip'], phrases: 'bahşiş, garson, garsona bırak-, komi' },
   { markers: ['former_price'], phrases: 'yerine, normalde, etiket fiyatı, eski fiyatı, değerinde' },
   { markers: ['discount'], phrases: 'indirim, kupon, tasarruf, daha ucuz, puan' },
   {
@@ -172,7 +172,8 @@ export const TURKISH_MONEY: WordGroup[] = [
     phrases: `
       iade, geri ödeme, para iadesi, vergi iadesi, geri yat-, geri ödedi, geri verdi,
       geri gönderdi, borcunu öde-, borcunu ver-, borcunu gönder-, iade et-, paramı geri,
-      depozito iadesi, depozitoyu geri`,
+      depozito iadesi, depozitoyu geri, geri yatır-, geri öde-, geri gönder-, fazla alınan,
+      fazla kesilen`,
   },
   {
     category: 'investment',
@@ -201,8 +202,13 @@ export const TURKISH_MONEY: WordGroup[] = [
   {
     category: 'other_income',
     markers: ['dominant'],
-    phrases: 'davet bonusu, hoş geldin bonusu, referans bonusu',
+    phrases: 'davet bonusu, hoş geldin bonusu, referans bonusu, reklam geliri, kazancı',
   },
   { markers: ['comitative', 'discount'], phrases: 'indirimle' },
   { markers: ['discount', 'voucher'], phrases: 'kupon, indirim kodu, eksi' },
+  {
+    category: 'restaurant',
+    markers: ['generic'],
+    phrases: 'hesabı ödedi, hesabı çekti, hesabı kapattı, hesabı o, hesabı ben',
+  },
 ];

@@ -134,7 +134,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'transport',
     phrases: `
       köprü, otoyol, otoban, geçiş ücreti, tünel, avrasya tüneli, gişe, scooter, ulaşım,
-      bisiklet tamiri`,
+      bisiklet tamiri, bisiklet bakımı`,
   },
   { category: 'transport', markers: ['generic'], phrases: 'servis, yol, dönüş, gidiş' },
   {
@@ -151,7 +151,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       boyasız göçük, seramik kaplama, iç dış yıkama, detaylı temizlik, conta, radyatör,
       devirdaim, şarj dinamosu, baskı balata, lastik değişimi, lastik oteli, yan ayna,
       stop lambası, cam filmi, vize muayenesi, fenni muayene, takograf, yağlama, gres, dorse,
-      makas tamiri, kaplama lastik, lastik tamiri, patlak, stepne, adblue, far`,
+      makas tamiri, kaplama lastik, lastik tamiri, patlak, stepne, adblue, far ampulü,
+      bakıma sok-, bakıma götür-, bakıma ver-`,
   },
   {
     category: 'car_maintenance',
@@ -162,8 +163,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'car_maintenance',
     markers: ['generic'],
     phrases: `
-      araba, araç, oto, motor, motosiklet, bakım, filtre, yağ, tamirci, yıkama, kamyon, kamyonet,
-      tır, traktör, doblo, tofaş, egea, emektar, düldül`,
+      araba, araç, oto, motor, motosiklet, filtre, yağ, tamirci, yıkama, kamyon, kamyonet, tır,
+      traktör, doblo, tofaş, egea, emektar, düldül`,
   },
   {
     category: 'rent',
@@ -174,7 +175,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
     category: 'housing',
     phrases: `
       aidat, apartman aidatı, site aidatı, nakliye, taşınma, ilaçlama, halı yıkama, ev temizliği,
-      kömür, odun`,
+      kömür, odun, ilaçlat-`,
   },
   {
     category: 'housing',
@@ -422,7 +423,8 @@ export const TURKISH_PURCHASES: WordGroup[] = [
   },
   {
     category: 'gifts',
-    phrases: 'çiçek, buket, çiçekçi, dernek, çikolata kutusu, hediyelik lokum, aranjman',
+    phrases: `
+      çiçek, buket, çiçekçi, dernek, çikolata kutusu, hediyelik lokum, aranjman, kermes`,
   },
   {
     category: 'gifts',
@@ -486,7 +488,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       vekalet, icra, bsmv, kantar cezası, emniyet kemeri cezası, kırmızı ışık cezası,
       pos komisyonu, oda aidatı, ruhsat harcı, havale masrafı, işlem masrafı, hesap masrafı,
       kart masrafı, swift, swift masrafı, apostil, konsolosluk, yeminli tercüme, ikamet izni,
-      platform komisyonu`,
+      platform komisyonu, kiralık kasa, ehliyet yenileme, kimlik yenileme`,
   },
   { category: 'fees', markers: ['generic'], phrases: 'ücret, bedel' },
   {
@@ -495,7 +497,7 @@ export const TURKISH_PURCHASES: WordGroup[] = [
       kuru temizleme, çamaşırhane, kargo, kargo ücreti, posta, sigara, tütün, fotokopi, anahtar,
       vesikalık, lostra, ıvır zıvır, paça, kartvizit, broşür, reklam, ortak ofis, ciltleme,
       biyometrik, saat pili, ayakkabı boyası, cenaze, sendika aidatı, puro, elektronik sigara,
-      çıktı al-, çıktı parası`,
+      çıktı al-, çıktı parası, kabir bakımı, mezar bakımı, saat tamiri, saatçi`,
   },
   {
     category: 'other_expense',
