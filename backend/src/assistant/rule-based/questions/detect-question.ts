@@ -77,7 +77,9 @@ export function readsAsQuestion(
 /** A habit, a plan, a feeling or a description, however many question words it has. */
 function isStatement(terms: Term[], words: Word[]): boolean {
   const startsWithSubject = hasMarker(terms[0], 'self') && terms[0]?.language !== 'tr';
-  const statesHabit = containsMarker(terms, 'self') && containsMarker(terms, 'habit', 'present');
+  const statesHabit = containsMarker(terms, 'self')
+    ? containsMarker(terms, 'habit', 'present')
+    : containsMarker(terms, 'habit') && containsMarker(terms, 'copula');
   const namesFavorite =
     containsType(words, 'most') &&
     isType(words.at(-1), 'place', 'person') &&

@@ -27,7 +27,7 @@ export function isUnsupportedQuestion(
 
 function hasQuestionSyntax(text: string, words: Word[], language: Locale): boolean {
   const isOpened =
-    (isType(words[0], 'opener') && !isType(words[1], 'list')) ||
+    (isType(words[0], 'opener', 'can_spend') && !isType(words[1], 'list')) ||
     (isType(words[0], 'imperative', 'request') &&
       isType(words[1], 'opener', 'how_much', 'how_many', ...INTERROGATIVES));
   if (containsType(words, 'number')) {
@@ -39,12 +39,6 @@ function hasQuestionSyntax(text: string, words: Word[], language: Locale): boole
   const isAboutRecords =
     containsType(words, 'how_much', 'how_many') &&
     containsType(words, 'spend', 'spending', 'earn', 'times', 'have');
-  // "Q3 total outlay ex VAT" names a figure of several days, and reports no event.
-  const namesFigure =
-    containsType(words, 'total', 'average') &&
-    containsType(words, 'spending', 'earnings', 'category') &&
-    words.some(({ range }) => range && range.from !== range.to) &&
-    !containsMarker(lookUpTerms(text, language).terms, 'self', 'past');
   const lastWord = words.at(-1);
   const endsInQuestionWord =
     isType(lastWord, 'how_much') ||
@@ -55,8 +49,21 @@ function hasQuestionSyntax(text: string, words: Word[], language: Locale): boole
   return (
     (isOpened && !isLog) ||
     endsInQuestionWord ||
-    namesFigure ||
+    namesFigure(text, words, language) ||
     (isAboutRecords && language !== 'en')
+  );
+}
+
+/** "Acme account balance" and "Q3 total outlay ex VAT" name a figure and report no event. */
+function namesFigure(text: string, words: Word[], language: Locale): boolean {
+  const namesBalance = containsType(words, 'balance') && containsType(words, 'accounts', 'bank');
+  const namesTotal =
+    containsType(words, 'total', 'average') &&
+    containsType(words, 'spending', 'earnings', 'category') &&
+    words.some(({ range }) => range && range.from !== range.to);
+  return (
+    (namesBalance || namesTotal) &&
+    !containsMarker(lookUpTerms(text, language).terms, 'self', 'past')
   );
 }
 

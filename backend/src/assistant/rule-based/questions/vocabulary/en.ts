@@ -19,7 +19,8 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       i can't remember, i cannot remember, i don't remember, i don't recall, i do not recall,
       i do not remember, do you have, do you happen to know, i should like to know,
       be so good as to, be so kind as to, be kind enough to, might i, please work out,
-      can you work out, could you work out, please give, kindly give, if you please, i wondered`,
+      can you work out, could you work out, please give, kindly give, if you please, i wondered,
+      check if, see if, i wonder if`,
     ],
     [
       ['opener', 'what'],
@@ -308,7 +309,8 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       miss, missed, cancel, cancelled, canceled, tip, tipped, lend, lent, borrow, borrowed, lose,
       lost, win, won, sell, sold, plan, planned, avoid, avoided, returned, donated, do you,
       hourly, an hour, per hour, than usual, median, going out, nights out, online, abroad,
-      overseas, that's what, that is what, which is what, this is, i know how`,
+      overseas, that's what, that is what, which is what, this is, i know how, i can pay,
+      is that in`,
     ],
     [
       ['filler'],
@@ -402,7 +404,8 @@ export const ENGLISH_QUESTION_VOCABULARY: QuestionVocabulary = {
       ['opener', 'unsupported'],
       `will i, will my, will the, will we, would i, when do i pay, when will, when should,
       when do i have to, when do i need to, when do i get, why did, why do, why is, why am,
-      why have, why was`,
+      why have, why was, when does, do i pay my, help me transfer, help me send,
+      what can i get for`,
     ],
     [
       ['opener', 'what', 'can_spend'],
