@@ -57,7 +57,9 @@ function interpretSentences(
       separated.questionOperations.length > 0
         ? separated.statementClauses.map(getClauseText).join(', ')
         : sentence.text;
-    const memoryOperations = statementText === '' ? [] : interpretMemory(statementText, context);
+    const memoryOperations = statementText.includes(' ')
+      ? interpretMemory(statementText, context)
+      : [];
     if (memoryOperations.length > 0) {
       rememberedSentences.add(sentence);
     }

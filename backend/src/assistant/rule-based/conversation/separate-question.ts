@@ -26,8 +26,9 @@ export function separateQuestion(
       clause === clauses.at(-1) ? getRemainder(clause) : getClauseText(clause),
       context,
     ) !== null;
+  const candidateCount = wholeOperations ? MAX_QUESTION_CLAUSE_COUNT : 1;
   const questionClause =
-    clauses.length > 1 ? clauses.slice(-MAX_QUESTION_CLAUSE_COUNT).find(isQuestion) : undefined;
+    clauses.length > 1 ? clauses.slice(-candidateCount).find(isQuestion) : undefined;
   const leadingClauses = questionClause ? clauses.slice(0, clauses.indexOf(questionClause)) : [];
   // A query accounts for every word of its sentence: "refunds received in December, total?"
   const isOneQuery = wholeOperations?.some(({ operation }) => operation === 'run_query') === true;

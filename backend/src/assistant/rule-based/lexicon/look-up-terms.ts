@@ -100,7 +100,11 @@ function listWordForms({ kind, text, normalized }: Token, language: Locale): Wor
   const stems = kind === 'word' ? listStems(normalized, language) : [];
   return [
     exact,
-    ...stems.map((form) => ({ ...form, spelling: getStemSpelling(spelling, form.stem) })),
+    ...stems.map(({ stem, markers }) => ({
+      stem,
+      markers,
+      spelling: getStemSpelling(spelling, stem),
+    })),
   ];
 }
 
@@ -181,24 +185,42 @@ function isShortLoanword(
   );
 }
 
+// These two list their fields, because spreading a token made them the slowest step of a lookup.
+
 function createKnownTerm(first: Token, tokens: Token[], match: Candidate): Term {
-  return {
-    ...first,
-    ...match.meaning,
+  const term: Term = {
+    kind: first.kind,
     text: joinText(tokens),
     normalized: tokens.map((token) => token.normalized).join(' '),
+    start: first.start,
     end: (tokens.at(-1) ?? first).end,
+    gap: first.gap,
     stem: match.stem,
     language: match.language,
     isKnown: true,
     markers: new Set(match.markers),
   };
+  return Object.assign(term, match.meaning);
 }
 
-function createUnknownTerm(token: Token, language: Locale): Term {
-  const [stem = '', suffix] = token.normalized.split(/'(?=\p{L})/u);
+function createUnknownTerm(
+  { kind, text, normalized, start, end, gap }: Token,
+  language: Locale,
+): Term {
+  const [stem = '', suffix] = normalized.split(/'(?=\p{L})/u);
   const markers = new Set(inferMarkers(stem, suffix, language));
-  return { ...token, stem, isKnown: false, markers };
+  return {
+    kind,
+    text,
+    normalized,
+    start,
+    end,
+    gap,
+    stem,
+    language: undefined,
+    isKnown: false,
+    markers,
+  };
 }
 
 function inferMarkers(stem: string, suffix: string | undefined, language: Locale): Marker[] {

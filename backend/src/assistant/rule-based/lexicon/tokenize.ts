@@ -22,6 +22,7 @@ const ISO_DATE = '[0-9]{4}-[0-9]{2}-[0-9]{2}';
 const DIGITS = String.raw`[0-9]+(?:[.,:/][0-9]+|['’\u00a0\u202f\u2009][0-9]{3}(?![0-9]))*`;
 const NUMBER = `${ISO_DATE}|${DIGITS}${APOSTROPHE_SUFFIX}`;
 const SYMBOL = String.raw`•+|\n|(?!(?<=\p{L})-\p{L})[^\s\p{M}\p{Cf}]`;
+const ASCII = /^[!-_a-~]+$/;
 const TOKEN_PATTERN = new RegExp(`(?<word>${WORD})|(?<number>${NUMBER})|${SYMBOL}`, 'giu');
 
 /** Splits `text` into words, numbers and symbols. A hyphen between letters only separates words. */
@@ -33,7 +34,9 @@ export function tokenize(text: string): Token[] {
     tokens.push({
       kind: getTokenKind(match),
       text: match[0],
-      normalized: normalizeText(match[0]) || match[0],
+      normalized: ASCII.test(match[0])
+        ? match[0].toLowerCase()
+        : normalizeText(match[0]) || match[0],
       start: match.index,
       end,
       gap: text.slice(previousEnd, match.index),

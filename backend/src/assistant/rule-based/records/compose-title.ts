@@ -1,5 +1,6 @@
 import type { Locale } from '../../../common/enums.js';
 import { type Clause, isAmount, isTopic } from '../clauses/clause.js';
+import type { ClassifiedClause } from '../clauses/group-statements.js';
 import { hasMarker } from '../lexicon/term.js';
 import {
   containsReading,
@@ -35,8 +36,12 @@ export function composeTitle(clauses: readonly Clause[]): string {
 }
 
 /** A note keeps every word but its date, which the timeline shows. */
-export function composeNoteTitle(clauses: readonly Clause[]): string {
-  const parts = clauses.map((clause) => ({ ...clause, spans: removeValues(clause.spans, 'date') }));
+export function composeNoteTitle(clauses: readonly ClassifiedClause[]): string {
+  const parts = clauses.map((clause) =>
+    clause.modality === 'planned'
+      ? clause
+      : { ...clause, spans: removeValues(clause.spans, 'date') },
+  );
   return quoteClauses(parts.filter(({ spans }) => spans.length > 0));
 }
 
