@@ -26,7 +26,7 @@ async function getTip(user: TestUser): Promise<Tip> {
 async function createBudget(
   user: TestUser,
   spentMinor: number,
-  categoryId = BUILT_IN_CATEGORY_IDS.other,
+  categoryId = BUILT_IN_CATEGORY_IDS.other_expense,
 ) {
   const budget = { amountMinor: 100_000, currency: 'USD', effectiveMonth: '2027-03' };
   await createRecord(user, 'budgets', budget);
