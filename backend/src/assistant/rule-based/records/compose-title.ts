@@ -42,7 +42,7 @@ export function composeNoteTitle(clauses: readonly ClassifiedClause[]): string {
       ? clause
       : { ...clause, spans: removeValues(clause.spans, 'date') },
   );
-  return quoteClauses(parts.filter(({ spans }) => spans.length > 0));
+  return quoteClauses(parts.filter(({ spans }) => spans.length > 0)) || quoteClauses(clauses);
 }
 
 /** The clauses exactly as written. */
