@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+
 import {
   API_PORT,
   APP_PORT,

@@ -1,6 +1,7 @@
 import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+
 import { FONT_ASSETS } from '@/constants/fonts';
 import { i18n } from '@/lib/i18n/i18n';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@/lib/preferences/device-preferences';
 import type { Services } from '@/lib/services/services';
 import { SessionStore } from '@/lib/session/session-store';
+
 import { AppProviders } from './providers/app-providers';
 import { RootNavigator } from './root-navigator';
 

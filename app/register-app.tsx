@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
+
 import type { Services } from '@/lib/services/services';
+
 import { App } from './app';
 
 export function registerApp(

@@ -5,6 +5,7 @@ import type {
   HealthSource,
   LocationSource,
 } from '@/lib/services/data-sources';
+
 import { createStandInSetting, type StandInSetting } from './stand-in-setting';
 
 export const healthPermission = createStandInSetting(['granted', 'denied']);

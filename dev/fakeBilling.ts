@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+
 import type { Billing, Entitlement, Offer } from '@/lib/services/billing';
+
 import { createStandInSetting } from './stand-in-setting';
 
 const OFFERS: Offer[] = [

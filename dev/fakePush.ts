@@ -1,4 +1,5 @@
 import type { LocalNotice, NoticeTarget, Push } from '@/lib/services/push';
+
 import { createStandInSetting } from './stand-in-setting';
 
 export const pushPermission = createStandInSetting(['granted', 'denied']);

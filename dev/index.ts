@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
+
 import { registerApp } from '@/app/register-app';
 import { deviceServices } from '@/lib/services/device/device-services';
 import type { Services } from '@/lib/services/services';
+
 import { getDevApiBaseUrl } from './api-address';
 import { browserServices } from './browser/browser-services';
 import { ControlPanelOverlay } from './control-panel/control-panel-overlay';

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
+
 import { sendChatMessage } from './support/chat';
 import { getToday, TIME_ZONE } from './support/environment';
 import { goOffline, goOnline, openApp } from './support/phone';
 import { expect, test } from './support/test';
 import { TestUser } from './support/test-user';
+import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
 
 const QUESTION = 'How much on eating out this month?';
 

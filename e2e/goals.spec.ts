@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { sendChatMessage } from './support/chat';
 import { getToday } from './support/environment';
 import { openApp, openTab } from './support/phone';

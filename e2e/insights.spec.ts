@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+
 import { sendChatMessage } from './support/chat';
 import { goOffline, openApp, openTab } from './support/phone';
 import { expect, test } from './support/test';

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
+
 import { getToday } from './support/environment';
 import { openApp, openTab, requestSync } from './support/phone';
 import { expect, test } from './support/test';
 import { callApi, TestUser } from './support/test-user';
+import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
 
 async function openMoneyTab(page: Page, user: TestUser, name: string) {
   await openApp(page, user);

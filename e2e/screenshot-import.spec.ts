@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { openApp, openTab } from './support/phone';
 import { pickScreenshot } from './support/screenshot-import';
 import { expect, test } from './support/test';

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+
 import { countOutboxChanges } from '@/lib/sync/outbox-status';
+
 import { NETWORK_FAULTS, sortById, SyncDevice } from './support/sync-device';
 import { ACTIONS, ExpectedRecords, resolveRejections, type Step } from './support/sync-simulation';
 import { expect, test } from './support/test';

@@ -1,7 +1,9 @@
 import { copyFile } from 'node:fs/promises';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { NewRow } from '@/lib/database/synced-tables';
 import { addAccount, addEntry, addTransaction } from '@/test/test-store';
+
 import { sortById, SyncDevice } from './support/sync-device';
 import { expect, test } from './support/test';
 import { TestUser } from './support/test-user';

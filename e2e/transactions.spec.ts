@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
+
 import { getToday } from './support/environment';
 import { typeOnKeypad } from './support/keypad';
 import { goOffline, goOnline, openApp, openTab, swipeLeft } from './support/phone';
 import { expect, test } from './support/test';
 import { TestUser } from './support/test-user';
+import { BUILT_IN_CATEGORY_IDS } from '../lib/categories/built-in-categories';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

@@ -1,5 +1,6 @@
 import { listAccounts } from '@/lib/accounts/account-queries';
 import type { Account } from '@/lib/database/schema';
+
 import { useLocalQuery } from './use-local-query';
 
 const NO_ACCOUNTS: readonly Account[] = [];

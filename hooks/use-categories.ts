@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
+
 import { useLocalQuery } from './use-local-query';
 
 export function useCategories(): CategoryCatalog {

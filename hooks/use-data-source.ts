@@ -1,9 +1,11 @@
 import { useCallback } from 'react';
+
 import {
   DATA_SOURCE_STATUSES,
   type DataSourceName,
   type DataSourceStatus,
 } from '@/lib/permissions/data-source-status';
+
 import { useLocalValue } from './use-local-value';
 import { useServices } from './use-services';
 

@@ -2,6 +2,7 @@ import {
   DevicePreferencesContext,
   type DevicePreferencesState,
 } from '@/lib/preferences/device-preferences';
+
 import { useRequiredContext } from './use-required-context';
 
 export function useDevicePreferences(): DevicePreferencesState {

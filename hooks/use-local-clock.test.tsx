@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+
 import { useToday } from './use-local-clock';
 
 it('changes the date on resume after midnight', () => {

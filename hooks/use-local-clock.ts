@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
 import { getLocalNow } from '@/lib/dates/local-time';
 
 const TICK_MS = 30_000;

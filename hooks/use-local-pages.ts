@@ -1,6 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
 import type { Database } from '@/lib/database/local-database';
+
 import { useUserData } from './use-user-data';
 
 const PAGE_SIZE = 50;

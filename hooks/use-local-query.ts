@@ -4,7 +4,9 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+
 import type { Database } from '@/lib/database/local-database';
+
 import { useUserData } from './use-user-data';
 
 /**

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+
 import type { LocalValue } from '@/lib/database/local-values';
+
 import { useUserData } from './use-user-data';
 
 /** Like `useState` for a value in the user's file. The value is undefined until it has been read. */

@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/i18n/languages';
+
 import { useDevicePreferences } from './use-device-preferences';
 
 export function useLocale(): Locale {

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+
 import { locatePlace } from '@/lib/location/place-coordinates';
+
 import { useDataSource } from './use-data-source';
 import { useToday } from './use-local-clock';
 import { useServices } from './use-services';

@@ -1,4 +1,5 @@
 import { listPersonSummaries, type PersonSummary } from '@/lib/people/people-queries';
+
 import { useToday } from './use-local-clock';
 import { useLocalQuery } from './use-local-query';
 

@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
+
 import { getResponseBody, type ApiSchemas } from '@/lib/api/api-client';
+
 import { useServerQuery, type ServerQueryResult } from './use-server-query';
 import { useUserData } from './use-user-data';
 

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
 import type { ApiClient } from '@/lib/api/api-client';
 import { defineLocalValue } from '@/lib/database/local-values';
+
 import { useLocalValue } from './use-local-value';
 import { useUserData } from './use-user-data';
 

@@ -1,4 +1,5 @@
 import { ServicesContext, type Services } from '@/lib/services/services';
+
 import { useRequiredContext } from './use-required-context';
 
 export function useServices(): Services {

@@ -1,9 +1,11 @@
 import { useSyncExternalStore } from 'react';
+
 import {
   SessionStoreContext,
   type SessionState,
   type SessionStore,
 } from '@/lib/session/session-store';
+
 import { useRequiredContext } from './use-required-context';
 
 export function useSession(): SessionState & { sessionStore: SessionStore } {

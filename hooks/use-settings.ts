@@ -1,5 +1,6 @@
 import type { Settings } from '@/lib/database/schema';
 import { SettingsContext } from '@/lib/session/user-data';
+
 import { useRequiredContext } from './use-required-context';
 
 export function useSettings(): Settings {

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+
 import { defineLocalValue } from '@/lib/database/local-values';
 import { addDays } from '@/lib/dates/calendar';
 import { getStreak, type Streak } from '@/lib/streak/streak';
+
 import { useToday } from './use-local-clock';
 import { useLocalQuery } from './use-local-query';
 import { useLocalValue } from './use-local-value';

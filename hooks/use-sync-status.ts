@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+
 import { countOutboxChanges, type OutboxCounts } from '@/lib/sync/outbox-status';
 import type { SyncState } from '@/lib/sync/sync-scheduler';
+
 import { useUserData } from './use-user-data';
 
 export function useSyncStatus(): SyncState & OutboxCounts {

@@ -1,4 +1,5 @@
 import { UserDataContext, type UserData } from '@/lib/session/user-data';
+
 import { useRequiredContext } from './use-required-context';
 
 export function useUserData(): UserData {

@@ -1,7 +1,6 @@
 // Hermes has no Intl.DisplayNames, so the app ships the names and symbols that Node's Intl gives.
-import { writeFileSync } from 'node:fs';
-
 import { data as isoCurrencies } from 'currency-codes';
+import { writeFileSync } from 'node:fs';
 
 import { LOCALES } from '../lib/i18n/languages';
 import { capitalize } from '../lib/text/capitalize';

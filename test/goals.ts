@@ -1,5 +1,6 @@
 import type { Goal } from '@/lib/database/schema';
 import type { RecordStore } from '@/lib/sync/record-store';
+
 import { addEntry } from './test-store';
 
 /** Run at least 20 km a week. */

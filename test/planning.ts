@@ -1,4 +1,5 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
 import { saveBudget, type BudgetFields } from '@/lib/budget/budgets';
 import { fxRates } from '@/lib/database/schema';
 import type { RecordStore } from '@/lib/sync/record-store';

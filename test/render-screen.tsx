@@ -5,6 +5,7 @@ import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
+
 import { AppProviders } from '@/app/providers/app-providers';
 import type { Settings } from '@/lib/database/schema';
 import { i18n } from '@/lib/i18n/i18n';
@@ -12,6 +13,7 @@ import type { Services } from '@/lib/services/services';
 import { SessionStore } from '@/lib/session/session-store';
 import type { RecordStore } from '@/lib/sync/record-store';
 import { storeRows } from '@/lib/sync/stored-rows';
+
 import { mockApi, type ApiRoutes } from './mock-api';
 import { createTestServices } from './test-services';
 import { addAccount } from './test-store';

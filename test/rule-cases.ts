@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+
 import { replaceRows } from '@/lib/database/bulk-statements';
 import { fxRates } from '@/lib/database/schema';
 import type { RowFields, SyncedTableName } from '@/lib/database/synced-tables';
 import { storeRows } from '@/lib/sync/stored-rows';
+
 import { createTestStore } from './test-store';
 
 /** What a case leaves out because its rule does not read it. */

@@ -1,4 +1,5 @@
 import BetterSqlite from 'better-sqlite3';
+
 import type { SqliteDriver } from '@/lib/database/sqlite-driver';
 
 export function openSqliteDriver(filePath = ':memory:'): SqliteDriver {

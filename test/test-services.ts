@@ -1,8 +1,9 @@
 import { billingWithoutOffers } from '@/lib/services/billing';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import type { Services } from '@/lib/services/services';
-import { createTestPush } from './test-push';
+
 import { openSqliteDriver } from './sqlite-driver';
+import { createTestPush } from './test-push';
 
 function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { LocalDatabase } from '@/lib/database/local-database';
 import type { NewRow } from '@/lib/database/synced-tables';
 import { RecordStore } from '@/lib/sync/record-store';
 import type { SyncTransport } from '@/lib/sync/sync-transport';
+
 import { openSqliteDriver } from './sqlite-driver';
 
 const rejectAsOffline = () => Promise.reject(new Error('offline'));

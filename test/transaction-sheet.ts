@@ -1,8 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+
 import { TransactionSheet } from '@/components/transactions/sheet/transaction-sheet';
 import { transactions } from '@/lib/database/schema';
 import { i18n } from '@/lib/i18n/i18n';
 import type { RecordStore } from '@/lib/sync/record-store';
+
 import { renderScreen } from './render-screen';
 import { addTransaction } from './test-store';
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+
 import { useDataSource } from '@/hooks/use-data-source';
 import { useSetServerAccount } from '@/hooks/use-server-account';
 import { useServices } from '@/hooks/use-services';

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+
 import { ThemeProvider } from '@/components/ui/theme-provider';
 import { useServices } from '@/hooks/use-services';
 import { i18n } from '@/lib/i18n/i18n';

@@ -1,5 +1,6 @@
 import { useCalendars } from 'expo-localization';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+
 import { FirstDownloadScreen } from '@/components/sync/first-download-screen';
 import { useDevicePreferences } from '@/hooks/use-device-preferences';
 import { useLocalQuery } from '@/hooks/use-local-query';

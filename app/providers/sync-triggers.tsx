@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+
 import { useUserData } from '@/hooks/use-user-data';
 
 /** Syncs while mounted, and at once when the app resumes or the phone reconnects. */

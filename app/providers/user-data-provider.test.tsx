@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+
 import { flushTimers, renderScreen } from '@/test/render-screen';
 
 it('keeps exported files during the session', async () => {

@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
+
 import { useServices } from '@/hooks/use-services';
 import { useSession } from '@/hooks/use-session';
 import { UserDataContext } from '@/lib/session/user-data';
+
 import { DeviceDataSync } from './device-data-sync';
 import { SettingsProvider } from './settings-provider';
 import { SyncTriggers } from './sync-triggers';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+
 import { SourceRecordsScreen } from '@/components/chat/source-records-screen';
 import { MemoryNoteSheet } from '@/components/memory/memory-note-sheet';
 import { MemoryScreen } from '@/components/memory/memory-screen';
 import type { MemoryNote } from '@/lib/database/schema';
+
 import { SHEET_OPTIONS, Stack } from '../stack';
 
 export type ChatParamList = {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { MonthlyReportScreen } from '@/components/insights/report/monthly-report-screen';
 import { WeeklyHistoryScreen } from '@/components/insights/weekly-history-screen';
 import { WeeklySummaryScreen } from '@/components/insights/weekly-summary-screen';
+
 import { MODAL_OPTIONS, Stack } from '../stack';
 
 export type InsightsParamList = {

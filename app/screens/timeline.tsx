@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { EntrySheet } from '@/components/entries/entry-sheet';
 import { PeopleScreen } from '@/components/people/people-screen';
 import { PersonScreen } from '@/components/people/person-screen';
+
 import { SHEET_OPTIONS, Stack } from '../stack';
 
 export type TimelineParamList = {

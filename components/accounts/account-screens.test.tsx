@@ -1,10 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
+
 import { fxRates } from '@/lib/database/schema';
 import { listAccountBalances } from '@/lib/ledger/balances';
 import type { RecordStore } from '@/lib/sync/record-store';
 import { renderScreen } from '@/test/render-screen';
 import { addAccount, addTransaction } from '@/test/test-store';
+
 import { AccountFormScreen } from './account-form-screen';
 import { AccountScreen } from './account-screen';
 import { AccountsScreen } from './accounts-screen';

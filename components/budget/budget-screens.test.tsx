@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { listBudgets } from '@/lib/budget/budgets';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { getMonth, getMonthRange, shiftMonth } from '@/lib/dates/calendar';
@@ -6,6 +7,7 @@ import { getLocalNow } from '@/lib/dates/local-time';
 import { fillField, pressButton, setBudget } from '@/test/planning';
 import { renderScreen } from '@/test/render-screen';
 import { addTransaction } from '@/test/test-store';
+
 import { BudgetFormScreen } from './budget-form-screen';
 import { BudgetScreen } from './budget-screen';
 

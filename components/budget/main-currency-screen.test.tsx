@@ -1,10 +1,12 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
 import { listBudgets } from '@/lib/budget/budgets';
 import { settings } from '@/lib/database/schema';
 import { getMonth, shiftMonth } from '@/lib/dates/calendar';
 import { getLocalNow } from '@/lib/dates/local-time';
 import { addRate, fillField, pressButton, setBudget } from '@/test/planning';
 import { renderScreen } from '@/test/render-screen';
+
 import { MainCurrencyScreen } from './main-currency-screen';
 
 const month = getMonth(getLocalNow().date);

@@ -1,7 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { listCustomCategories } from '@/lib/categories/category-catalog';
 import { renderScreen } from '@/test/render-screen';
+
 import { CategoryFormScreen } from './category-form-screen';
 
 async function saveName(name: string) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
@@ -11,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useCategories } from '@/hooks/use-categories';
 import type { ApiSchemas } from '@/lib/api/api-client';
+
 import { AnswerFigure } from './answer-figure';
 
 const BAR_COLUMN_WIDTH = 52;

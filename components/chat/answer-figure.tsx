@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Amount } from '@/components/ui/amount';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-local-clock';

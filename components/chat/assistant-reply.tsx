@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/button';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
@@ -11,6 +12,7 @@ import { useUserData } from '@/hooks/use-user-data';
 import type { ChatMessage } from '@/lib/chat/chat-messages';
 import { undoMessage } from '@/lib/chat/send-message';
 import { translateError } from '@/lib/i18n/translate-error';
+
 import { AnswerCard } from './answer-card';
 import { DuplicateNotice } from './duplicate-notice';
 import { ReplyChips } from './reply-chips';

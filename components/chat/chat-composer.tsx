@@ -1,10 +1,12 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
+
 import { useServerAccount } from '@/hooks/use-server-account';
 import { useUserData } from '@/hooks/use-user-data';
 import { draftValue } from '@/lib/chat/draft';
 import { playHaptic } from '@/lib/haptics';
+
 import { MessageInput } from './message-input';
 import { VoiceNotice, type VoiceNoticeKind } from './voice-notice';
 import { VoiceRecorder } from './voice-recorder';

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { draftValue } from '@/lib/chat/draft';
 import { entries, transactions } from '@/lib/database/schema';
 import * as localTime from '@/lib/dates/local-time';
@@ -6,6 +7,7 @@ import { storeRows } from '@/lib/sync/stored-rows';
 import { renderScreen } from '@/test/render-screen';
 import { createServerAccount } from '@/test/server-account';
 import { addEntry, addTransaction } from '@/test/test-store';
+
 import { ChatScreen } from './chat-screen';
 
 const TODAY = '2026-12-16';

@@ -4,6 +4,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { ErrorState } from '@/components/ui/error-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,9 +24,10 @@ import { draftValue } from '@/lib/chat/draft';
 import { getPreviousMessageId } from '@/lib/chat/previous-message';
 import { getDeviceTimeZone } from '@/lib/dates/local-time';
 import { countUsesLeft } from '@/lib/subscription/quota';
+
 import { ChatComposer, type ComposerHandle } from './chat-composer';
-import { ConversationSkeleton } from './conversation-skeleton';
 import { ChatWelcome } from './chat-welcome';
+import { ConversationSkeleton } from './conversation-skeleton';
 import { EveningCard } from './evening-card';
 import { MessageList } from './message-list';
 import { UpgradePrompt } from './upgrade-prompt';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Banner } from '@/components/ui/banner';
 import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
 import type { ChatRecord } from '@/lib/chat/chat-records';
+
 import { useRecordSummary } from './use-record-summary';
 
 export function DuplicateNotice({ record }: { record: ChatRecord }): ReactElement {

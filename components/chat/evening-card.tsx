@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/button';
 import { GradientCard } from '@/components/ui/gradient-card';
 import { Icon } from '@/components/ui/icon';

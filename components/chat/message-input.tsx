@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
+
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { shadows, spacing, typography } from '@/constants/theme';

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+
 import { MessageBubble } from '@/components/ui/message-bubble';
 import { Text } from '@/components/ui/text';
 import { VirtualList, type VirtualListRef } from '@/components/ui/virtual-list';
@@ -10,6 +11,7 @@ import type { ChatItem } from '@/lib/chat/chat-items';
 import type { UnsentMessage } from '@/lib/database/schema';
 import { getRelativeDayName } from '@/lib/dates/day-names';
 import { formatShortDate } from '@/lib/dates/format-date';
+
 import { AssistantReply } from './assistant-reply';
 import { UnsentBubble } from './unsent-bubble';
 import type { SendAttempt } from './use-message-sender';

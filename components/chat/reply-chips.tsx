@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { RecordChip } from '@/components/ui/record-chip';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
 import type { ReplyDetails } from '@/lib/chat/chat-messages';
 import type { ChatRecord } from '@/lib/chat/chat-records';
+
 import { useRecordSummary } from './use-record-summary';
 
 interface ReplyChipsProps {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -18,6 +19,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { listChatRecords, type ChatRecord } from '@/lib/chat/chat-records';
 import { formatShortDate } from '@/lib/dates/format-date';
+
 import { useRecordSummary } from './use-record-summary';
 
 function SourceRow({ record }: { record: ChatRecord }): ReactElement {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { MessageBubble } from '@/components/ui/message-bubble';
@@ -14,6 +15,7 @@ import { getErrorCode } from '@/lib/api/api-error';
 import { removeUnsentMessage } from '@/lib/chat/send-message';
 import type { UnsentMessage } from '@/lib/database/schema';
 import { translateError } from '@/lib/i18n/translate-error';
+
 import type { SendAttempt } from './use-message-sender';
 
 interface UnsentBubbleProps {

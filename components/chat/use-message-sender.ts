@@ -1,4 +1,5 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
+
 import { useUserData } from '@/hooks/use-user-data';
 import { keepUnsentMessage, sendMessage, type MessageResponse } from '@/lib/chat/send-message';
 import type { UnsentMessage } from '@/lib/database/schema';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import { useCategories } from '@/hooks/use-categories';
 import { useLocale } from '@/hooks/use-locale';
 import type { ChatRecord } from '@/lib/chat/chat-records';

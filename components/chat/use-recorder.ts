@@ -5,6 +5,7 @@ import {
   type RecorderState,
 } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef } from 'react';
+
 import { useServices } from '@/hooks/use-services';
 
 const RECORDING_OPTIONS = {

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+
 import { useServices } from '@/hooks/use-services';
 import { useUserData } from '@/hooks/use-user-data';
 import { ApiError, getErrorCode } from '@/lib/api/api-error';
 import { isSilence } from '@/lib/voice/recording-levels';
 import { transcribeRecording } from '@/lib/voice/transcribe-recording';
+
 import { useRecorder } from './use-recorder';
 
 const METER_INTERVAL_MS = 100;

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+
 import { Banner } from '@/components/ui/banner';
+
 import type { VoiceFailure } from './use-voice-recording';
 
 export type VoiceNoticeKind = VoiceFailure | 'permission_denied' | 'use_dictation';

@@ -1,8 +1,10 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
+
 import { createErrorResponse } from '@/test/mock-api';
 import { renderScreen } from '@/test/render-screen';
 import { createServerAccount } from '@/test/server-account';
+
 import { ChatScreen } from './chat-screen';
 
 async function pressMicrophone({

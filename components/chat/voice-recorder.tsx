@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -8,6 +9,7 @@ import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { translateError } from '@/lib/i18n/translate-error';
 import { convertToLevel } from '@/lib/voice/recording-levels';
+
 import { useVoiceRecording, type VoiceFailure } from './use-voice-recording';
 
 const BAR_COUNT = 30;

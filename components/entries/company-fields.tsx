@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { usePeople } from '@/hooks/use-people';
 import { places } from '@/lib/database/schema';
 import { splitNames, type EntryFormValues } from '@/lib/entries/entry-form';
+
 import { SuggestionChips } from './suggestion-chips';
 
 interface FieldsProps {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { useDiscardGuard } from '@/components/ui/discard-guard';
@@ -19,6 +20,7 @@ import { ENTRY_KINDS } from '@/lib/database/enums';
 import { ENTRY_KIND_APPEARANCES } from '@/lib/entries/entry-appearance';
 import { createEntry, updateEntry, type EntryFormContext } from '@/lib/entries/entry-editing';
 import { createEntryFormSchema, type EntryFormValues } from '@/lib/entries/entry-form';
+
 import { PeopleField, PlaceField } from './company-fields';
 import { MeasureFields } from './measure-fields';
 

@@ -1,7 +1,9 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
 import { entries, outbox, people } from '@/lib/database/schema';
 import { storeRows } from '@/lib/sync/stored-rows';
 import { renderScreen } from '@/test/render-screen';
+
 import { EntrySheet } from './entry-sheet';
 
 async function typeText(label: string, text: string) {

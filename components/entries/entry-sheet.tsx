@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ErrorState } from '@/components/ui/error-state';
 import { MissingRecordState } from '@/components/ui/missing-record-state';
 import { Sheet } from '@/components/ui/sheet';
@@ -11,6 +12,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { getLocalNow } from '@/lib/dates/local-time';
 import { loadEntryForm } from '@/lib/entries/entry-editing';
 import { createEmptyEntryForm } from '@/lib/entries/entry-form';
+
 import { EntryForm } from './entry-form';
 
 export function EntrySheet(): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Icon } from '@/components/ui/icon';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { normalizeText } from '@/lib/text/normalize-text';
 

@@ -11,8 +11,8 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { sizes, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useLocale } from '@/hooks/use-locale';
-import type { GoalSummary } from '@/lib/goals/goal-queries';
 import { formatBarLabel, formatPeriodName } from '@/lib/goals/format-goal';
+import type { GoalSummary } from '@/lib/goals/goal-queries';
 
 import { useGoalDisplay } from './use-goal-display';
 

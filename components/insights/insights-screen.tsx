@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,6 +12,7 @@ import { ScreenBody } from '@/components/ui/screen-body';
 import { TabHeader } from '@/components/ui/tab-header';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import type { Insights } from '@/lib/insights/insight-types';
+
 import { EarlierWeeks } from './earlier-weeks';
 import { CardSkeletons, QueryError, StaleNotice } from './query-states';
 import { ReportBanner } from './report-banner';

@@ -1,7 +1,9 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
 import { createInsights, createWeeklySummary } from '@/test/insights';
 import { createErrorResponse, mockApi } from '@/test/mock-api';
 import { renderScreen } from '@/test/render-screen';
+
 import { InsightsScreen } from './insights-screen';
 import { WeeklyHistoryScreen } from './weekly-history-screen';
 import { WeeklySummaryScreen } from './weekly-summary-screen';

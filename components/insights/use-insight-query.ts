@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+
 import { useServerQuery, type ServerQueryResult } from '@/hooks/use-server-query';
 import { useUserData } from '@/hooks/use-user-data';
 import { getResponseBody, type ApiClient } from '@/lib/api/api-client';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Amount } from '@/components/ui/amount';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -16,6 +17,7 @@ import { describeWeekTrend, getWeekTitle } from '@/lib/insights/describe-week';
 import type { WeeklySummary } from '@/lib/insights/insight-types';
 import { FIGURE_APPEARANCES, formatFigure, listHighlights } from '@/lib/insights/week-figures';
 import { formatMoney } from '@/lib/money/format-money';
+
 import { DiscoveryCard } from './discovery-card';
 import { WeekChart } from './week-chart';
 

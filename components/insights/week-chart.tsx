@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import { MiniBarChart } from '@/components/ui/mini-bar-chart';
 import { useLocale } from '@/hooks/use-locale';
 import { formatDate } from '@/lib/dates/format-date';

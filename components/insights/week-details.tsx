@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
@@ -13,6 +14,7 @@ import { useCategories } from '@/hooks/use-categories';
 import { useLocale } from '@/hooks/use-locale';
 import type { WeekDetails, WeeklySummary } from '@/lib/insights/insight-types';
 import { formatMoney } from '@/lib/money/format-money';
+
 import { DiscoveryCard } from './discovery-card';
 
 interface WeekDetailSectionsProps {

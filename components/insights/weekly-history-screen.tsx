@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { Header } from '@/components/ui/header';
 import { ListCell } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
@@ -12,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import { useUserData } from '@/hooks/use-user-data';
 import { getResponseBody } from '@/lib/api/api-client';
+
 import { QueryError } from './query-states';
 import { WeekRow } from './week-row';
 

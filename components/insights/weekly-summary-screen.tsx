@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
 import { Amount } from '@/components/ui/amount';
 import { Card } from '@/components/ui/card';
@@ -15,6 +16,7 @@ import { useRouteParams } from '@/hooks/use-route-params';
 import { formatDateRange } from '@/lib/dates/format-date';
 import { describeWeekTrend } from '@/lib/insights/describe-week';
 import type { WeeklySummary } from '@/lib/insights/insight-types';
+
 import { DiscoveryCard } from './discovery-card';
 import { FigureGrid } from './figure-grid';
 import { LockedRow } from './locked-row';

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { listMemoryNotes } from '@/lib/memory/memory-notes';
 import { storeRows } from '@/lib/sync/stored-rows';
 import { createErrorResponse, type ApiRoutes } from '@/test/mock-api';
 import { renderScreen } from '@/test/render-screen';
-import { translateErrorCode } from '@/lib/i18n/translate-error';
+
 import { MemoryNoteSheet } from './memory-note-sheet';
 
 const note = {

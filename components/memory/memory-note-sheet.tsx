@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
 import { BottomPanel } from '@/components/ui/bottom-panel';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDiscardGuard } from '@/components/ui/discard-guard';

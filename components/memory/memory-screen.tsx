@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { LastSeenText } from '@/components/people/last-seen-text';
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { Banner } from '@/components/ui/banner';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-local-clock';
 import { describeLastSeen } from '@/lib/people/absence';

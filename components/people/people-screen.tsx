@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { ListCell } from '@/components/ui/list-group';
@@ -16,6 +17,7 @@ import { useToday } from '@/hooks/use-local-clock';
 import { usePeople } from '@/hooks/use-people';
 import { describeLastSeen } from '@/lib/people/absence';
 import { normalizeText } from '@/lib/text/normalize-text';
+
 import { LastSeenText } from './last-seen-text';
 import { PersonAvatar } from './person-avatar';
 

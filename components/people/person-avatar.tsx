@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { IconTile } from '@/components/ui/icon-tile';
 import { useLocale } from '@/hooks/use-locale';
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { useRecordWrite } from '@/components/ui/use-record-write';
 import type { Person } from '@/lib/database/schema';
+
 import { RenameSheet } from './rename-sheet';
 
 type MenuAction = 'rename' | 'merge' | 'remove';

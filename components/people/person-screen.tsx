@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { Header } from '@/components/ui/header';
 import { MissingRecordState } from '@/components/ui/missing-record-state';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { usePeople } from '@/hooks/use-people';
 import { useRouteParams } from '@/hooks/use-route-params';
+
 import { PersonMenu } from './person-menu';
 import { PersonSummaryCard } from './person-summary-card';
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
 import { useReminderSwitches } from '@/components/reminders/use-reminder-switches';
 import { Amount } from '@/components/ui/amount';
@@ -17,6 +18,7 @@ import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSettings } from '@/hooks/use-settings';
 import { getPeriodTotals } from '@/lib/ledger/period-totals';
 import type { PersonSummary } from '@/lib/people/people-queries';
+
 import { LastSeenText } from './last-seen-text';
 import { PersonAvatar } from './person-avatar';
 

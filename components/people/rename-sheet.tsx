@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SaveButton } from '@/components/ui/save-button';

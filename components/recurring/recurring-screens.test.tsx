@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+
 import { archiveAccount } from '@/lib/accounts/account-actions';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { listRecurringPayments } from '@/lib/recurring/recurring-payments';
 import { fillField, pressButton } from '@/test/planning';
 import { renderScreen } from '@/test/render-screen';
 import { addAccount, addRecurringPayment } from '@/test/test-store';
+
 import { RecurringFormScreen } from './recurring-form-screen';
 import { RecurringScreen } from './recurring-screen';
 

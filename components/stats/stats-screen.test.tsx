@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { addMonths } from '@/lib/dates/calendar';
 import { getLocalNow } from '@/lib/dates/local-time';
@@ -7,6 +8,7 @@ import type { DateTimePickerProps } from '@/lib/services/date-time-picker';
 import { fillField, pressButton } from '@/test/planning';
 import { renderScreen } from '@/test/render-screen';
 import { addTransaction } from '@/test/test-store';
+
 import { StatsScreen } from './stats-screen';
 
 const today = getLocalNow().date;

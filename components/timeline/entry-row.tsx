@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useLocale } from '@/hooks/use-locale';

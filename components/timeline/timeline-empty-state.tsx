@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { EmptyState } from '@/components/ui/empty-state';
 
 interface TimelineEmptyStateProps {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { TransactionRow } from '@/components/transactions/transaction-row';
 import { DayList } from '@/components/ui/day-list';
 import { useUndoableDelete } from '@/components/ui/use-undoable-delete';
@@ -11,6 +12,7 @@ import {
   type TimelineFilter,
   type TimelineRecord,
 } from '@/lib/timeline/timeline-records';
+
 import { EntryRow } from './entry-row';
 
 interface TimelineListProps {

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { renderScreen } from '@/test/render-screen';
 import { addEntry } from '@/test/test-store';
+
 import { TimelineScreen } from './timeline-screen';
 
 const renderWithEntry = () =>

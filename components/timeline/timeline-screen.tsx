@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateRangeSheet } from '@/components/ui/date-range-sheet';
@@ -15,6 +16,7 @@ import { ENTRY_KINDS } from '@/lib/database/enums';
 import { addDays, type DateRange } from '@/lib/dates/calendar';
 import { formatDateRange } from '@/lib/dates/format-date';
 import { hasTimelineRecords, type RecordKind } from '@/lib/timeline/timeline-records';
+
 import { RecallCard } from './recall-card';
 import { RECORD_KIND_APPEARANCES } from './record-kinds';
 import { TimelineEmptyState } from './timeline-empty-state';

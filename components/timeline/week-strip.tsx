@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/theme';
@@ -10,6 +11,7 @@ import { addDays, getDayOfMonth, listDates } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format-date';
 import { capitalize } from '@/lib/text/capitalize';
 import { listDayKinds } from '@/lib/timeline/day-summaries';
+
 import { RECORD_KIND_APPEARANCES } from './record-kinds';
 
 const MAX_DOT_COUNT = 3;

@@ -1,9 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { addMonths } from '@/lib/dates/calendar';
 import { getLocalNow } from '@/lib/dates/local-time';
 import { renderScreen } from '@/test/render-screen';
 import { addAccount, addTransaction } from '@/test/test-store';
+
 import { TransactionListScreen } from './transaction-list-screen';
 import { TransactionsScreen } from './transactions-screen';
 

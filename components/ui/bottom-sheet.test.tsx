@@ -1,7 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
+
 import { renderScreen } from '@/test/render-screen';
+
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
 import { useToast } from './toast';

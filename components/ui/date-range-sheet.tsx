@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { DateRange } from '@/lib/dates/calendar';
+
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
 import { DateField } from './date-field';

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { sizes, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/use-local-clock';
 import type { LocalPages } from '@/hooks/use-local-pages';
+
 import { DayHeader } from './day-header';
 import { ErrorState } from './error-state';
 import { ListCell } from './list-group';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+
 import type { SyncedTableName } from '@/lib/database/synced-tables';
+
 import { Button } from './button';
 import { useUndoableDelete } from './use-undoable-delete';
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-
 import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { Text } from './text';
 
 export interface FieldProps {

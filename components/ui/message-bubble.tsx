@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
+
 import { Text } from './text';
 
 interface MessageBubbleProps {

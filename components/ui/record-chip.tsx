@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import type { IconName } from '@/constants/icons';
 import { spacing, type Hue } from '@/constants/theme';
+
 import { Card } from './card';
 import { IconTile } from './icon-tile';
 import { Text } from './text';

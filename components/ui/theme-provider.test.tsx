@@ -1,6 +1,8 @@
 import { render } from '@testing-library/react-native';
+
 import { ServicesContext } from '@/lib/services/services';
 import { createTestServices } from '@/test/test-services';
+
 import { ThemeProvider } from './theme-provider';
 
 it.each([

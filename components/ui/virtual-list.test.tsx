@@ -1,6 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+
 import { flushTimers } from '@/test/render-screen';
+
 import { VirtualList } from './virtual-list';
 
 function createList(names: string[]) {

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import type { DeviceServices } from '@/lib/services/services';
+
 import { fakePush } from '../fakePush';
 import { browserDateTimePicker } from './date-time-picker';
 import { browserFiles } from './files';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { useTheme } from '@/hooks/use-theme';
 import type { DateTimePickerProps, DateTimePickerService } from '@/lib/services/date-time-picker';
 

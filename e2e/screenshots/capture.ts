@@ -1,12 +1,13 @@
 import { createInstance } from 'i18next';
+
+import type { Scene } from './scene';
+import { SCENES_BY_FEATURE } from './scenes';
 import { en } from '../../lib/i18n/locales/en';
 import { fr } from '../../lib/i18n/locales/fr';
 import { tr } from '../../lib/i18n/locales/tr';
 import { openApp } from '../support/phone';
 import { expect, test } from '../support/test';
 import { TestUser } from '../support/test-user';
-import type { Scene } from './scene';
-import { SCENES_BY_FEATURE } from './scenes';
 
 const SETTLE_MS = 900;
 const MAIN_CURRENCIES = { en: 'USD', fr: 'EUR', tr: 'TRY' };

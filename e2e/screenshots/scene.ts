@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+
 import { API_URL } from '../support/environment';
 import type { TestUser } from '../support/test-user';
 

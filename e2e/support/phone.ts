@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+
 import { API_PORT, API_URL } from './environment';
 import type { TestUser } from './test-user';
 

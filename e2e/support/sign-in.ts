@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { getSignInCode } from './test-user';
 
 export async function requestCode(page: Page, email: string) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { createApiClient } from '@/lib/api/api-client';
 import { LocalDatabase } from '@/lib/database/local-database';
 import { SYNCED_TABLES, type SyncedTableName } from '@/lib/database/synced-tables';
@@ -7,6 +8,7 @@ import { discardRejectedChange, listRejectedChanges } from '@/lib/sync/outbox-st
 import { RecordStore } from '@/lib/sync/record-store';
 import type { SyncTransport } from '@/lib/sync/sync-transport';
 import { openSqliteDriver } from '@/test/sqlite-driver';
+
 import { API_URL } from './environment';
 import { test } from './test';
 import type { TestUser } from './test-user';

@@ -2,6 +2,7 @@ import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { RowFields, SyncedTableName } from '@/lib/database/synced-tables';
 import type { DeletedRow } from '@/lib/sync/record-writer';
 import { addEntry, addTransaction } from '@/test/test-store';
+
 import type { NetworkFault, SyncDevice } from './sync-device';
 
 export interface Step {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { API_URL, TIME_ZONE } from './environment';
 
 export async function callApi(

@@ -7,6 +7,7 @@ import {
   addTransaction,
   createTestStore,
 } from '@/test/test-store';
+
 import { archiveAccount, setCurrentBalance } from './account-actions';
 
 async function createBankAndCard() {

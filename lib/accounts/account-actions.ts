@@ -2,6 +2,7 @@ import { recurringPayments, settings } from '@/lib/database/schema';
 import { listAccountBalances } from '@/lib/ledger/balances';
 import { MAX_AMOUNT_MINOR } from '@/lib/money/money';
 import { MissingRowError, type RecordWriter } from '@/lib/sync/record-writer';
+
 import type { AccountFields } from './account-form';
 import { involvesAccount, isAccountInUse, listAccounts } from './account-queries';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { ACCOUNT_KINDS, type AccountKind } from '@/lib/database/enums';
 import { addFieldIssues } from '@/lib/forms/add-field-issues';
 import { i18n } from '@/lib/i18n/i18n';

@@ -1,4 +1,5 @@
 import { asc, eq, or, type SQL } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { accounts, recurringPayments, transactions, type Account } from '@/lib/database/schema';
 

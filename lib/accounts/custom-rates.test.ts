@@ -1,6 +1,7 @@
 import { fxRates } from '@/lib/database/schema';
 import { RateTable } from '@/lib/ledger/rate-table';
 import { createTestStore } from '@/test/test-store';
+
 import { listEditableRates, saveCustomRates, type EnteredRates } from './custom-rates';
 
 async function createStoreWithDollarFeed() {

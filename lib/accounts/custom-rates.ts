@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { customRates, fxRates } from '@/lib/database/schema';
 import { LATEST_RATE_DATE, RateTable } from '@/lib/ledger/rate-table';

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+
 import { MAX_AMOUNT_MINOR } from '@/lib/money/money';
+
 import { applyRate, getImpliedRate, parseRate } from './exchange-rates';
 
 it('implies a rate that reproduces the converted amount exactly', () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { Locale } from '@/lib/i18n/languages';
 import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { getDecimalSeparator } from '@/lib/money/format-money';

@@ -1,4 +1,5 @@
 import { mockApi } from '@/test/mock-api';
+
 import { createApiClient, getResponseBody } from './api-client';
 
 function getAccount() {

@@ -1,4 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
+
 import { ApiError } from './api-error';
 import type { components, paths } from './schema.generated';
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { createAmountSchema } from '@/lib/money/amount-schema';
+
 import type { BudgetFields } from './budgets';
 
 export interface BudgetFormValues {

@@ -1,4 +1,5 @@
 import { countDaysBetween, getMonth, getMonthRange } from '@/lib/dates/calendar';
+
 import type { BudgetStatus } from './budget-status';
 
 export interface BudgetPace {

@@ -1,9 +1,10 @@
-import { archiveAccount } from '@/lib/accounts/account-actions';
 import cases from '@/backend/test/rule-cases/budget-status.json';
+import { archiveAccount } from '@/lib/accounts/account-actions';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { addRate, setBudget } from '@/test/planning';
 import { loadRuleCase } from '@/test/rule-cases';
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
+
 import { getBudgetOutlook, getBudgetPace, getDisplayedProgress } from './budget-pace';
 import { listBudgetStatuses } from './budget-status';
 

@@ -2,6 +2,7 @@ import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import { getMonthRange } from '@/lib/dates/calendar';
 import { getPeriodTotals, type PeriodFilter } from '@/lib/ledger/period-totals';
+
 import { listBudgets } from './budgets';
 
 /** `warning` is from 80% to 100% of the limit, both inclusive. `exceeded` is above it. */

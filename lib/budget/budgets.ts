@@ -1,4 +1,5 @@
 import { asc, lte, min } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { budgets, type Budget } from '@/lib/database/schema';
 import type { RecordWriter } from '@/lib/sync/record-writer';

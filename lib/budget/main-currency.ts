@@ -1,6 +1,7 @@
 import type { Database } from '@/lib/database/local-database';
 import { LATEST_RATE_DATE, RateTable } from '@/lib/ledger/rate-table';
 import type { RecordWriter } from '@/lib/sync/record-writer';
+
 import { listBudgets, saveBudget, type ActiveBudget, type BudgetFields } from './budgets';
 
 export interface BudgetConversion {

@@ -1,9 +1,11 @@
 import { asc } from 'drizzle-orm';
+
 import type { IconName } from '@/constants/icons';
 import { HUES, type Hue } from '@/constants/theme';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { categories, type CustomCategory } from '@/lib/database/schema';
+
 import {
   BUILT_IN_CATEGORIES,
   BUILT_IN_CATEGORY_IDS,

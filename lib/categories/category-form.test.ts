@@ -6,6 +6,7 @@ import {
   addTransaction,
   createTestStore,
 } from '@/test/test-store';
+
 import { BUILT_IN_CATEGORY_IDS } from './built-in-categories';
 import { listCustomCategories } from './category-catalog';
 import { deleteCategory } from './category-form';

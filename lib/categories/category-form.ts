@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+
 import { budgets } from '@/lib/database/schema';
 import { i18n } from '@/lib/i18n/i18n';
 import type { RecordWriter } from '@/lib/sync/record-writer';
 import { normalizeText } from '@/lib/text/normalize-text';
+
 import type { Category, CategoryCatalog } from './category-catalog';
 
 export const MAX_CATEGORY_NAME_LENGTH = 40;

@@ -1,5 +1,6 @@
 import { categoryRules } from '@/lib/database/schema';
 import { createTestStore } from '@/test/test-store';
+
 import { BUILT_IN_CATEGORY_IDS } from './built-in-categories';
 import { teachCategoryRule } from './category-rules';
 

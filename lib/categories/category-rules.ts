@@ -1,4 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
+
 import { categoryRules } from '@/lib/database/schema';
 import type { RecordWriter } from '@/lib/sync/record-writer';
 import { normalizeMerchant } from '@/lib/text/normalize-text';

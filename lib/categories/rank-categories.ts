@@ -1,5 +1,6 @@
 import type { CategoryType } from '@/lib/database/enums';
 import type { CategoryUsage } from '@/lib/transactions/transaction-queries';
+
 import { BUILT_IN_CATEGORY_IDS } from './built-in-categories';
 import type { Category, CategoryCatalog } from './category-catalog';
 

@@ -1,5 +1,6 @@
 import type { CategoryType } from '@/lib/database/enums';
 import { normalizeText } from '@/lib/text/normalize-text';
+
 import type { Category, CategoryCatalog } from './category-catalog';
 
 export interface CategoryFamily {

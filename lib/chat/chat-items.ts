@@ -1,5 +1,6 @@
 import type { UnsentMessage } from '@/lib/database/schema';
 import { convertToLocalDateTime } from '@/lib/dates/time-zones';
+
 import type { ChatMessage } from './chat-messages';
 
 type MessageItem =

@@ -1,7 +1,9 @@
 import { asc, desc, sql } from 'drizzle-orm';
+
 import type { ApiSchemas } from '@/lib/api/api-client';
 import type { Database } from '@/lib/database/local-database';
 import { messages, unsentMessages, type Message, type UnsentMessage } from '@/lib/database/schema';
+
 import { listChatRecords, type ChatRecord } from './chat-records';
 
 export type ReplyDetails = ApiSchemas['ReplyDetails'];

@@ -1,4 +1,5 @@
 import { createTestStore } from '@/test/test-store';
+
 import { listUnsentMessages } from './chat-messages';
 import { keepUnsentMessage } from './send-message';
 

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import { getResponseBody, type ApiSchemas } from '@/lib/api/api-client';
 import type { LocalDatabase } from '@/lib/database/local-database';
 import { unsentMessages, type UnsentMessage } from '@/lib/database/schema';

@@ -1,7 +1,9 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
 import { openSqliteDriver } from '@/test/sqlite-driver';
+
 import { LocalDatabase } from './local-database';
 import { defineLocalValue } from './local-values';
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+
 import migrations from './migrations.generated.json';
 import type { SqliteDriver } from './sqlite-driver';
 import { TaskQueue } from './task-queue';

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import type { Database } from './local-database';
 import { localValues } from './schema';
 

@@ -1,4 +1,5 @@
 import { i18n } from '@/lib/i18n/i18n';
+
 import { addDays } from './calendar';
 
 /** Returns the translated "Today" or "Yesterday", or null for any other `date`. */

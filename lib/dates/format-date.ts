@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/i18n/languages';
+
 import type { DateRange } from './calendar';
 
 const DATE_STYLES = {

@@ -1,4 +1,5 @@
 import { getCalendars } from 'expo-localization';
+
 import { convertToLocalDateTime, type LocalDateTime } from './time-zones';
 
 /** `Date` keeps the previous zone after travel until the app restarts, so the phone is asked. */

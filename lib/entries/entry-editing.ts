@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { entries, people, places } from '@/lib/database/schema';
 import type { NewRow } from '@/lib/database/synced-tables';
@@ -6,6 +7,7 @@ import { convertToInstant, convertToLocalDateTime } from '@/lib/dates/time-zones
 import type { Locale } from '@/lib/i18n/languages';
 import type { RecordWriter } from '@/lib/sync/record-writer';
 import { normalizeText } from '@/lib/text/normalize-text';
+
 import {
   formatQuantityInput,
   hasQuantity,

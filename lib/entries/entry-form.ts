@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
+
 import { ACTIVITY_KEYS, ENTRY_KINDS, ENTRY_UNITS, type EntryKind } from '@/lib/database/enums';
 import type { LocalDateTime } from '@/lib/dates/time-zones';
 import type { Locale } from '@/lib/i18n/languages';

@@ -1,5 +1,6 @@
 import type { Database } from '@/lib/database/local-database';
 import type { TextFile } from '@/lib/services/files';
+
 import { exportEntriesCsv, exportTransactionsCsv } from './export-csv';
 import { exportJson } from './export-json';
 

@@ -7,6 +7,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import type settingsText from '@/lib/i18n/locales/en/settings.json';
 import { convertToMajorUnits } from '@/lib/money/money';
 import { getDisplayedAmounts } from '@/lib/transactions/displayed-amounts';
+
 import { formatCsv, type CsvCell } from './csv';
 import { readAllRows } from './read-all-rows';
 

@@ -2,6 +2,7 @@ import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Database } from '@/lib/database/local-database';
 import { unsentMessages } from '@/lib/database/schema';
 import { SYNCED_TABLES } from '@/lib/database/synced-tables';
+
 import { readAllRows } from './read-all-rows';
 
 const FORMAT_VERSION = 1;

@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { SYNCED_TABLES } from '@/lib/database/synced-tables';
 import { i18n } from '@/lib/i18n/i18n';
 import { storeRows } from '@/lib/sync/stored-rows';
 import { addAccount, addEntry, addTransaction, createTestStore } from '@/test/test-store';
+
 import { exportEntriesCsv, exportTransactionsCsv } from './export-csv';
 import { exportJson } from './export-json';
 

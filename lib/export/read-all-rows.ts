@@ -1,4 +1,5 @@
 import { asc, gt } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import type { SYNCED_TABLES, SyncedTableName } from '@/lib/database/synced-tables';
 

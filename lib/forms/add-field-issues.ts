@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+
 import { translateErrorCode } from '@/lib/i18n/translate-error';
 
 /** Each value of `errorCodes` is a key of the `errors` translations, or empty for a valid field. */

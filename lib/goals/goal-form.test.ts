@@ -1,5 +1,6 @@
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { CategoryCatalog } from '@/lib/categories/category-catalog';
+
 import { convertToGoalValues, createGoalSchema, type GoalFormValues } from './goal-form';
 import { GOAL_TEMPLATES, TEMPLATE_KEYS } from './goal-templates';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import type { CategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Goal } from '@/lib/database/schema';
 import { formatQuantityInput } from '@/lib/entries/entry-form';
@@ -7,6 +8,7 @@ import type { Locale } from '@/lib/i18n/languages';
 import { translateErrorCode } from '@/lib/i18n/translate-error';
 import { formatAmountInput } from '@/lib/money/format-money';
 import { parseDecimal, parseSignedAmount } from '@/lib/money/parse-amount';
+
 import {
   getGoalSubject,
   isActivityKey,

@@ -3,6 +3,7 @@ import type { Goal } from '@/lib/database/schema';
 import { addGoal, addRun, RUNNING_GOAL } from '@/test/goals';
 import { loadRuleCase } from '@/test/rule-cases';
 import { createTestStore } from '@/test/test-store';
+
 import { findReachedPeriod, getGoalSummary, listGoalSummaries } from './goal-queries';
 
 const CONTEXT = { today: '2027-01-13', timeZone: 'UTC', mainCurrency: 'USD' };

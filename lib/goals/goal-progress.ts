@@ -1,4 +1,5 @@
 import { and, between, count, eq, sql } from 'drizzle-orm';
+
 import { loadCategoryCatalog } from '@/lib/categories/category-catalog';
 import type { Database } from '@/lib/database/local-database';
 import { entries, type Goal } from '@/lib/database/schema';

@@ -1,8 +1,10 @@
 import { asc, eq } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { goals, type Goal } from '@/lib/database/schema';
 import { addDays, getCalendarRange, type DateRange } from '@/lib/dates/calendar';
 import { convertToLocalDateTime } from '@/lib/dates/time-zones';
+
 import { getGoalProgress, type GoalContext, type GoalProgress } from './goal-progress';
 
 export interface GoalSummary {

@@ -1,5 +1,6 @@
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Goal } from '@/lib/database/schema';
+
 import type { SubjectFields } from './goal-subjects';
 
 export interface GoalTemplate extends SubjectFields, Pick<Goal, 'period' | 'direction'> {

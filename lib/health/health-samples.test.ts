@@ -1,6 +1,7 @@
 import { healthSamples } from '@/lib/database/schema';
 import { createHealthSource } from '@/test/data-sources';
 import { createTestStore } from '@/test/test-store';
+
 import { syncHealthSamples } from './health-samples';
 
 const TODAY = '2026-12-16';

@@ -1,4 +1,5 @@
 import { asc, eq } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { healthSamples, type HealthSample } from '@/lib/database/schema';
 import { addDays } from '@/lib/dates/calendar';

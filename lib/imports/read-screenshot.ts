@@ -3,6 +3,7 @@ import type { Account } from '@/lib/database/schema';
 import { getLocalNow } from '@/lib/dates/local-time';
 import type { Files } from '@/lib/services/files';
 import type { UserData } from '@/lib/session/user-data';
+
 import { createReviewRow, type ImportReview } from './import-review';
 
 export interface ScreenshotRequest {

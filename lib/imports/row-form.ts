@@ -1,8 +1,10 @@
 import { z } from 'zod';
+
 import { CATEGORY_TYPES, type CategoryType } from '@/lib/database/enums';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { createAmountSchema } from '@/lib/money/amount-schema';
+
 import type { RowEdits } from './import-review';
 
 export interface RowFormValues {

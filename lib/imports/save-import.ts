@@ -1,5 +1,6 @@
 import { teachCategoryRule } from '@/lib/categories/category-rules';
 import type { RecordWriter } from '@/lib/sync/record-writer';
+
 import { listSelectedRows, type ImportReview } from './import-review';
 
 /** Saves the selected rows, and teaches a rule for each one whose category was corrected. */

@@ -4,6 +4,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { formatPercent } from '@/lib/money/format-money';
 import { getTrendDirection, type TrendDirection } from '@/lib/money/trend';
+
 import type { WeeklySummary } from './insight-types';
 
 interface SpendingTrend {

@@ -1,5 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { GradientName } from '@/constants/theme';
+
 import type { MonthlyReport } from './insight-types';
 
 export type ReportCardKind = keyof MonthlyReport['cards'];

@@ -3,6 +3,7 @@ import { formatQuantity } from '@/lib/entries/format-quantity';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { formatNumber } from '@/lib/money/format-money';
+
 import type { WeekFigures } from './insight-types';
 
 export type JournalFigure = Exclude<keyof WeekFigures, 'spentMinor' | 'unconvertedCount'>;

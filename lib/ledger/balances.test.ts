@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+
 import cases from '@/backend/test/rule-cases/balance.json';
 import { loadRuleCase } from '@/test/rule-cases';
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
+
 import { getBalances } from './balances';
 
 it.each(cases)('$name', async ({ given, mainCurrency, expected }) => {

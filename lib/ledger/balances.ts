@@ -1,7 +1,9 @@
 import { asc, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
 import type { Database } from '@/lib/database/local-database';
 import { accounts, BALANCE_CHANGE, transactions, type Account } from '@/lib/database/schema';
+
 import { LATEST_RATE_DATE, RateTable } from './rate-table';
 
 export interface AccountBalance extends Account {

@@ -1,6 +1,7 @@
 import cases from '@/backend/test/rule-cases/period-total.json';
 import { CategoryCatalog, listCustomCategories } from '@/lib/categories/category-catalog';
 import { loadRuleCase } from '@/test/rule-cases';
+
 import { getPeriodTotals, type PeriodFilter } from './period-totals';
 
 describe.each(['none', 'category', 'day', 'month'] as const)('grouped by %s', (grouping) => {

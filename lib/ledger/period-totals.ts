@@ -1,10 +1,12 @@
 import { and, between, count, eq, inArray, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { accounts, entries, transactions, type Account } from '@/lib/database/schema';
 import type { DateRange } from '@/lib/dates/calendar';
 import { includesPerson } from '@/lib/people/people-queries';
+
 import { RateTable } from './rate-table';
 
 export interface PeriodFilter extends DateRange {

@@ -1,5 +1,6 @@
 import { fxRates } from '@/lib/database/schema';
 import { createTestStore } from '@/test/test-store';
+
 import { LATEST_RATE_DATE, RateTable } from './rate-table';
 
 async function loadRates(range?: { from: string; to: string }) {

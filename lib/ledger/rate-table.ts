@@ -1,4 +1,5 @@
 import { and, asc, eq, sql } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { customRates, fxRates, type DatedRate } from '@/lib/database/schema';
 import type { DateRange } from '@/lib/dates/calendar';

@@ -1,6 +1,7 @@
 import { places } from '@/lib/database/schema';
 import { createLocationSource } from '@/test/data-sources';
 import { createTestStore } from '@/test/test-store';
+
 import { locatePlace } from './place-coordinates';
 
 it('gives a place without coordinates the phone’s', async () => {

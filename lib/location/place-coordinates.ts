@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+
 import { places } from '@/lib/database/schema';
 import type { LocationSource } from '@/lib/services/data-sources';
 import type { RecordStore } from '@/lib/sync/record-store';

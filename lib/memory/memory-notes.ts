@@ -1,4 +1,5 @@
 import { desc } from 'drizzle-orm';
+
 import { getResponseBody } from '@/lib/api/api-client';
 import type { Database } from '@/lib/database/local-database';
 import { memoryNotes, type MemoryNote } from '@/lib/database/schema';

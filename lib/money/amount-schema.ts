@@ -1,6 +1,8 @@
 import { z } from 'zod';
+
 import type { Locale } from '@/lib/i18n/languages';
 import { translateErrorCode } from '@/lib/i18n/translate-error';
+
 import { parseAmount } from './parse-amount';
 
 /** Reads an amount field's text into minor units, or fails with a translated message. */

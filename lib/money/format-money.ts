@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/i18n/languages';
+
 import { convertToMajorUnits, getMinorDigits, type Money } from './money';
 
 const MINUS_SIGN = '−';

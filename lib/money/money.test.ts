@@ -1,4 +1,5 @@
 import conversionCases from '@/backend/test/rule-cases/conversion.json';
+
 import { formatMoney, splitAtDecimals } from './format-money';
 import { convertAmount } from './money';
 

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+
 import { LOCALES } from '@/lib/i18n/languages';
+
 import { formatAmountInput } from './format-money';
 import { parseAmount, parseSignedAmount } from './parse-amount';
 

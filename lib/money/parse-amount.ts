@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/i18n/languages';
+
 import { getDecimalSeparator } from './format-money';
 import { convertToMinorUnits, MAX_AMOUNT_MINOR } from './money';
 

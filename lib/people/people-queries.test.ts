@@ -1,5 +1,6 @@
 import { getPeriodTotals } from '@/lib/ledger/period-totals';
 import { addAccount, addEntry, addTransaction, createTestStore } from '@/test/test-store';
+
 import { listPersonSummaries } from './people-queries';
 
 const TODAY = '2026-12-16';

@@ -1,4 +1,5 @@
 import { and, asc, count, desc, eq, lte, max, sql, type SQL } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { entries, HAS_PEOPLE, people, type Person } from '@/lib/database/schema';
 

@@ -1,4 +1,5 @@
 import { createTestServices } from '@/test/test-services';
+
 import { loadDevicePreferences, saveDevicePreferences } from './device-preferences';
 
 it('loads the preferences that were saved', async () => {

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createContext } from 'react';
+
 import { LOCALES, type Locale } from '@/lib/i18n/languages';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 

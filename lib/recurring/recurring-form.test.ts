@@ -1,4 +1,5 @@
 import type { Account } from '@/lib/database/schema';
+
 import { createRecurringSchema, type RecurringFormValues } from './recurring-form';
 
 function createAccount(id: string, currency: string, archived = false): Account {

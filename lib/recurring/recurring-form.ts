@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { RecurringInterval, TransactionType } from '@/lib/database/enums';
 import type { Account, RecurringPayment } from '@/lib/database/schema';
@@ -8,6 +9,7 @@ import type { Locale } from '@/lib/i18n/languages';
 import { formatAmountInput } from '@/lib/money/format-money';
 import { parseAmount } from '@/lib/money/parse-amount';
 import { getDestinationError, getTargetCurrency } from '@/lib/transactions/transaction-form';
+
 import { findArchivedAccount, type RecurringFields } from './recurring-payments';
 
 export const MAX_RECURRING_NAME_LENGTH = 120;

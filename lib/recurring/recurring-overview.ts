@@ -3,6 +3,7 @@ import type { Database } from '@/lib/database/local-database';
 import type { RecurringPayment } from '@/lib/database/schema';
 import { addDays, getCalendarRange } from '@/lib/dates/calendar';
 import { LATEST_RATE_DATE, RateTable } from '@/lib/ledger/rate-table';
+
 import { listRecurringPayments } from './recurring-payments';
 import { listOccurrences } from './schedule';
 

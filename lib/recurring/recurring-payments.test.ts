@@ -2,6 +2,7 @@ import { archiveAccount } from '@/lib/accounts/account-actions';
 import type { NewRow } from '@/lib/database/synced-tables';
 import { addRate } from '@/test/planning';
 import { addAccount, addRecurringPayment, createTestStore } from '@/test/test-store';
+
 import { getRecurringOverview } from './recurring-overview';
 import {
   findRecurringPayment,

@@ -1,8 +1,10 @@
 import { asc, eq } from 'drizzle-orm';
+
 import { listAccounts } from '@/lib/accounts/account-queries';
 import type { Database } from '@/lib/database/local-database';
 import { recurringPayments, type Account, type RecurringPayment } from '@/lib/database/schema';
 import { MissingRowError, type RecordWriter } from '@/lib/sync/record-writer';
+
 import { getUpcomingOccurrence } from './schedule';
 
 /** What the form edits. */

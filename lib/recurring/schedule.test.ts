@@ -1,5 +1,6 @@
 import cases from '@/backend/test/rule-cases/recurring-schedule.json';
 import type { RecurringInterval } from '@/lib/database/enums';
+
 import { listOccurrences } from './schedule';
 
 it.each(cases)('$name', ({ schedule, expected }) => {

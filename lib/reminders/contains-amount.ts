@@ -1,5 +1,6 @@
 import currencyNames from '@/lib/currencies/currency-names.generated.json';
 import { normalizeText } from '@/lib/text/normalize-text';
+
 import {
   AMBIGUOUS_NUMBER_WORDS,
   CURRENCY_STEMS,

@@ -1,5 +1,6 @@
 import { asc } from 'drizzle-orm';
 import { z } from 'zod';
+
 import type { Database } from '@/lib/database/local-database';
 import { habitReminders, type HabitReminder } from '@/lib/database/schema';
 import { formatDate } from '@/lib/dates/format-date';

@@ -2,6 +2,7 @@ import type { HabitReminder } from '@/lib/database/schema';
 import { addGoal, addRun } from '@/test/goals';
 import { createTestPush } from '@/test/test-push';
 import { addAccount, addEntry, addTransaction, createTestStore } from '@/test/test-store';
+
 import { NoticeScheduler, type RefreshOptions } from './notice-scheduler';
 import { REMINDER_KINDS } from './reminder-switches';
 

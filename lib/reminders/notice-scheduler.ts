@@ -3,6 +3,7 @@ import { defineLocalValue } from '@/lib/database/local-values';
 import { TaskQueue } from '@/lib/database/task-queue';
 import { convertToLocalDateTime } from '@/lib/dates/time-zones';
 import type { LocalNotice, Push } from '@/lib/services/push';
+
 import { EMPTY_HISTORY, planNotices, type PlanInput } from './plan-notices';
 import { loadReminderFacts } from './reminder-facts';
 

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+
 import { LOCALES } from '@/lib/i18n/languages';
 import { formatMoney } from '@/lib/money/format-money';
+
 import { containsAmount } from './contains-amount';
 import { EMPTY_HISTORY, planNotices } from './plan-notices';
 import { REMINDER_KINDS } from './reminder-switches';

@@ -1,6 +1,7 @@
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import type { LocalNotice } from '@/lib/services/push';
+
 import { containsAmount } from './contains-amount';
 
 export type NoticeTemplate = 'goal' | 'habit' | 'friend' | 'budgetWarning' | 'budgetExceeded';

@@ -9,6 +9,7 @@ import type { Locale } from '@/lib/i18n/languages';
 import { ABSENCE_DAY_COUNT } from '@/lib/people/absence';
 import type { PersonSummary } from '@/lib/people/people-queries';
 import type { LocalNotice, NoticeTarget } from '@/lib/services/push';
+
 import { createNoticeText, type NoticeTemplate } from './notice-text';
 import type { BudgetState, ReachedGoal, ReminderFacts } from './reminder-facts';
 import type { ReminderKind } from './reminder-switches';

@@ -8,6 +8,7 @@ import { findReachedPeriod, listGoalSummaries } from '@/lib/goals/goal-queries';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { listPersonSummaries, type PersonSummary } from '@/lib/people/people-queries';
+
 import { listHabitReminders } from './habit-reminders';
 import type { ReminderKind } from './reminder-switches';
 

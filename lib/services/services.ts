@@ -1,6 +1,8 @@
 import { createContext } from 'react';
 import type { ColorSchemeName } from 'react-native';
+
 import type { DatabaseFiles } from '@/lib/database/sqlite-driver';
+
 import type { Billing } from './billing';
 import type { HealthSource, LocationSource } from './data-sources';
 import type { DateTimePickerService } from './date-time-picker';

@@ -1,5 +1,6 @@
 import { createErrorResponse, mockApi } from '@/test/mock-api';
 import { createTestServices } from '@/test/test-services';
+
 import { SessionStore } from './session-store';
 
 async function signIn(accountErrorCode = 'unauthorized') {

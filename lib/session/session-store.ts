@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+
 import {
   createApiClient,
   getResponseBody,
@@ -7,6 +8,7 @@ import {
 } from '@/lib/api/api-client';
 import type { Locale } from '@/lib/i18n/languages';
 import type { Services } from '@/lib/services/services';
+
 import {
   closeUserData,
   getDatabaseFileName,

@@ -1,7 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query';
+
 import { accounts } from '@/lib/database/schema';
 import { createTestServices } from '@/test/test-services';
 import { addAccount } from '@/test/test-store';
+
 import { closeUserData, openUserData, type UserData } from './user-data';
 
 const SESSION = { token: 'token', userId: 'user-1', email: 'alex@example.com' };

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext } from 'react';
+
 import { createApiClient, type ApiClient, type SessionEndCode } from '@/lib/api/api-client';
 import { LocalDatabase } from '@/lib/database/local-database';
 import type { Settings } from '@/lib/database/schema';

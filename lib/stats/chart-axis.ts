@@ -3,6 +3,7 @@ import { formatDate } from '@/lib/dates/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Locale } from '@/lib/i18n/languages';
 import { formatNumber } from '@/lib/money/format-money';
+
 import type { TimeSeries } from './time-series';
 
 /** Each has a half that is as round as itself. */

@@ -3,6 +3,7 @@ import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { NewRow } from '@/lib/database/synced-tables';
 import { addRate } from '@/test/planning';
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
+
 import { getStats, type StatsQuery } from './stats';
 import { getPresetPeriod } from './stats-period';
 

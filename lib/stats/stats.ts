@@ -8,6 +8,7 @@ import {
   type PeriodTotals,
   type Total,
 } from '@/lib/ledger/period-totals';
+
 import { getComparedRanges, type StatsPeriod } from './stats-period';
 import { getTimeSeries, type TimeSeries } from './time-series';
 

@@ -1,6 +1,7 @@
 import cases from '@/backend/test/rule-cases/streak.json';
 import { loadRuleCase } from '@/test/rule-cases';
 import { addEntry, createTestStore } from '@/test/test-store';
+
 import { getStreak } from './streak';
 
 async function createJournal(days: number[]) {

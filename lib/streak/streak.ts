@@ -1,4 +1,5 @@
 import { and, lte, sql } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { entries, IS_LOGGED_BY_USER, transactions } from '@/lib/database/schema';
 

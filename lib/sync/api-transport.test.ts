@@ -1,5 +1,6 @@
 import { createApiClient } from '@/lib/api/api-client';
 import { createErrorResponse, mockApi } from '@/test/mock-api';
+
 import { createApiTransport } from './api-transport';
 import type { PushedChange } from './sync-transport';
 

@@ -1,5 +1,6 @@
 import { getResponseBody, type ApiClient } from '@/lib/api/api-client';
 import { getErrorCode } from '@/lib/api/api-error';
+
 import type { PushedChange, Rejection, SyncTransport } from './sync-transport';
 
 /** The app opens after the first page, so that one is short. */

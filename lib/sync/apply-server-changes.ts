@@ -1,8 +1,10 @@
 import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
+
 import { isInList } from '@/lib/database/bulk-statements';
 import type { Database } from '@/lib/database/local-database';
 import { messages, outbox, unsentMessages, type OutboxChange } from '@/lib/database/schema';
 import { SYNCED_TABLES, type SyncedTableName } from '@/lib/database/synced-tables';
+
 import { removeRows, storeRows, type IdentifiedRow } from './stored-rows';
 import type { ServerChange } from './sync-transport';
 

@@ -1,8 +1,10 @@
 import { eq, isNull } from 'drizzle-orm';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
 import type { RowFields } from '@/lib/database/synced-tables';
+
 import { refersToAny } from './ready-changes';
 
 function getDefaultReplacement({ table, fields }: OutboxChange): string | null {

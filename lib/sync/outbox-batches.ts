@@ -1,7 +1,9 @@
 import { asc, eq, isNotNull, sql } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { defineLocalValue } from '@/lib/database/local-values';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
+
 import { selectReadyChanges } from './ready-changes';
 
 const MAX_BATCH_CHANGE_COUNT = 1000;

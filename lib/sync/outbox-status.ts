@@ -1,6 +1,8 @@
 import { and, asc, count, isNotNull, isNull } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
+
 import { dropRowChanges } from './drop-row-changes';
 import { resetCursor } from './pull-cursor';
 import { removeRows, storeRows } from './stored-rows';

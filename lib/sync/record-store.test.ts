@@ -1,5 +1,6 @@
 import { transactions } from '@/lib/database/schema';
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
+
 import { countOutboxChanges, discardRejectedChange, listRejectedChanges } from './outbox-status';
 import { readRowFields } from './stored-rows';
 import type { PushedChange, ServerChange } from './sync-transport';

@@ -1,8 +1,10 @@
 import { max } from 'drizzle-orm';
+
 import { replaceRows } from '@/lib/database/bulk-statements';
 import type { LocalDatabase } from '@/lib/database/local-database';
 import { fxRates } from '@/lib/database/schema';
 import { TaskQueue } from '@/lib/database/task-queue';
+
 import { applyServerChanges } from './apply-server-changes';
 import {
   findUnconfirmedBatch,

@@ -1,7 +1,9 @@
 import { asc, eq } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
 import type { NewRow, RowFields, SyncedTableName } from '@/lib/database/synced-tables';
+
 import { getChangedFields } from './changed-fields';
 import { replaceCategoryReferences, replacePersonReferences } from './replace-references';
 import { readRowFields, removeRows, storeRows } from './stored-rows';

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import { BUILT_IN_CATEGORIES, BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { Database } from '@/lib/database/local-database';
 import {

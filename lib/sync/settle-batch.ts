@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
+
 import { isInList } from '@/lib/database/bulk-statements';
 import type { Database } from '@/lib/database/local-database';
 import { outbox, type OutboxChange } from '@/lib/database/schema';
+
 import { dropRowChanges } from './drop-row-changes';
 import type { SequencedChange } from './outbox-batches';
 import { dependsOnAny } from './ready-changes';

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+
 import { isInList, replaceRows } from '@/lib/database/bulk-statements';
 import type { Database } from '@/lib/database/local-database';
 import { SYNCED_TABLES, type RowFields, type SyncedTableName } from '@/lib/database/synced-tables';

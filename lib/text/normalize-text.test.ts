@@ -1,4 +1,5 @@
 import cases from '@/backend/test/rule-cases/text-normalization.json';
+
 import { normalizeMerchant, normalizeText } from './normalize-text';
 
 it.each(cases.text)('normalizes the text "$input" to "$expected"', ({ input, expected }) => {

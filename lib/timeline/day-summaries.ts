@@ -1,7 +1,9 @@
 import { asc, between, inArray, sql } from 'drizzle-orm';
+
 import type { Database } from '@/lib/database/local-database';
 import { entries, transactions } from '@/lib/database/schema';
 import { addMonths, type DateRange } from '@/lib/dates/calendar';
+
 import type { RecordKind } from './timeline-records';
 
 const RECALL_YEAR_COUNT = 30;

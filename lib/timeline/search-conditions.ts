@@ -1,4 +1,5 @@
 import { and, inArray, or, sql, type SQL } from 'drizzle-orm';
+
 import type { Category } from '@/lib/categories/category-catalog';
 import { entries, transactions, type Person, type Place } from '@/lib/database/schema';
 import { includesPerson } from '@/lib/people/people-queries';

@@ -1,6 +1,7 @@
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { CategoryCatalog } from '@/lib/categories/category-catalog';
 import { addAccount, addEntry, addTransaction, createTestStore } from '@/test/test-store';
+
 import { findRecalledDay } from './day-summaries';
 import { listTimelineRecords, type TimelineFilter, type TimelineRecord } from './timeline-records';
 

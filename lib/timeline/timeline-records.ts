@@ -1,5 +1,6 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
 import type { Category } from '@/lib/categories/category-catalog';
 import type { EntryKind } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
@@ -13,6 +14,7 @@ import {
 } from '@/lib/database/schema';
 import type { DateRange } from '@/lib/dates/calendar';
 import { includesPerson } from '@/lib/people/people-queries';
+
 import { buildEntrySearch, buildTransactionSearch, splitSearchWords } from './search-conditions';
 
 export type RecordKind = EntryKind | 'money';

@@ -1,6 +1,7 @@
 import type { CategoryType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { getPeriodTotals, type PeriodTotals } from '@/lib/ledger/period-totals';
+
 import type { TransactionFilter } from './transaction-queries';
 
 export interface CashFlow {

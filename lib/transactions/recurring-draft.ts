@@ -1,6 +1,7 @@
 import type { RecurringPayment } from '@/lib/database/schema';
 import { addDays, addMonths, getDayOfMonth } from '@/lib/dates/calendar';
 import { getUpcomingOccurrence } from '@/lib/recurring/schedule';
+
 import type { TransactionFormValues } from './transaction-form';
 
 /** Returns the first monthly repetition of `date` that is after `today`. */

@@ -1,6 +1,7 @@
 import { teachCategoryRule } from '@/lib/categories/category-rules';
 import { getChangedFields } from '@/lib/sync/changed-fields';
 import type { RecordWriter } from '@/lib/sync/record-writer';
+
 import type { TransactionFields } from './transaction-form';
 
 export interface EditedTransaction {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { applyRate, formatRateInput, getImpliedRate } from '@/lib/accounts/exchange-rates';
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import type { TransactionType } from '@/lib/database/enums';
@@ -7,6 +8,7 @@ import { addFieldIssues } from '@/lib/forms/add-field-issues';
 import type { Locale } from '@/lib/i18n/languages';
 import { formatAmountInput } from '@/lib/money/format-money';
 import { parseAmount } from '@/lib/money/parse-amount';
+
 import { resolveConversion, type Conversion, type ConversionInput } from './conversion';
 
 export const MAX_NOTE_LENGTH = 4000;

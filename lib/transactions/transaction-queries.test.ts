@@ -1,4 +1,5 @@
 import { addAccount, addTransaction, createTestStore } from '@/test/test-store';
+
 import { listTransactions } from './transaction-queries';
 
 it('pages through transactions of one instant without skipping or repeating any', async () => {

@@ -1,4 +1,5 @@
 import { and, count, desc, eq, gte, inArray, lte, max, sql } from 'drizzle-orm';
+
 import { CATEGORY_TYPES, type TransactionType } from '@/lib/database/enums';
 import type { Database } from '@/lib/database/local-database';
 import { transactions, type Transaction } from '@/lib/database/schema';

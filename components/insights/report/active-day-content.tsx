@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
@@ -16,6 +17,7 @@ import { formatDate } from '@/lib/dates/format-date';
 import type { ActiveDay } from '@/lib/insights/insight-types';
 import { formatFigure } from '@/lib/insights/week-figures';
 import { capitalize } from '@/lib/text/capitalize';
+
 import { CardHeadline, CardPill } from './card-parts';
 
 const DAY_FIGURES = ['activeMinutes', 'distanceKm', 'entryCount'] as const;

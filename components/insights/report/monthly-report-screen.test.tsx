@@ -1,8 +1,10 @@
 import { fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+
 import { createMonthlyReport } from '@/test/insights';
 import { renderScreen } from '@/test/render-screen';
+
 import { MonthlyReportScreen } from './monthly-report-screen';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { MissingRateBanner } from '@/components/accounts/missing-rate-banner';
 import { Header } from '@/components/ui/header';
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +16,7 @@ import { useToday } from '@/hooks/use-local-clock';
 import { useRouteParams } from '@/hooks/use-route-params';
 import { getMonth, shiftMonth } from '@/lib/dates/calendar';
 import type { ReportCardKind } from '@/lib/insights/report-cards';
+
 import { QueryError, StaleNotice } from '../query-states';
 import { useInsightQuery } from '../use-insight-query';
 import { ReportPager } from './report-pager';

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { RankingCard } from '@/lib/insights/insight-types';
+
 import { CardHeadline, CardPill, CardRows } from './card-parts';
 
 export function PlacesContent({ card }: { card: RankingCard }): ReactElement {

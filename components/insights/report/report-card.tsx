@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { GradientCard } from '@/components/ui/gradient-card';
 import { Logo } from '@/components/ui/logo';
 import { MaxTextScaleContext, Text } from '@/components/ui/text';
@@ -16,6 +17,7 @@ import {
   type ReportCardKind,
 } from '@/lib/insights/report-cards';
 import { capitalize } from '@/lib/text/capitalize';
+
 import { ActiveDayContent } from './active-day-content';
 import { CardMessage } from './card-parts';
 import { PeopleContent, PlacesContent } from './ranking-content';

@@ -1,8 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { darkTheme, spacing } from '@/constants/theme';
 import type { MonthlyReport } from '@/lib/insights/insight-types';
 import type { ReportCardKind } from '@/lib/insights/report-cards';
+
 import { ReportCard } from './report-card';
 
 /** The 4:5 shape of a feed post: 1080 × 1350 pixels on a 3× display. */

@@ -1,9 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { Skeleton } from '@/components/ui/skeleton';
 import { radii, spacing } from '@/constants/theme';
 import type { MonthlyReport } from '@/lib/insights/insight-types';
 import { REPORT_CARD_KINDS, type ReportCardKind } from '@/lib/insights/report-cards';
+
 import { REPORT_CARD_MIN_HEIGHT, ReportCard } from './report-card';
 import { ReportThumbnails } from './report-thumbnails';
 

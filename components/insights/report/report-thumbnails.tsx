@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { GradientCard } from '@/components/ui/gradient-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

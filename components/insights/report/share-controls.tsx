@@ -4,12 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+
 import { Button } from '@/components/ui/button';
 import { useToast } from '@/components/ui/toast';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 import type { MonthlyReport } from '@/lib/insights/insight-types';
 import { isCardLocked, REPORT_CARD_KINDS, type ReportCardKind } from '@/lib/insights/report-cards';
+
 import { ReportImage } from './report-image';
 
 interface ShareControlsProps {

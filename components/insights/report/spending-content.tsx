@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Amount } from '@/components/ui/amount';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useCategories } from '@/hooks/use-categories';
@@ -7,6 +8,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { getSpendingTrend } from '@/lib/insights/describe-week';
 import type { MonthlyReport } from '@/lib/insights/insight-types';
 import { formatMoney, formatPercent } from '@/lib/money/format-money';
+
 import { CardHeadline, CardPill, CardRows } from './card-parts';
 
 interface SpendingContentProps {

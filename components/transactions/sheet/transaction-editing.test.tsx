@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { categoryRules } from '@/lib/database/schema';
 import {

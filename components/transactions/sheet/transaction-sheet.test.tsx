@@ -1,4 +1,5 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
 import { BUILT_IN_CATEGORY_IDS } from '@/lib/categories/built-in-categories';
 import { fxRates } from '@/lib/database/schema';
 import { getLocalNow } from '@/lib/dates/local-time';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { TIME_ZONE } from '../../support/environment';
 import { goOffline } from '../../support/phone';
 import { pressButton, stallRequests, type Scene, type SceneContext } from '../scene';

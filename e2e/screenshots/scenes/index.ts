@@ -1,11 +1,11 @@
-import { shellScenes } from './shell';
+import { accountScenes } from './account';
 import { chatScenes } from './chat';
-import { timelineScenes } from './timeline';
-import { transactionsScenes } from './transactions';
-import { planningScenes } from './planning';
 import { goalsScenes } from './goals';
 import { insightsScenes } from './insights';
-import { accountScenes } from './account';
+import { planningScenes } from './planning';
+import { shellScenes } from './shell';
+import { timelineScenes } from './timeline';
+import { transactionsScenes } from './transactions';
 
 export const SCENES_BY_FEATURE = {
   shell: shellScenes,

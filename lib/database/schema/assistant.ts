@@ -1,4 +1,5 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { MEMORY_GROUPS } from '../enums';
 
 export const messages = sqliteTable(

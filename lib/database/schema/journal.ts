@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import {
   ACTIVITY_KEYS,
   ENTRY_KINDS,

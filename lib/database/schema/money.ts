@@ -1,5 +1,6 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { ACCOUNT_KINDS, CATEGORY_TYPES, RECURRING_INTERVALS, TRANSACTION_TYPES } from '../enums';
 
 export const accounts = sqliteTable('accounts', {

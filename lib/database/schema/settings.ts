@@ -1,4 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { LOCALES } from '../../i18n/languages';
 
 /** One row, whose id is the user's id. */

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import type { RowFields, SyncedTableName } from '../synced-tables';
 
 /** Local changes that the server has not accepted, in the order of `id`. */

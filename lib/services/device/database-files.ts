@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
 import type { DatabaseFiles } from '@/lib/database/sqlite-driver';
 
 export const deviceDatabaseFiles: DatabaseFiles = {

@@ -2,7 +2,9 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
+
 import * as localTime from '@/lib/dates/local-time';
+
 import { deviceDateTimePicker } from './date-time-picker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -3,8 +3,10 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { createElement, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+
 import { getDeviceTimeZone, getLocalNow } from '@/lib/dates/local-time';
 import { convertToInstant, convertToLocalDateTime } from '@/lib/dates/time-zones';
+
 import type { DateTimePickerProps, DateTimePickerService } from '../date-time-picker';
 
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;

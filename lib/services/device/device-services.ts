@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import preferenceStore from 'expo-sqlite/kv-store';
 import { Appearance } from 'react-native';
+
 import type { DeviceServices } from '../services';
 import { deviceDatabaseFiles } from './database-files';
 import { deviceDateTimePicker } from './date-time-picker';

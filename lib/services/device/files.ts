@@ -5,6 +5,7 @@ import {
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
 import type { Files } from '../files';
 
 /** On Android the receiving app reads a file after the share sheet has closed, so it is kept. */

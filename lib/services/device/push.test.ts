@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+
 import { devicePush } from './push';
 
 jest.mock('expo-notifications', () => ({

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+
 import { i18n } from '@/lib/i18n/i18n';
+
 import { noticeTargetSchema, type Push } from '../push';
 
 const CHANNEL_ID = 'reminders';

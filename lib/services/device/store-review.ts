@@ -1,4 +1,5 @@
 import { isAvailableAsync, requestReview } from 'expo-store-review';
+
 import type { StoreReview } from '../store-review';
 
 export const deviceStoreReview: StoreReview = {
