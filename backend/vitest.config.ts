@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{src,test,dev,eval}/**/*.{test,spec}.ts'],
+    include: ['{src,test,dev,eval}/**/*.test.ts'],
     setupFiles: ['reflect-metadata', 'test/support/setup.ts'],
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism(), 4),

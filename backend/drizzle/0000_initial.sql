@@ -32,11 +32,17 @@ CREATE TABLE "sessions" (
 	"last_used_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"email" text NOT NULL,
+	"client_address" text NOT NULL,
+	"kind" text NOT NULL,
+	"attempted_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"email" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
 	"locale" text NOT NULL,
-	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"sent_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -209,6 +215,33 @@ CREATE TABLE "transactions" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reply_states" (
+	"reply_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"changed_rows" jsonb NOT NULL,
+	"context_record_ids" uuid[] NOT NULL,
+	"query" jsonb,
+	"requested_detail" jsonb,
+	"undo_steps" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"period_start" date NOT NULL,
+	"sync_counter" bigint NOT NULL,
+	"input_key" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	CONSTRAINT "reports_user_id_kind_period_start_pk" PRIMARY KEY("user_id","kind","period_start")
+);
+--> statement-breakpoint
+CREATE TABLE "shown_tips" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "shown_tips_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "settings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -278,6 +311,7 @@ CREATE TABLE "users" (
 ALTER TABLE "memory_notes" ADD CONSTRAINT "memory_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_attempts" ADD CONSTRAINT "sign_in_attempts_email_sign_in_codes_email_fk" FOREIGN KEY ("email") REFERENCES "public"."sign_in_codes"("email") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -298,6 +332,10 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_f
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_to_account_id_accounts_id_fk" FOREIGN KEY ("to_account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_recurring_id_recurring_payments_id_fk" FOREIGN KEY ("recurring_id") REFERENCES "public"."recurring_payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_states" ADD CONSTRAINT "reply_states_reply_id_messages_id_fk" FOREIGN KEY ("reply_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_states" ADD CONSTRAINT "reply_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shown_tips" ADD CONSTRAINT "shown_tips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -309,9 +347,11 @@ CREATE INDEX "memory_notes_user_id_version_index" ON "memory_notes" USING btree 
 CREATE INDEX "messages_user_id_version_index" ON "messages" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "messages_user_id_created_at_index" ON "messages" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_email_index" ON "sign_in_attempts" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "entries_user_id_version_index" ON "entries" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "entries_user_id_date_index" ON "entries" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "entries_place_id_index" ON "entries" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "entries_person_ids_index" ON "entries" USING gin ("person_ids");--> statement-breakpoint
 CREATE INDEX "goals_user_id_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "habit_reminders_user_id_version_index" ON "habit_reminders" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "health_samples_user_id_version_index" ON "health_samples" USING btree ("user_id","version");--> statement-breakpoint
@@ -333,7 +373,9 @@ CREATE INDEX "transactions_account_id_index" ON "transactions" USING btree ("acc
 CREATE INDEX "transactions_to_account_id_index" ON "transactions" USING btree ("to_account_id");--> statement-breakpoint
 CREATE INDEX "transactions_recurring_id_index" ON "transactions" USING btree ("recurring_id");--> statement-breakpoint
 CREATE INDEX "transactions_entry_id_index" ON "transactions" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "reply_states_user_id_index" ON "reply_states" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "settings_user_id_version_index" ON "settings" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tombstones_user_id_version_index" ON "tombstones" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "tombstones_user_id_replaced_by_id_index" ON "tombstones" USING btree ("user_id","replaced_by_id");--> statement-breakpoint
 CREATE INDEX "users_referred_by_index" ON "users" USING btree ("referred_by");

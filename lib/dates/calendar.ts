@@ -1,4 +1,9 @@
-import * as dateFns from 'date-fns';
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 // Calendar dates are `YYYY-MM-DD` strings, which compare in date order. Months are `YYYY-MM`.
 
@@ -11,25 +16,25 @@ export interface DateRange {
 type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
 function convertToDateString(date: Date): string {
-  return dateFns.lightFormat(date, 'yyyy-MM-dd');
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return convertToDateString(dateFns.addDays(dateFns.parseISO(date), dayCount));
+  return convertToDateString(addDaysToDate(parseISO(date), dayCount));
 }
 
 /** Clamps the day to the length of the resulting month. */
 export function addMonths(date: string, monthCount: number): string {
-  return convertToDateString(dateFns.addMonths(dateFns.parseISO(date), monthCount));
+  return convertToDateString(addMonthsToDate(parseISO(date), monthCount));
 }
 
 export function countDaysBetween(from: string, to: string): number {
-  return dateFns.differenceInCalendarDays(dateFns.parseISO(to), dateFns.parseISO(from));
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(date: string): number {
-  return dateFns.getISODay(dateFns.parseISO(date));
+  return getISODay(parseISO(date));
 }
 
 export function getDayOfMonth(date: string): number {

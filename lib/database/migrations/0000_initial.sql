@@ -41,7 +41,8 @@ CREATE TABLE `entries` (
 	`search_text` text
 );
 --> statement-breakpoint
-CREATE INDEX `entries_by_date` ON `entries` (`date`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `entries_by_date` ON `entries` (`date`,`occurred_at`,`id`,`search_text`,`place_id`,`person_ids`);--> statement-breakpoint
+CREATE INDEX `entries_by_people` ON `entries` (`person_ids`,`date`) WHERE person_ids <> '[]';--> statement-breakpoint
 CREATE INDEX `entries_by_kind` ON `entries` (`kind`,`date`,`occurred_at`);--> statement-breakpoint
 CREATE TABLE `goals` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -172,8 +173,9 @@ CREATE TABLE `transactions` (
 	`search_text` text
 );
 --> statement-breakpoint
-CREATE INDEX `transactions_by_date` ON `transactions` (`date`,`created_at`);--> statement-breakpoint
-CREATE INDEX `transactions_balances` ON `transactions` (`account_id`,`type`,`account_amount_minor`);--> statement-breakpoint
+CREATE INDEX `transactions_by_date` ON `transactions` (`date`,`created_at`,`id`,`search_text`,`category_id`);--> statement-breakpoint
+CREATE INDEX `transactions_logged_dates` ON `transactions` (`date`) WHERE source <> 'recurring';--> statement-breakpoint
+CREATE INDEX `transactions_balances` ON `transactions` (`account_id`,case type when 'income' then account_amount_minor else -account_amount_minor end);--> statement-breakpoint
 CREATE INDEX `transactions_incoming` ON `transactions` (`to_account_id`,`to_amount_minor`) WHERE "transactions"."to_account_id" is not null;--> statement-breakpoint
 CREATE INDEX `transactions_totals` ON `transactions` (`type`,`date`,`category_id`,`account_id`,`account_amount_minor`);--> statement-breakpoint
 CREATE INDEX `transactions_by_entry` ON `transactions` (`entry_id`) WHERE "transactions"."entry_id" is not null;--> statement-breakpoint

@@ -1,2 +1,0 @@
-ALTER TABLE "sign_in_codes" ADD COLUMN "send_count" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
-CREATE INDEX "tombstones_user_id_replaced_by_id_index" ON "tombstones" USING btree ("user_id","replaced_by_id");

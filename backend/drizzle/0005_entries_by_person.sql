@@ -1,1 +1,0 @@
-CREATE INDEX "entries_person_ids_index" ON "entries" USING gin ("person_ids");
