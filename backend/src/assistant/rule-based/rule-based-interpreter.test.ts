@@ -30,6 +30,17 @@ describe('RuleBasedInterpreter', () => {
     ]);
   });
 
+  it.each([
+    ['Balance.', 0],
+    ['Balance?', 1],
+  ])('runs for "%s" at the end of a long message %i queries', async (ending, queryCount) => {
+    const operations = await interpretWithRules(`${'Slept badly. '.repeat(10)}${ending}`);
+
+    expect(operations.filter(({ operation }) => operation === 'run_query')).toHaveLength(
+      queryCount,
+    );
+  });
+
   it('remembers a habit and saves no activity for today', async () => {
     expect(await interpretWithRules('I go swimming every Tuesday')).toMatchObject([
       { operation: 'add_memory' },

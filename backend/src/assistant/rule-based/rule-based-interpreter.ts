@@ -19,6 +19,8 @@ interface ParsedSentence {
 
 /** Marks the number that follows as money, in any of the three languages. */
 const PAYMENT_VERB = 'cost';
+const MAX_SHORT_MESSAGE_SENTENCE_COUNT = 10;
+const LONE_WORD = /^[^\s?]+$/;
 
 /** Understands English, French and Turkish from word lists. See docs/interpreter.md. */
 export class RuleBasedInterpreter extends Interpreter {
@@ -50,6 +52,11 @@ function interpretSentences(
   const otherOperations: Operation[] = [];
   for (const { sentence, clauses } of sentences) {
     if (clauses.length === 0 || classifySmallTalk(sentence.spans) !== null) {
+      continue;
+    }
+    // In a long message, a lone word such as "Budget." is neither a question nor a lasting fact.
+    if (sentences.length > MAX_SHORT_MESSAGE_SENTENCE_COUNT && LONE_WORD.test(sentence.text)) {
+      statementClauses.push(...clauses);
       continue;
     }
     const separated = separateQuestion(sentence, clauses, context);

@@ -47,7 +47,7 @@ export function classifyModality(clause: Clause): Modality | null {
       isIncomeKey(span.category) &&
       (hasMarker(span, 'payer') ? !namesMeal : !hasMarker(span, 'generic', 'sell')),
   );
-  if ((containsMarker(spans, 'other_paid') && !namesIncome) || isPaidByOther(clause)) {
+  if ((namesOtherPayer(spans) && !namesIncome) || isPaidByOther(clause)) {
     return 'paid_by_other';
   }
   if (verbal !== null) {
@@ -63,7 +63,7 @@ export function classifyModality(clause: Clause): Modality | null {
   if (containsReading(spans, 'period') && spans.some(isContentWord) && !isPast) {
     return 'habitual';
   }
-  if (statesPrice(spans)) {
+  if (statesPrice(spans) || (rejectsPrice(spans) && !isPast)) {
     return 'mentioned';
   }
   return isPast ? 'actual' : null;
@@ -147,6 +147,25 @@ function isPrevented(spans: readonly Span[]): boolean {
     isPurpose &&
     !spans.slice(0, excessIndex).some(isContentWord) &&
     spans.some((span) => span.activityKey ?? span.category ?? span.reading)
+  );
+}
+
+/** "160 is way too steep", "160 € c'est trop". */
+function rejectsPrice(spans: readonly Span[]): boolean {
+  return spans.some(
+    (span, index) =>
+      hasMarker(span, 'excess') &&
+      hasMarker(spans[index - 1], 'copula') &&
+      spans.slice(0, index).some(isAmount),
+  );
+}
+
+/** In "ordered her present from a shop", "present from" introduces the seller and not a giver. */
+function namesOtherPayer(spans: readonly Span[]): boolean {
+  const isOwnPurchase = spans.some((span) => hasMarker(span, 'buy') && hasMarker(span, 'spend'));
+  return spans.some(
+    (span) =>
+      hasMarker(span, 'other_paid') && !(isOwnPurchase && span.normalized.endsWith(' from')),
   );
 }
 

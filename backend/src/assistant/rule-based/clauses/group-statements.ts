@@ -23,6 +23,8 @@ export interface Statement {
 
 /** Bounds the work for each clause, which keeps grouping linear. */
 const MAX_CLAUSE_COUNT = 8;
+/** These continue a plan, whereas "so" introduces a consequence that may have happened. */
+const NEXT_STEP = /then|after|puis|ensuite|apr[eè]s|sonra/i;
 
 export function groupStatements(clauses: readonly Clause[]): Statement[] {
   const statements: Statement[] = [];
@@ -40,8 +42,8 @@ export function groupStatements(clauses: readonly Clause[]): Statement[] {
   return statements;
 }
 
-export function listSpans({ clauses }: Statement): Span[] {
-  return clauses.flatMap((clause) => clause.spans);
+export function listSpans({ head, clauses }: Statement): Span[] {
+  return clauses.length === 1 ? head.spans : clauses.flatMap((clause) => clause.spans);
 }
 
 /** A clause with no verb shares the verb of its neighbour: "need to pay rent 900 and gas 60". */
@@ -91,6 +93,7 @@ function sharesVerb(
     return (
       isDependent ||
       clause.boundary === 'and' ||
+      NEXT_STEP.test(clause.separator) ||
       !previous.spans.some(isTopic) ||
       previous.spans.some(hasCategory)
     );

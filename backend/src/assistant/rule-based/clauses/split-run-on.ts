@@ -25,7 +25,7 @@ export function splitRunOn(spans: readonly Span[], language: Locale): Span[][] {
     const startsPart =
       current === undefined ||
       current.length >= MAX_CLAUSE_SPAN_COUNT ||
-      (language === 'tr' ? followsTurkishVerb(current, span) : startsVerbPhrase(current, span)) ||
+      (language === 'tr' ? followsTurkishVerb(current, rest) : startsVerbPhrase(current, span)) ||
       startsPricedItem(current, rest) ||
       startsMeasuredItem(current, rest);
     if (startsPart) {
@@ -37,7 +37,7 @@ export function splitRunOn(spans: readonly Span[], language: Locale): Span[][] {
   return parts;
 }
 
-function followsTurkishVerb(current: readonly Span[], span: Span): boolean {
+function followsTurkishVerb(current: readonly Span[], [span, next]: readonly Span[]): boolean {
   const previous = current.at(-1);
   const endsWithVerb =
     isContentWord(previous) &&
@@ -45,14 +45,28 @@ function followsTurkishVerb(current: readonly Span[], span: Span): boolean {
     previous?.language !== 'fr' &&
     hasMarker(previous, 'past', 'present', 'negation', 'plan');
   const isAuxiliary = hasMarker(span, 'plan', 'negation') && !isContentWord(span);
+  // Speech puts the amount after its verb: "cezayı ödedim 900".
+  const isPostposedAmount =
+    isAmount(span) &&
+    hasMarker(previous, 'spend', 'give') &&
+    !current.some(isAmount) &&
+    !hasCategory(next);
   return (
-    endsWithVerb && !isAuxiliary && span.kind !== 'symbol' && !hasMarker(span, 'price_mention')
+    endsWithVerb &&
+    !isAuxiliary &&
+    !isPostposedAmount &&
+    span?.kind !== 'symbol' &&
+    !hasMarker(span, 'price_mention')
   );
 }
 
 function startsVerbPhrase(current: readonly Span[], span: Span): boolean {
   const previous = current.at(-1);
   if (hasMarker(previous, 'function_word') && !hasMarker(previous, 'filler', 'reference')) {
+    return false;
+  }
+  // A Turkish verb follows its distance or duration, also in a sentence of another language.
+  if (span.language === 'tr' && isVerb(span) && hasReading(previous, 'quantity')) {
     return false;
   }
   const hasValue = containsReading(current, 'amount', 'quantity');
@@ -80,8 +94,11 @@ function startsPricedItem(current: readonly Span[], rest: readonly Span[]): bool
   if (!current.slice(0, amountIndex).some(hasCategory)) {
     return isAmount(span) && current.some(isSpecificPurchase) && rest.some(isSpecificPurchase);
   }
+  // Turkish has no prepositions, so its function words govern nothing that follows them.
   const isGoverned =
-    hasMarker(previous, 'function_word') && !hasMarker(previous, 'determiner', 'circumstance');
+    hasMarker(previous, 'function_word') &&
+    !hasMarker(previous, 'determiner', 'circumstance') &&
+    previous?.language !== 'tr';
   const namesItem =
     (hasCategory(span) && !hasMarker(span, 'label')) ||
     (!span.isKnown && span.kind === 'word' && isAmount(previous) && isAmount(rest[1]));
@@ -96,14 +113,12 @@ function isMeasurable(span: Span): boolean {
 
 function startsMeasuredItem(current: readonly Span[], rest: readonly Span[]): boolean {
   const quantityIndex = current.findIndex((span) => hasReading(span, 'quantity'));
-  const topicIndex = current.findIndex(isMeasurable);
   const [span] = rest;
-  if (
-    span === undefined ||
-    quantityIndex < 0 ||
-    topicIndex < 0 ||
-    hasMarker(current.at(-1), 'function_word')
-  ) {
+  if (span === undefined || quantityIndex < 0 || hasMarker(current.at(-1), 'function_word')) {
+    return false;
+  }
+  const topicIndex = current.findIndex(isMeasurable);
+  if (topicIndex < 0) {
     return false;
   }
   const startsItem =

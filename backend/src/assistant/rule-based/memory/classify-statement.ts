@@ -67,6 +67,7 @@ export function classifyStatement(clauses: string[], sentence: string): MemoryGr
   if (hasTerm(sentence, 'relations') && !mentionsPrice(sentence)) {
     return 'person';
   }
-  const groups = [clauses.join(', '), ...clauses].map((clause) => classifyClause(clause, sentence));
+  const texts = clauses.length > 1 ? [clauses.join(', '), ...clauses] : clauses;
+  const groups = texts.map((clause) => classifyClause(clause, sentence));
   return groups.find((group) => group !== null) ?? null;
 }

@@ -87,7 +87,11 @@ function readName(text: string, requiresCapital: boolean): string | null {
   // "Ben" and "Will" are also function words.
   const isCapitalisedSubject = /^\p{Lu}\p{Ll}+ (?:is|lives|works|moved|est|habite)\b/u.test(text);
   const isPronoun = /^(?:it|this|that|there|he|she|il|elle|life|everything)$/i.test(name);
-  return !isPronoun && (isCapitalisedSubject || !isVocabularyWord(name)) ? name : null;
+  // "Got promoted" and "just retired" leave out their subject.
+  const isPredicate = /^(?:got|been|was|just|finally|officially|getting|became)$/i.test(name);
+  return !isPronoun && !isPredicate && (isCapitalisedSubject || !isVocabularyWord(name))
+    ? name
+    : null;
 }
 
 function readNameAfterRole(textAfterRole: string): string | null {

@@ -12,9 +12,9 @@ export interface TermMatch {
 }
 
 interface PreparedText {
-  text: string;
   normalizedText: string;
   vocabularies: MemoryVocabulary[];
+  matchesByList: Map<TermListName, TermMatch[]>;
 }
 
 const VOCABULARIES = [
@@ -23,16 +23,21 @@ const VOCABULARIES = [
   TURKISH_MEMORY_VOCABULARY,
 ];
 
+const MAX_PREPARED_TEXT_COUNT = 16;
+
 const patternCache = new Map<string, RegExp>();
-let lastPreparedText: PreparedText | undefined;
+const preparedTexts = new Map<string, PreparedText>();
 
 export function getTermLists(listName: TermListName): string[] {
   return VOCABULARIES.map((vocabulary) => vocabulary[listName]);
 }
 
 function getPattern(termList: string): RegExp {
-  const pattern = patternCache.get(termList) ?? new RegExp(buildTermPattern(termList), 'gu');
-  patternCache.set(termList, pattern);
+  let pattern = patternCache.get(termList);
+  if (!pattern) {
+    pattern = new RegExp(buildTermPattern(termList), 'gu');
+    patternCache.set(termList, pattern);
+  }
   return pattern;
 }
 
@@ -44,27 +49,44 @@ function selectVocabularies(normalizedText: string): MemoryVocabulary[] {
   return detected.length > 0 ? detected : VOCABULARIES;
 }
 
-/** The rules ask about one text many times in a row, so the last result is kept. */
+/** The rules ask about a sentence and its clauses many times, so the latest results are kept. */
 function prepareText(text: string): PreparedText {
-  if (lastPreparedText?.text !== text) {
+  let prepared = preparedTexts.get(text);
+  if (!prepared) {
+    if (preparedTexts.size >= MAX_PREPARED_TEXT_COUNT) {
+      preparedTexts.clear();
+    }
     const normalizedText = normalizeKeepingOffsets(text);
-    lastPreparedText = { text, normalizedText, vocabularies: selectVocabularies(normalizedText) };
+    const vocabularies = selectVocabularies(normalizedText);
+    prepared = { normalizedText, vocabularies, matchesByList: new Map() };
+    preparedTexts.set(text, prepared);
   }
-  return lastPreparedText;
+  return prepared;
+}
+
+function matchTerms(
+  { normalizedText, vocabularies }: PreparedText,
+  listName: TermListName,
+): TermMatch[] {
+  const matches: TermMatch[] = [];
+  for (const vocabulary of vocabularies) {
+    const pattern = getPattern(vocabulary[listName]);
+    // `matchAll` copies its pattern, which costs more than a search that finds nothing.
+    if (normalizedText.search(pattern) >= 0) {
+      for (const match of normalizedText.matchAll(pattern)) {
+        matches.push({ start: match.index, end: match.index + match[0].length });
+      }
+    }
+  }
+  return matches.sort((first, second) => first.start - second.start || second.end - first.end);
 }
 
 /** Finds the terms of a list in order. The offsets refer to `text` as it was typed. */
-export function findTerms(text: string, listName: TermListName): TermMatch[] {
-  const { normalizedText, vocabularies } = prepareText(text);
-  return (
-    vocabularies
-      .map((vocabulary) => getPattern(vocabulary[listName]))
-      // `matchAll` copies its pattern, which costs more than a search that finds nothing.
-      .filter((pattern) => normalizedText.search(pattern) >= 0)
-      .flatMap((pattern) => [...normalizedText.matchAll(pattern)])
-      .map((match) => ({ start: match.index, end: match.index + match[0].length }))
-      .toSorted((first, second) => first.start - second.start || second.end - first.end)
-  );
+export function findTerms(text: string, listName: TermListName): readonly TermMatch[] {
+  const prepared = prepareText(text);
+  const matches = prepared.matchesByList.get(listName) ?? matchTerms(prepared, listName);
+  prepared.matchesByList.set(listName, matches);
+  return matches;
 }
 
 export function hasTerm(text: string, ...listNames: TermListName[]): boolean {

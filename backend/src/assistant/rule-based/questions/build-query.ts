@@ -44,9 +44,12 @@ const BILL_CATEGORIES = new Set([
 
 /** Returns null unless the query accounts for every one of `words`. */
 export function buildQuery(words: Word[], context: InterpreterContext): Query | null {
+  if (containsType(words, ...UNMAPPED_TYPES)) {
+    return null;
+  }
   const filters = readFilters(words, context);
   const periods = combinePeriods(words, context.today);
-  if (!filters || !periods || containsType(words, ...UNMAPPED_TYPES)) {
+  if (!filters || !periods) {
     return null;
   }
   const metric = readMetric(words, filters);

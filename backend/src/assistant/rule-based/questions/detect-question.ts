@@ -1,7 +1,7 @@
 import { countDays } from '../../../answers/period-math.js';
 import type { Locale } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
-import { lookUpTerms } from '../lexicon/look-up-terms.js';
+import { lookUpCachedTerms } from '../lexicon/look-up-cached-terms.js';
 import { containsMarker, hasMarker, type Term } from '../lexicon/term.js';
 import { containsType, isType, type Word, type WordType } from './word.js';
 
@@ -59,7 +59,7 @@ export function readsAsQuestion(
       !isWish && containsType(words, ...FIGURE_NOUNS, 'spending', 'earnings', 'budget', 'largest')
     );
   }
-  const { terms } = lookUpTerms(text, language);
+  const { terms } = lookUpCachedTerms(text, language, context);
   if (text.includes('!') || isStatement(terms, words)) {
     return false;
   }

@@ -185,6 +185,8 @@ describe('interpretQuestion', () => {
     'paid rent this month',
     "c'est lui qui a payé",
     'ne güzel bir gün',
+    'Naz ile study date yaptık',
+    "that's what the burrito cost me",
     'bugün hiç para harcamadım',
   ])('leaves "%s" to the other interpreters', (text) => {
     expect(interpretText(text)).toBeUndefined();

@@ -18,11 +18,26 @@ interface Phrase {
   meanings: Match['meanings'];
 }
 
-/** By the first letter of the phrase. */
-const PHRASES: Record<Locale, Map<string, Phrase[]>> = {
+const INDEX_KEY_LENGTH = 2;
+const MIN_MISSPELLING_LENGTH = 4;
+
+const PHRASE_LISTS: Record<Locale, Phrase[]> = {
   en: compilePhrases(ENGLISH_QUESTION_VOCABULARY),
   fr: compilePhrases(FRENCH_QUESTION_VOCABULARY),
   tr: compilePhrases(TURKISH_QUESTION_VOCABULARY),
+};
+
+const PHRASES: Record<Locale, Map<string, Phrase[]>> = {
+  en: indexPhrases(PHRASE_LISTS.en, INDEX_KEY_LENGTH),
+  fr: indexPhrases(PHRASE_LISTS.fr, INDEX_KEY_LENGTH),
+  tr: indexPhrases(PHRASE_LISTS.tr, INDEX_KEY_LENGTH),
+};
+
+/** By the first letter only, because a typing error may be in the second. */
+const ONE_WORD_PHRASES: Record<Locale, Map<string, Phrase[]>> = {
+  en: indexOneWordPhrases(PHRASE_LISTS.en),
+  fr: indexOneWordPhrases(PHRASE_LISTS.fr),
+  tr: indexOneWordPhrases(PHRASE_LISTS.tr),
 };
 
 /** People leave apostrophes out, so "what's" and "whats" have one spelling. */
@@ -40,12 +55,7 @@ function parsePhrase(phrase: string): Phrase['parts'] {
 }
 
 /** Sorts the phrases by token count, then by letter count, so that the first match is the most specific. */
-function compilePhrases({
-  cues,
-  categories,
-  activities,
-  ordinals,
-}: QuestionVocabulary): Map<string, Phrase[]> {
+function compilePhrases({ cues, categories, activities, ordinals }: QuestionVocabulary): Phrase[] {
   const groups = [
     ...cues.map(([types, phrases]) => ({ phrases, meanings: types.map((type) => ({ type })) })),
     ...categories.map(([keys, phrases]) => ({
@@ -63,17 +73,28 @@ function compilePhrases({
   ];
   const countLetters = ({ parts }: Phrase): number =>
     parts.reduce((count, { spelling }) => count + spelling.length, 0);
-  const sortedPhrases = groups
+  return groups
     .flatMap(({ phrases, meanings }) =>
       splitPhrases(phrases).map((phrase) => ({ parts: parsePhrase(phrase), meanings })),
     )
     .toSorted((a, b) => b.parts.length - a.parts.length || countLetters(b) - countLetters(a));
-  const phrasesByLetter = new Map<string, Phrase[]>();
-  for (const phrase of sortedPhrases) {
-    const letter = phrase.parts[0]?.spelling.charAt(0) ?? '';
-    phrasesByLetter.set(letter, [...(phrasesByLetter.get(letter) ?? []), phrase]);
+}
+
+/** Groups `phrases` by their first `keyLength` letters, in the same order. */
+function indexPhrases(phrases: Phrase[], keyLength: number): Map<string, Phrase[]> {
+  const phrasesByKey = new Map<string, Phrase[]>();
+  for (const phrase of phrases) {
+    const key = phrase.parts[0]?.spelling.slice(0, keyLength) ?? '';
+    phrasesByKey.set(key, [...(phrasesByKey.get(key) ?? []), phrase]);
   }
-  return phrasesByLetter;
+  return phrasesByKey;
+}
+
+function indexOneWordPhrases(phrases: Phrase[]): Map<string, Phrase[]> {
+  return indexPhrases(
+    phrases.filter(({ parts }) => parts.length === 1),
+    1,
+  );
 }
 
 export function matchQuestionPhrase(
@@ -81,23 +102,25 @@ export function matchQuestionPhrase(
   index: number,
   language: Locale,
 ): Match | null {
-  const phrase = PHRASES[language].get(spellings[index]?.charAt(0) ?? '')?.find(({ parts }) =>
-    parts.every(({ spelling, isPrefix }, offset) => {
-      const actual = spellings[index + offset];
-      return isPrefix ? actual?.startsWith(spelling) : actual === spelling;
-    }),
-  );
+  const phrase = PHRASES[language]
+    .get(spellings[index]?.slice(0, INDEX_KEY_LENGTH) ?? '')
+    ?.find(({ parts }) =>
+      parts.every(({ spelling, isPrefix }, offset) => {
+        const actual = spellings[index + offset];
+        return isPrefix ? actual?.startsWith(spelling) : actual === spelling;
+      }),
+    );
   return phrase ? { tokenCount: phrase.parts.length, meanings: phrase.meanings } : null;
 }
 
 /** Returns the one-word phrase that `spelling` mistypes by one letter, or writes with fewer vowels. */
 export function matchMisspelling(spelling: string, language: Locale): Match | null {
-  const phrase = PHRASES[language]
+  if (spelling.length < MIN_MISSPELLING_LENGTH) {
+    return null;
+  }
+  const phrase = ONE_WORD_PHRASES[language]
     .get(spelling.charAt(0))
-    ?.find(
-      ({ parts: [part, ...others] }) =>
-        part && others.length === 0 && isMisspelling(spelling, part.spelling),
-    );
+    ?.find(({ parts: [part] }) => part && isMisspelling(spelling, part.spelling));
   return phrase ? { tokenCount: 1, meanings: phrase.meanings } : null;
 }
 
@@ -108,7 +131,7 @@ function removeVowels(spelling: string): string {
 // In a short word, a substituted letter too often makes another real word.
 function isMisspelling(actual: string, expected: string): boolean {
   const index = actual.split('').findIndex((letter, position) => letter !== expected[position]);
-  if (index < 1 || expected.length < 4) {
+  if (index < 1 || expected.length < MIN_MISSPELLING_LENGTH) {
     return false;
   }
   const prefix = actual.slice(0, index);
@@ -117,10 +140,9 @@ function isMisspelling(actual: string, expected: string): boolean {
   const isDoubled = prefix.endsWith(rest.charAt(0)) && prefix + rest.slice(1) === expected;
   const isDropped = expected.length > 5 && prefix + expected.slice(index + 1) === actual;
   const isSubstituted = expected.length > 6 && rest.slice(1) === expected.slice(index + 1);
-  const consonants = removeVowels(expected);
   const isAbbreviated =
-    consonants.length > 3 &&
     actual.length < expected.length - 1 &&
-    removeVowels(actual) === consonants;
+    removeVowels(actual) === removeVowels(expected) &&
+    removeVowels(expected).length > 3;
   return isSwap || isDoubled || isDropped || isSubstituted || isAbbreviated;
 }

@@ -43,6 +43,10 @@ function applyPattern(
   rule: PeriodRule,
   context: PeriodContext,
 ): Word[] {
+  const [firstTypes = []] = pattern;
+  if (!words.some(({ type }) => firstTypes.includes(type))) {
+    return words;
+  }
   const result = [...words];
   for (let index = 0; index < result.length; index += 1) {
     const isMatch = pattern.every((types, offset) => isType(result[index + offset], ...types));

@@ -1,5 +1,6 @@
 import { LOCALES, type Locale } from '../../../common/enums.js';
 import type { InterpreterContext } from '../../interpreter.js';
+import { lookUpCachedTerms } from '../lexicon/look-up-cached-terms.js';
 import { lookUpTerms } from '../lexicon/look-up-terms.js';
 import { listStems, VERB_STEM_SUFFIX } from '../lexicon/stems.js';
 import { hasMarker, joinText, type Term } from '../lexicon/term.js';
@@ -42,7 +43,7 @@ export function readWords(
 ): Word[] {
   const spellings = tokens.map(getSpelling);
   const names = listKnownNames(context);
-  const terms = readNumbers(lookUpTerms(text, language).terms, language);
+  const terms = readNumbers(lookUpCachedTerms(text, language, context).terms, language);
   const words: Word[] = [];
   let nextIndex = 0;
   for (const [index, token] of tokens.entries()) {
@@ -71,7 +72,7 @@ export function readWords(
       longestMatch ??
       (isNumberWord
         ? { tokenCount, meanings: [{ type: 'number' as const, value: term.number }] }
-        : { tokenCount: 1, meanings: readSingleToken(token, language) });
+        : { tokenCount: 1, meanings: readSingleToken(token, language, context) });
     nextIndex = index + match.tokenCount;
     const matchedText = joinText(tokens.slice(index, nextIndex));
     words.push(...match.meanings.map((meaning) => ({ ...meaning, text: matchedText })));
@@ -110,7 +111,11 @@ function isPaddedPhrase(
   return hasRest;
 }
 
-function readSingleToken(token: Token, language: Locale): Match['meanings'] {
+function readSingleToken(
+  token: Token,
+  language: Locale,
+  context: InterpreterContext,
+): Match['meanings'] {
   const [digits = ''] = token.normalized.split("'");
   if (token.kind === 'number') {
     return [
@@ -127,7 +132,7 @@ function readSingleToken(token: Token, language: Locale): Match['meanings'] {
     return [{ type: 'number', value: Number(quarter), isOrdinal: true }, { type: 'quarter' }];
   }
   const spelling = getSpelling(token);
-  const [term] = lookUpTerms(token.text, language).terms;
+  const [term] = lookUpCachedTerms(token.text, language, context).terms;
   return (
     classifyTerm(term) ??
     matchInflectedWord(token, language) ??

@@ -38,12 +38,11 @@ export function readNumbers(terms: readonly Term[], language: Locale = 'en'): Nu
   return result;
 }
 
-/** A Turkish suffix typed with no apostrophe: "680e", "60tan". */
+/** A Turkish suffix typed with no apostrophe: "680e", "60tan", and the dative of "680 e". */
 function readCaseSuffix(term: Term | undefined): Marker[] | null {
   const isUnit = term?.unit !== undefined || term?.normalized === 'm';
-  return term?.kind === 'word' && term.gap === '' && !isUnit
-    ? parseDetachedSuffix(term.normalized)
-    : null;
+  const isSuffix = term?.gap === '' || term?.text === 'e' || term?.text === 'a';
+  return term?.kind === 'word' && isSuffix && !isUnit ? parseDetachedSuffix(term.normalized) : null;
 }
 
 function mergeRun(first: Term, terms: Term[], run: NumberRun): NumberTerm {

@@ -23,6 +23,10 @@ export function readQuantity(spans: readonly Span[], index: number): ReaderMatch
   if (span?.unit && span.number !== undefined) {
     return createMatch(span.number * span.unit.factor, span.unit.name, 1);
   }
+  // "Hour and a half" leaves out its article.
+  if (span?.unit && hasMarker(spans[index + 1], 'half')) {
+    return createMatch(1.5 * span.unit.factor, span.unit.name, 2);
+  }
   const number = getNumberOrArticle(span);
   if (span === undefined || number === undefined) {
     return readStepsBeforeNumber(spans, index);

@@ -1,5 +1,5 @@
 import type { InterpreterContext } from '../../interpreter.js';
-import { lookUpTerms } from '../lexicon/look-up-terms.js';
+import { lookUpCachedTerms } from '../lexicon/look-up-cached-terms.js';
 import { containsMarker, joinText } from '../lexicon/term.js';
 import { readBareNumber } from './read-bare-number.js';
 import { readCalendarDate } from './read-calendar-date.js';
@@ -34,14 +34,15 @@ export function readSentence(
   context: InterpreterContext,
   labels: UserLabels,
 ): Sentence {
-  const { language, terms } = lookUpTerms(text, context.locale);
+  const { language, terms } = lookUpCachedTerms(text, context.locale, context);
   const namedSpans = readPeople(
     readUserLabels(readNumbers(terms, language), labels),
     labels,
     language,
   );
+  const readerContext = { ...context, language };
   const spans = READER_PASSES.reduce(
-    (current, readers) => applyReaders(current, readers, { ...context, language }),
+    (current, readers) => applyReaders(current, readers, readerContext),
     namedSpans,
   );
   return {

@@ -19,6 +19,12 @@ describe('entries', () => {
     ['en', 'brunch with Ana at Blue Door', { kind: 'social', people: ['Ana'], place: 'Blue Door' }],
     ['en', 'slept 7 hours last night', { kind: 'health', quantity: 420, date: '2027-03-17' }],
     ['en', 'slept from 11 to 7', { kind: 'health', quantity: 480 }],
+    ['en', 'hour and a half of tennis', { kind: 'activity', quantity: 90, unit: 'min' }],
+    ['en', 'knocked out a 5k this morning', { kind: 'activity', quantity: 5, unit: 'km' }],
+    ['en', 'Greg covered dinner', { kind: 'social', people: ['Greg'] }],
+    ['fr', 'dîner chez Paul et Léa', { kind: 'social', people: ['Paul', 'Léa'] }],
+    ['fr', 'avec le chien ce matin 3 km yürüdüm', { kind: 'activity', quantity: 3 }],
+    ['en', 'Got promoted!', { kind: 'note' }],
     ['en', 'over the moon', { kind: 'mood', quantity: 5 }],
     ['en', 'not happy', { kind: 'mood', quantity: 2 }],
     ['fr', 'soupe maison ce midi', { kind: 'meal', time: '12:30' }],
@@ -31,6 +37,12 @@ describe('entries', () => {
   it('keeps what it cannot classify as a note in the same words', async () => {
     expect(await interpretWithRules('the lift was stuck again')).toMatchObject([
       { kind: 'note', title: 'The lift was stuck again' },
+    ]);
+  });
+
+  it('saves no note for the heading of a shopping list', async () => {
+    expect(await interpretWithRules('Target run: shampoo 7')).toMatchObject([
+      { operation: 'create_transaction' },
     ]);
   });
 

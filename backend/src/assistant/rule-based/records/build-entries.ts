@@ -1,5 +1,5 @@
 import type { OperationOf } from '../../operations.js';
-import type { Clause } from '../clauses/clause.js';
+import { type Clause, isAmount, isVerb } from '../clauses/clause.js';
 import type { DatedStatement } from '../clauses/date-statements.js';
 import { listSpans } from '../clauses/group-statements.js';
 import { containsMarker, hasMarker, isCapitalized, joinText } from '../lexicon/term.js';
@@ -53,7 +53,7 @@ export function buildNote(statement: DatedStatement): EntryOperation | null {
   const hasContent = spans.some(
     (span) => isContentWord(span) && span.time === undefined && !hasMarker(span, 'evaluation'),
   );
-  if (isNonEvent || !hasContent) {
+  if (isNonEvent || !hasContent || describesShopping(statement)) {
     return null;
   }
   return {
@@ -66,14 +66,37 @@ export function buildNote(statement: DatedStatement): EntryOperation | null {
   };
 }
 
+/** The heading or the contents of a purchase priced in the same sentence: "Target run: diapers 30". */
+function describesShopping(statement: DatedStatement): boolean {
+  const spans = listSpans(statement);
+  const isShopping = (span: Span): boolean =>
+    span.category === 'groceries' || (span.category === 'shopping' && hasMarker(span, 'merchant'));
+  return (
+    statement.head.sentence.hasAmount &&
+    !spans.some(isAmount) &&
+    spans.some(isShopping) &&
+    spans
+      .filter(isContentWord)
+      .every(
+        (span) =>
+          isShopping(span) || span.activityKey === 'run' || hasMarker(span, 'measure', 'obtain'),
+      )
+  );
+}
+
 export function listPeople(
   spans: readonly Span[],
   includesMentioned: boolean,
 ): string[] | undefined {
-  const isHost = (span: Span, index: number): boolean =>
-    hasMarker(span, 'locative') || hasMarker(findGovernor(spans, index), 'at');
+  const isHost = (index: number): boolean =>
+    hasMarker(spans[index], 'locative') || hasMarker(findGovernor(spans, index), 'at');
+  const isSecondHost = (index: number): boolean =>
+    hasMarker(spans[index - 1], 'and') &&
+    spans[index - 2]?.personName !== undefined &&
+    isHost(index - 2) &&
+    !isVerb(spans[index + 1]);
   const companions = spans.filter(
-    (span, index) => span.isCompanion || (isPerson(span) && isHost(span, index)),
+    (span, index) => span.isCompanion || (isPerson(span) && (isHost(index) || isSecondHost(index))),
   );
   const people =
     includesMentioned && (companions.length === 0 || containsMarker(spans, 'encounter'))

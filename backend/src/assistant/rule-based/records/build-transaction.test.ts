@@ -22,6 +22,9 @@ describe('expenses', () => {
     ['en', 'The plumber came. He charged 200', '200', 'home_repair'],
     ['fr', 'lunch avec Sam, 12,50 balles', '12.5', 'restaurant'],
     ['tr', 'berbere gittim 400 verdim', '400', 'personal_care'],
+    ['en', 'Saw a play. My ticket 30', '30', 'entertainment'],
+    ['en', 'ordered a birthday present from a small shop, 25', '25', 'gifts'],
+    ['en', "the van wouldn't start so 30 for a taxi", '30', 'taxi'],
   ])('categorizes %s "%s"', async (locale, text, amount, category) => {
     expect(await listTransactions(text, { locale })).toMatchObject([
       { type: 'expense', amount, category },
@@ -36,10 +39,29 @@ describe('expenses', () => {
     ['adds a tip', 'en', 'haircut 30 plus 5 tip', '35'],
     ['applies a percentage discount', 'en', '$80 coat with 25% off, bought it', '60'],
     ['ignores the former price', 'tr', '1200 yerine 800e ceket aldım', '800'],
+    ['ignores the list price before an item', 'en', 'got a $90 jacket for 55', '55'],
+    ['prefers a dative price to the list price', 'tr', '900 liralık montu 600e aldım', '600'],
+    ['takes the stated half', 'tr', 'hesap 900 geldi, yarısını ben verdim 450', '450'],
+    ['reads an amount after its Turkish verb', 'tr', 'cezayı ödedim 900 tl içim yandı', '900'],
+    ['reads a Turkish number written as one word', 'tr', 'taksi üçyüzkırkbeş lira', '345'],
+    ['ignores the number of a broken-down bus', 'fr', 'bus 91 en panne donc taxi 20 €', '20'],
     ['ignores an expected price', 'en', 'thought the lamp was 50, rang up at 35', '35'],
     ['keeps decimals that the currency lacks, for validation', 'en', 'sushi 780.5 yen', '780.5'],
   ])('%s', async (_, locale, text, amount) => {
     expect(await listTransactions(text, { locale })).toMatchObject([{ amount }]);
+  });
+
+  it('reads a detached Turkish "e" as a suffix and not as euros', async () => {
+    const [transaction] = await listTransactions('ceketi 900 e aldım', { locale: 'tr' });
+
+    expect(transaction?.amount).toBe('900');
+    expect(transaction?.currency).toBeUndefined();
+  });
+
+  it('separates two purchases at a Turkish adverb', async () => {
+    const transactions = await listTransactions('sinema 300 dönüşte taksi 200', { locale: 'tr' });
+
+    expect(transactions.map(({ amount }) => amount)).toEqual(['300', '200']);
   });
 
   it('does not count a closing total as a purchase', async () => {
@@ -115,6 +137,9 @@ describe('income', () => {
 describe('money that did not move', () => {
   it.each<[string, Locale, string]>([
     ['a plan', 'en', 'need to pay rent 900 and internet 60'],
+    ['the next step of a plan', 'en', 'gonna swim tomorrow and then get a $9 smoothie'],
+    ['a rejected price', 'en', '90 is way too steep for a shirt'],
+    ['leaving without buying', 'fr', "9 euros la bière, j'ai tourné les talons"],
     ['a negation', 'fr', "j'ai pas payé les 20 €"],
     ['a Turkish future', 'tr', '500 liraya mont alacağım'],
     ['a quote', 'en', 'the garage sent a quote for 700'],

@@ -47,12 +47,15 @@ function classifyEvent(head: ClassifiedClause, spans: readonly Span[]): EntryFie
   return activity ?? (isMeal(head, spans) ? { kind: 'meal' } : null);
 }
 
-function isSocial({ spans }: Clause): boolean {
+function isSocial({ spans, modality }: ClassifiedClause): boolean {
   const namesPerson = spans.some(isPerson);
   const isOuting = spans.some((span) => isInCategory(span, 'eating_out', 'entertainment'));
+  // "Greg covered lunch" was the user's lunch too, unlike "Greg spent 60 on lunch".
+  const isTreat =
+    modality === 'paid_by_other' && containsMarker(spans, 'meal') && !spans.some(isAmount);
   if (
     spans.some((span) => span.isCompanion) ||
-    (namesPerson && isOuting && containsMarker(spans, 'escort', 'other_paid'))
+    (namesPerson && isOuting && (isTreat || containsMarker(spans, 'escort', 'other_paid')))
   ) {
     return true;
   }

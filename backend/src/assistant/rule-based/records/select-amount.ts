@@ -150,8 +150,7 @@ function selectPrice(prices: SelectedAmount[]): SelectedAmount | 'unclear' | und
   ) {
     return last;
   }
-  const explicitPrices = prices.filter(({ isExplicit }) => isExplicit);
-  const candidates = explicitPrices.length > 0 ? explicitPrices : prices;
+  const candidates = listLikelyPrices(prices);
   // In "10 class pack 180" the earlier number counts a noun.
   const countsItems = candidates.slice(0, -1).every(({ clause, span, isExplicit }) => {
     const next = clause.spans
@@ -170,6 +169,24 @@ function selectPrice(prices: SelectedAmount[]): SelectedAmount | 'unclear' | und
   });
   const [first, ...others] = introduced.length === 1 ? introduced : candidates;
   return others.every(({ value }) => value === first?.value) ? first : 'unclear';
+}
+
+/**
+ * A price with a currency outranks a bare number, except one that is marked as paid:
+ * "a $200 coat for 120", "2000 liralık kazağı 1200e aldım".
+ */
+function listLikelyPrices(prices: SelectedAmount[]): SelectedAmount[] {
+  const getNeighbor = (
+    { clause: { spans }, span }: SelectedAmount,
+    offset: number,
+  ): Span | undefined => spans[spans.indexOf(span) + offset];
+  const explicitPrices = prices.filter(({ isExplicit }) => isExplicit);
+  const describesItem = explicitPrices.some((price) => hasCategory(getNeighbor(price, 1)));
+  const isLikely = (price: SelectedAmount): boolean =>
+    price.isExplicit ||
+    hasMarker(price.span, 'dative') ||
+    (describesItem && hasMarker(getNeighbor(price, -1), 'for'));
+  return explicitPrices.length > 0 ? prices.filter(isLikely) : prices;
 }
 
 /** "29 each" with nothing counted is what each person paid. */

@@ -36,7 +36,12 @@ function listChoices(clause: Clause): ScoredChoice[] {
   const amountIndex = spans.findIndex(isAmount);
   return spans.flatMap((span, index) => {
     const category = span.category ?? inferActivityCategory(span, spans);
-    if (category === undefined || isIncomeKey(category)) {
+    // In "saw a movie", the word is a verb and not a tool.
+    const isVerbOfSeeing =
+      category === 'home_repair' &&
+      hasMarker(span, 'encounter') &&
+      hasMarker(spans[index + 1], 'determiner');
+    if (category === undefined || isIncomeKey(category) || isVerbOfSeeing) {
       return [];
     }
     // English and French name the purchase first. Turkish names it next to its price.

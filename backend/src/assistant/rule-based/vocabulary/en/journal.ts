@@ -139,6 +139,7 @@ export const ENGLISH_JOURNAL: WordGroup[] = [
   {
     markers: ['past', 'perform'],
     phrases: `
+      knocked out, banged out, cranked out, squeezed in, clocked,
       went, went to, did, watched, attended, visited, saw, listened, finished, completed, binged,
       caught, explored, toured, checked out, rewatched, binge watched`,
   },

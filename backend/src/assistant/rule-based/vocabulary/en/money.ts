@@ -202,6 +202,13 @@ export const ENGLISH_MONEY: WordGroup[] = [
       was told`,
   },
   {
+    // A fault that happened, and not a conditional.
+    markers: ['past'],
+    phrases: `
+      wouldn't start, wouldn't charge, wouldn't turn on, wouldn't turn over, wouldn't boot,
+      wouldn't open, wouldn't close, wouldn't lock, wouldn't drain, wouldn't flush, wouldn't stop`,
+  },
+  {
     markers: ['abandoned'],
     phrases: `
       changed my mind, talked myself out of it, talked myself out, decided against,
@@ -224,7 +231,8 @@ export const ENGLISH_MONEY: WordGroup[] = [
       card declined, got declined, was declined, bounced, payment failed, waiting for a sale,
       waiting for it to drop, i'll wait, gonna wait, holding out, stayed in the cart,
       abandoned the cart, that's a no, it's a no, cancelled in time, canceled in time,
-      not doing it, forget it`,
+      not doing it, forget it, turned around and left, turned right around, walked right out,
+      walked straight out, noped out`,
   },
   {
     markers: ['other_paid'],

@@ -302,7 +302,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
     category: 'home_repair',
     phrases: `
       plumbing, home repair, boiler, furnace, water heater, roof, gutter, faucet, tap, sink,
-      toilet, drain, leak, paint, drill, tools, screws, lumber, light bulb, lightbulb, bulbs,
+      toilet, drain, snake the drain, drain snake, leak, paint, drill, tools, screws, lumber, light bulb, lightbulb, bulbs,
       hardware store, renovation, tiles, drywall, air filter, garage door, caulk, ladder, hammer,
       mulch, lawn mower, smoke alarm, door lock, garbage disposal, furnace filter, thermostat,
       weather stripping, insulation, grout, sandpaper, primer, stain, plywood, screwdriver,
@@ -578,6 +578,11 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       carry on fee, bag fee, seat selection, extra bag`,
   },
   {
+    category: 'flights',
+    markers: ['generic'],
+    phrases: 'jfk, lax, sfo, ord, atl, dfw, lga, ewr, lhr, lgw, cdg, yyz, yvr',
+  },
+  {
     category: 'lodging',
     markers: ['venue'],
     phrases: `
@@ -810,6 +815,7 @@ export const ENGLISH_PURCHASES: WordGroup[] = [
       saucony, on clouds, gymshark, under armour, columbia, arcteryx, vans`,
   },
   { category: 'flights', markers: ['merchant'], phrases: 'united' },
+  { category: 'gifts', markers: ['generic'], phrases: 'for the holidays' },
   { category: 'groceries', markers: ['merchant'], phrases: 'aldi' },
   { category: 'fuel', markers: ['merchant'], phrases: 'shell' },
   {

@@ -156,6 +156,7 @@ export const ENGLISH_QUANTITIES: WordGroup[] = [
   {
     markers: ['delay'],
     phrases: `
-      delayed, late, running late, diverted, boarding, departs, departed, on time, rerouted`,
+      delayed, late, running late, diverted, boarding, departs, departed, on time, rerouted,
+      broke down, broken down, on strike, never came, never showed, not running`,
   },
 ];

@@ -181,7 +181,9 @@ export const FRENCH_MONEY: WordGroup[] = [
       remis en rayon, sans façon, très peu pour moi, hors de question, c'est mort, refusée,
       carte refusée, paiement refusé, paiement rejeté, pas passé, pas passée,
       j'attends les soldes, j'attends que ça baisse, j'attends une promo, resté dans le panier,
-      panier abandonné, tenu bon, c'est non, résilié à temps, annulé à temps, no way, pas moyen`,
+      panier abandonné, tenu bon, c'est non, résilié à temps, annulé à temps, no way, pas moyen,
+      fait demi-tour, tourné les talons, rebroussé chemin, passé mon chemin, pris la fuite,
+      parti en courant, partie en courant, ressorti direct, ressortie direct, les mains vides`,
   },
   {
     markers: ['other_paid'],

@@ -116,5 +116,10 @@ export const FRENCH_QUANTITIES: WordGroup[] = [
   { markers: ['indefinite'], phrases: 'neuf' },
   { markers: ['quarter'], phrases: 'et quart' },
   { markers: ['percent'], phrases: 'pour cent, pourcent' },
-  { markers: ['delay'], phrases: "en retard, retardé, supprimé, à l'heure, embarquement, dérouté" },
+  {
+    markers: ['delay'],
+    phrases: `
+      en retard, retardé, supprimé, à l'heure, embarquement, dérouté, en panne, tombé en panne,
+      en grève, bondé, dévié, à l'arrêt, jamais passé, jamais venu`,
+  },
 ];

@@ -218,7 +218,8 @@ export const TURKISH_JOURNAL: WordGroup[] = [
       moralim yok, neşem yok, tadım tuzum yok, hasret, yalnızlık, sıkıntılı, sıkıntı bas-,
       efkar bas-, ayar ol-, uyuz ol-, tilt ol-, canım burnumda, sinirim tepemde, sinirden,
       sinir küpü, barut gibi, burnumdan solu-, tepem attı, öfkelen-, hiddetli, huysuz, tükenmiş,
-      gıcık, aksi, hüzün, keder, sıkıntı, endişe, öfke, kasvet, burukluk, gerginlik`,
+      gıcık, aksi, hüzün, keder, sıkıntı, endişe, öfke, kasvet, burukluk, gerginlik, içim yan-, içim acı-,
+      içim cız et-, sinirden patlıcam, sinirden patlayacağım, sinirden delircem, sinirden çıldırcam`,
   },
   {
     mood: 1,

@@ -85,7 +85,10 @@ export const TURKISH_MONEY: WordGroup[] = [
       payım, payıma, benim payım, bana düşen, hissem, kendi payım, benimki, bana düş-,
       payıma düş-, düştü`,
   },
-  { markers: ['split'], phrases: 'bölüş-, paylaş-, böl-, yarı yarıya, alman usulü, kırış-' },
+  {
+    markers: ['split'],
+    phrases: 'bölüş-, paylaş-, böl-, yarı yarıya, alman usulü, kırış-, yarısını ben, yarısı benden',
+  },
   { markers: ['tip'], phrases: 'bahşiş, garson, garsona bırak-, komi' },
   { markers: ['former_price'], phrases: 'yerine, normalde, etiket fiyatı, eski fiyatı, değerinde' },
   { markers: ['discount'], phrases: 'indirim, kupon, tasarruf, daha ucuz, puan' },

@@ -1,33 +1,31 @@
 import { enumerateWords, type WordGroup } from '../../lexicon/vocabulary.js';
 
+const UNITS = ['', 'bir', 'iki', 'üç', 'dört', 'beş', 'altı', 'yedi', 'sekiz', 'dokuz'];
+const TENS = ['', 'on', 'yirmi', 'otuz', 'kırk', 'elli', 'altmış', 'yetmiş', 'seksen', 'doksan'];
+
+/** The numbers that people write as one word: "yirmibeş", "yüzseksen", "ikibinbeşyüz". */
+const JOINED_NUMBERS = [
+  ...listRange(11, 99, 1),
+  ...listRange(105, 995, 5),
+  ...listRange(1050, 10000, 50),
+];
+
+function listRange(first: number, last: number, step: number): number[] {
+  return Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
+}
+
+function spellNumber(number: number): string {
+  if (number < 100) {
+    return `${TENS[Math.floor(number / 10)]}${UNITS[number % 10]}`;
+  }
+  const [multiplier, word] = number < 1000 ? [100, 'yüz'] : [1000, 'bin'];
+  const count = Math.floor(number / multiplier);
+  return `${count > 1 ? spellNumber(count) : ''}${word}${spellNumber(number % multiplier)}`;
+}
+
 export const TURKISH_QUANTITIES: WordGroup[] = [
-  ...enumerateWords(
-    'number',
-    2,
-    `
-      iki; üç; dört; beş; altı; yedi; sekiz; dokuz; on; onbir; oniki; onüç; ondört; onbeş;
-      onaltı; onyedi; onsekiz; ondokuz; yirmi`,
-  ),
-  { number: 25, phrases: 'yirmibeş' },
-  { number: 30, phrases: 'otuz' },
-  { number: 35, phrases: 'otuzbeş' },
-  { number: 40, phrases: 'kırk' },
-  { number: 45, phrases: 'kırkbeş' },
-  { number: 50, phrases: 'elli' },
-  { number: 60, phrases: 'altmış' },
-  { number: 70, phrases: 'yetmiş' },
-  { number: 80, phrases: 'seksen' },
-  { number: 90, phrases: 'doksan' },
-  { number: 150, phrases: 'yüzelli' },
-  { number: 200, phrases: 'ikiyüz' },
-  { number: 250, phrases: 'ikiyüzelli' },
-  { number: 300, phrases: 'üçyüz' },
-  { number: 400, phrases: 'dörtyüz' },
-  { number: 500, phrases: 'beşyüz' },
-  { number: 600, phrases: 'altıyüz' },
-  { number: 700, phrases: 'yediyüz' },
-  { number: 800, phrases: 'sekizyüz' },
-  { number: 900, phrases: 'dokuzyüz' },
+  ...enumerateWords('number', 2, 'iki; üç; dört; beş; altı; yedi; sekiz; dokuz; on'),
+  ...JOINED_NUMBERS.map((number) => ({ number, phrases: spellNumber(number) })),
   { number: 100, markers: ['multiplier'], phrases: 'yüz, yüzlük' },
   { number: 1000, markers: ['multiplier'], phrases: 'bin, binlik' },
   { number: 1000000, markers: ['multiplier'], phrases: 'milyon' },
@@ -111,12 +109,5 @@ export const TURKISH_QUANTITIES: WordGroup[] = [
   },
   { markers: ['indefinite'], phrases: 'yüz, on, yedi, altı, bin' },
   { markers: ['percent'], phrases: 'yüzde' },
-  { markers: ['delay'], phrases: 'rötar, rötarlı, gecik-, ertelendi' },
-  { number: 1500, phrases: 'binbeşyüz' },
-  { number: 2000, phrases: 'ikibin' },
-  { number: 2500, phrases: 'ikibinbeşyüz' },
-  { number: 3000, phrases: 'üçbin' },
-  { number: 4000, phrases: 'dörtbin' },
-  { number: 5000, phrases: 'beşbin' },
-  { number: 10000, phrases: 'onbin' },
+  { markers: ['delay'], phrases: 'rötar, rötarlı, gecik-, ertelendi, arızalandı, arıza yaptı' },
 ];
