@@ -20,17 +20,18 @@ export function useServerQuery<Data>(
   key: string,
   fetchData: (api: ApiClient) => Promise<Data>,
 ): ServerQueryResult<Data> {
-  const { api } = useUserData();
+  const { api, database } = useUserData();
   const storedResponse = useMemo(
     () => defineLocalValue<Data | null>(`response.${key}`, null),
     [key],
   );
-  const [storedData, setStoredData] = useLocalValue(storedResponse);
+  const [storedData] = useLocalValue(storedResponse);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['server', key],
     async queryFn() {
       const response = await fetchData(api);
-      await setStoredData(response);
+      // Stored before it is shown, so that a restart never loses what the user has seen.
+      await storedResponse.write(database.reader, response);
       return response;
     },
     staleTime: 30_000,
