@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
@@ -32,8 +32,13 @@ interface RenderOptions {
 const Stack = createStackNavigator();
 const sessionStores: SessionStore[] = [];
 
-// Query results arrive outside any user event, so React is told of the renders that they cause.
+// The first render of a run also compiles the modules that React Native loads lazily.
+configure({ asyncUtilTimeout: 20_000 });
+
+// Query results and frames arrive outside any user event, so React is told of the renders that they cause.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => callback(time)));
 
 afterEach(async () => {
   cleanup();
