@@ -46,7 +46,7 @@ describe('MonthlyReportScreen', () => {
     jest.mocked(captureRef).mockResolvedValue('iVBORw0KGgo=');
     const { services } = await renderReport();
 
-    await fireEventAsync(renderImage('Share'), 'layout');
+    fireEvent(renderImage('Share'), 'layout');
 
     await waitFor(() => expect(screen.queryByTestId('report-image', HIDDEN)).toBeNull());
     expect(services.files.shareImage).toHaveBeenCalledWith('iVBORw0KGgo=');
@@ -56,9 +56,10 @@ describe('MonthlyReportScreen', () => {
     jest.mocked(captureRef).mockRejectedValue(new Error('capture failed'));
     await renderReport();
 
-    await fireEventAsync(renderImage('Share'), 'layout');
+    fireEvent(renderImage('Share'), 'layout');
 
-    expect(await screen.findByText(/couldn’t be shared/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByTestId('report-image', HIDDEN)).toBeNull());
+    expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
 
   it('leaves no amount on the screen or in the image once amounts are hidden', async () => {
